@@ -1,13 +1,14 @@
 """PostgreSQL connections: a pooled engine for requests, and plain connections for bulk loads."""
 
-from collections.abc import Iterator
+import math
+from collections.abc import Iterator, Mapping, Sequence
 from functools import cache
-from typing import Annotated
+from typing import Annotated, Any
 
 import psycopg
 from fastapi import Depends
 from psycopg.rows import TupleRow
-from sqlalchemy import Engine, make_url
+from sqlalchemy import Engine, Row, make_url
 from sqlmodel import Session, create_engine
 
 from chimeway.settings import get_settings
@@ -17,17 +18,52 @@ Connection = psycopg.Connection[TupleRow]
 
 @cache
 def get_engine() -> Engine:
-    url = make_url(get_settings().database_url).set(drivername="postgresql+psycopg")
-    return create_engine(url, pool_pre_ping=True)
+    """Return the pooled engine. Connecting, waiting for the pool and each statement have a timeout."""
+    settings = get_settings()
+    timeout_ms = settings.database_timeout_s * 1000
+    server_options = {
+        "statement_timeout": timeout_ms,
+        "idle_in_transaction_session_timeout": 6 * timeout_ms,
+        "timezone": "UTC",
+        # JIT compilation takes longer than any query of a request.
+        "jit": "off",
+    }
+    return create_engine(
+        make_url(settings.database_url).set(drivername="postgresql+psycopg"),
+        pool_pre_ping=True,
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_timeout=settings.database_timeout_s / 2,
+        hide_parameters=True,
+        connect_args={
+            "connect_timeout": math.ceil(settings.database_timeout_s / 2),
+            "tcp_user_timeout": timeout_ms,
+            "options": " ".join(f"-c {name}={value}" for name, value in server_options.items()),
+        },
+    )
+
+
+def fetch_rows(
+    statement: str, parameters: Mapping[str, object] | None = None
+) -> Sequence[Row[*tuple[Any, ...]]]:
+    """Run one query with `%(name)s` placeholders, without the round trips of BEGIN and ROLLBACK."""
+    with get_engine().connect() as connection:
+        connection.execution_options(isolation_level="AUTOCOMMIT")
+        return connection.exec_driver_sql(statement, parameters).all()
 
 
 def open_connection() -> Connection:
-    """Open an unpooled connection, for COPY and DDL."""
-    return psycopg.connect(get_settings().database_url)
+    """Open an unpooled connection without a statement timeout, for COPY and DDL."""
+    settings = get_settings()
+    return psycopg.connect(settings.database_url, connect_timeout=settings.database_timeout_s)
+
+
+def create_session() -> Session:
+    return Session(get_engine(), expire_on_commit=False)
 
 
 def open_session() -> Iterator[Session]:
-    with Session(get_engine()) as session:
+    with create_session() as session:
         yield session
 
 

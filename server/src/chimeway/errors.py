@@ -1,5 +1,6 @@
 """Converts exceptions to `{code, message}` responses."""
 
+import math
 from collections.abc import Mapping
 from http import HTTPStatus
 
@@ -23,6 +24,18 @@ class ApiError(Exception):
 
     def to_response(self) -> JSONResponse:
         return JSONResponse({"code": self.code, "message": self.message}, self.status_code, self.headers)
+
+
+class RetryLaterError(ApiError):
+    """A refusal whose `Retry-After` header says when the same request can succeed."""
+
+    def __init__(self, status_code: int, code: str, message: str, retry_after_s: float) -> None:
+        super().__init__(status_code, code, message, {"Retry-After": str(max(1, math.ceil(retry_after_s)))})
+
+
+class RateLimitError(RetryLaterError):
+    def __init__(self, retry_after_s: float) -> None:
+        super().__init__(429, "rate_limit_exceeded", "The request rate exceeds the limit.", retry_after_s)
 
 
 def register_error_handlers(app: FastAPI) -> None:
