@@ -13,6 +13,8 @@ class Settings(BaseSettings):
     database_url: str = "postgresql:///chimeway"
     redis_url: str = "redis://localhost:6379"
     data_directory: Path = Path("data")
+    tile_cache_size_mb: int = 2048
+    tile_render_process_count: int = 3
 
     # Prefix of every Redis key, channel and queue, so that deployments can share a Redis server.
     redis_key_prefix: str = "chimeway"
