@@ -1,0 +1,48 @@
+"""Identifies one tile image: its address, its theme and the region versions that it shows."""
+
+import hashlib
+from collections.abc import Sequence
+from dataclasses import dataclass
+from pathlib import Path
+
+from chimeway.regions.models import Region, get_version_directory
+from chimeway.tiles.grid import Bounds, Tile, get_coverage
+from chimeway.tiles.style import STYLE_VERSION
+from chimeway.tiles.themes import Theme
+
+
+@dataclass(frozen=True)
+class TileJob:
+    tile: Tile
+    theme: Theme
+    coverages: dict[int, Bounds]
+    """The coverage of each region that touches the tile, by version id."""
+    content_key: str
+    """Changes with the style, the theme and each import of those regions."""
+
+    @property
+    def etag(self) -> str:
+        return f'"{self.content_key}-{self.tile.zoom}-{self.tile.x}-{self.tile.y}"'
+
+    @property
+    def cache_path(self) -> Path:
+        """A path within a version's directory, so that deleting the version deletes its tiles."""
+        zoom, x, y = self.tile
+        return get_version_directory(max(self.coverages)) / f"tiles/{self.content_key}/{zoom}/{x}/{y}.png"
+
+
+def create_tile_job(tile: Tile, theme: Theme, regions: Sequence[Region]) -> TileJob | None:
+    """Return None if `tile` is outside each of `regions`."""
+    coverages = {}
+    key_parts = [str(STYLE_VERSION), theme.value]
+    for region in regions:
+        coverage = get_region_coverage(region)
+        if coverage.intersects(tile.bounds):
+            coverages[region.version_id] = coverage
+            key_parts.append(f"{region.version_id}@{region.imported_at.timestamp()}")
+    content_key = hashlib.blake2s(" ".join(key_parts).encode(), digest_size=8).hexdigest()
+    return TileJob(tile, theme, coverages, content_key) if coverages else None
+
+
+def get_region_coverage(region: Region) -> Bounds:
+    return get_coverage((region.west, region.south, region.east, region.north))

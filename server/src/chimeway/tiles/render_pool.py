@@ -1,0 +1,77 @@
+"""Renders tiles in low-priority child processes, so that no other request waits for the GIL or a core."""
+
+import asyncio
+import multiprocessing
+import os
+import signal
+import threading
+from collections.abc import Awaitable, Callable
+from concurrent.futures import ProcessPoolExecutor
+from concurrent.futures.process import BrokenProcessPool
+
+from chimeway.errors import ApiError
+from chimeway.tiles import cache
+from chimeway.tiles.job import TileJob
+
+MAX_PENDING_COUNT = 512
+PROCESS_NICENESS = 5
+
+
+class RenderPool:
+    def __init__(self, process_count: int) -> None:
+        self._process_count = process_count
+        self._executor = self._create_executor()
+        self._slots = asyncio.Semaphore(process_count)
+        self._pending_count = 0
+        self._size_until_pruning = 0.0
+
+    async def render_tile(self, job: TileJob, is_cancelled: Callable[[], Awaitable[bool]]) -> bytes:
+        """Render and cache `job` when a process is free, unless its client has left by then."""
+        if self._pending_count >= MAX_PENDING_COUNT:
+            raise _create_unavailable_error(f"{MAX_PENDING_COUNT} tiles are already waiting to be rendered.")
+        self._pending_count += 1
+        try:
+            async with self._slots:
+                if await is_cancelled():
+                    raise _create_unavailable_error("The client disconnected before the tile was rendered.")
+                return await cache.read_cached_tile(job) or await self._render_in_process(job)
+        finally:
+            self._pending_count -= 1
+
+    def close(self) -> None:
+        self._executor.shutdown()
+
+    async def _render_in_process(self, job: TileJob) -> bytes:
+        executor = self._executor
+        try:
+            content = await asyncio.wrap_future(executor.submit(cache.render_into_cache, job))
+        except BrokenProcessPool as error:
+            if executor is self._executor:
+                self._executor = self._create_executor()
+            raise _create_unavailable_error("A tile render process exited unexpectedly.") from error
+        self._size_until_pruning -= len(content)
+        if self._size_until_pruning <= 0:
+            self._size_until_pruning = cache.PRUNE_INTERVAL_RATIO * cache.get_size_limit()
+            self._executor.submit(cache.prune_cache)
+        return content
+
+    def _create_executor(self) -> ProcessPoolExecutor:
+        context = multiprocessing.get_context("spawn")
+        return ProcessPoolExecutor(self._process_count, context, initializer=_initialize_process)
+
+
+def _create_unavailable_error(message: str) -> ApiError:
+    return ApiError(503, "tile_unavailable", message, {"Retry-After": "1"})
+
+
+def _initialize_process() -> None:
+    os.nice(PROCESS_NICENESS)
+    signal.signal(signal.SIGINT, signal.SIG_IGN)
+    threading.Thread(target=_exit_with_parent, daemon=True).start()
+
+
+def _exit_with_parent() -> None:
+    """ProcessPoolExecutor leaves its processes running if the parent is killed."""
+    if parent := multiprocessing.parent_process():
+        parent.join()
+        os._exit(0)

@@ -1,0 +1,41 @@
+"""Renders one tile."""
+
+import numpy as np
+import skia
+from PIL import Image
+from sqlmodel import Session
+
+from chimeway.database import get_engine
+from chimeway.tiles.feature_painter import OPAQUE, FeaturePainter
+from chimeway.tiles.grid import TILE_SIZE_PT, TILE_SIZE_PX
+from chimeway.tiles.job import TileJob
+from chimeway.tiles.png import encode_png
+from chimeway.tiles.queries import load_features
+from chimeway.tiles.themes import THEME_COLORS
+
+PIXEL_RATIO = TILE_SIZE_PX / TILE_SIZE_PT
+
+
+def render_tile(job: TileJob) -> bytes:
+    """Return the PNG. It is transparent outside the regions, where the app's default map shows through."""
+    with Session(get_engine()) as session:
+        features = load_features(session, job.tile, list(job.coverages))
+
+    colors = THEME_COLORS[job.theme]
+    pixels = np.zeros((TILE_SIZE_PX, TILE_SIZE_PX, 4), dtype=np.uint8)
+    canvas = skia.Canvas(pixels, colorType=skia.kRGBA_8888_ColorType, alphaType=skia.kPremul_AlphaType)
+    canvas.scale(PIXEL_RATIO, PIXEL_RATIO)
+    with skia.AutoCanvasRestore(canvas):
+        canvas.clipPath(_build_coverage_path(job))
+        canvas.drawColor(OPAQUE | colors["land"])
+        FeaturePainter(canvas, job.tile, colors, features).paint()
+    return encode_png(Image.fromarray(pixels), job.theme)
+
+
+def _build_coverage_path(job: TileJob) -> skia.Path:
+    path = skia.Path()
+    for coverage in job.coverages.values():
+        corners = job.tile.to_points(np.reshape(coverage, (2, 2)))
+        left, bottom, right, top = np.clip(corners, 0, TILE_SIZE_PT).ravel().tolist()
+        path.addRect(left, top, right, bottom)
+    return path
