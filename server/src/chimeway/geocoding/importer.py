@@ -1,5 +1,137 @@
-from chimeway.regions.build import RegionBuild
+"""The import stage that fills the search tables."""
+
+from collections.abc import Iterable, Iterator, Sequence
+from contextlib import ExitStack
+
+import numpy as np
+import shapely
+from psycopg import sql
+from sqlmodel import SQLModel
+
+from chimeway.database import Connection, open_connection
+from chimeway.geocoding.extract import Address, read_extract
+from chimeway.geocoding.features import (
+    Feature,
+    build_place_features,
+    build_postcode_features,
+    build_street_features,
+)
+from chimeway.geocoding.geometry import assign_group_ids, cluster_points, find_central_indexes
+from chimeway.geocoding.house_numbers import parse_house_key
+from chimeway.geocoding.lexemes import (
+    CATEGORY_MARKER,
+    CONTEXT_MARKER,
+    HAS_ADDRESSES_LEXEME,
+    WHOLE_NAME_MARKER,
+    format_tsvector,
+    list_name_terms,
+)
+from chimeway.geocoding.localities import assign_localities, get_lon_lats
+from chimeway.geocoding.models import SearchAddress, SearchFeature, SearchShape, SearchTerm
+from chimeway.geocoding.text import Words, join_address, list_name_spellings
+from chimeway.regions.build import RegionBuild, create_partition
+
+Row = tuple[object, ...]
+
+MAX_DUPLICATE_ADDRESS_GAP_M = 120
 
 
 def build_search_rows(build: RegionBuild) -> None:
-    raise NotImplementedError
+    build.report_progress("Reading addresses and names")
+    extract = read_extract(build.extract_path, build.bbox)
+    build.report_progress("Merging streets and places")
+    named_addresses = [named_object.address for named_object in extract.streets + extract.places]
+    assign_localities(extract, extract.addresses + named_addresses)
+    streets = build_street_features(extract)
+    features = streets + build_postcode_features(extract, streets) + build_place_features(extract)
+
+    build.report_progress(f"Indexing {len(features)} names and {len(extract.addresses)} addresses")
+    rows_by_model: dict[type[SQLModel], Iterable[Row]] = {
+        SearchFeature: _build_feature_rows(features),
+        SearchAddress: _build_address_rows(extract.addresses, streets),
+        SearchShape: _build_shape_rows(features),
+        SearchTerm: _build_term_rows(features),
+    }
+    with open_connection() as connection, ExitStack() as partitions:
+        for model, rows in rows_by_model.items():
+            table_name = str(model.__tablename__)
+            partition = partitions.enter_context(create_partition(connection, table_name, build.version_id))
+            _copy_rows(connection, partition, ((build.version_id, *row) for row in rows))
+
+
+def _copy_rows(connection: Connection, partition: sql.Identifier, rows: Iterable[Row]) -> None:
+    with connection.cursor().copy(sql.SQL("COPY {} FROM STDIN WITH (FREEZE)").format(partition)) as copy:
+        for row in rows:
+            copy.write_row(row)
+
+
+def _list_spellings(labels: Iterable[str]) -> list[Words]:
+    spellings = (words for label in dict.fromkeys(labels) for words in list_name_spellings(label))
+    return list(dict.fromkeys(filter(None, spellings)))
+
+
+def _list_terms(spellings: Iterable[Words]) -> set[str]:
+    return {term for words in spellings for term, _, _ in list_name_terms(words)}
+
+
+def _build_feature_rows(features: Sequence[Feature]) -> Iterator[Row]:
+    for feature_id, feature in enumerate(features):
+        names = _list_spellings(feature.names)
+        context = sorted({word for words in _list_spellings(feature.context) for word in words})
+        lexemes = [
+            *_list_terms(names),
+            *(WHOLE_NAME_MARKER + "".join(words) for words in names),
+            *(CONTEXT_MARKER + word for word in context),
+            CATEGORY_MARKER + feature.category_key,
+            *([HAS_ADDRESSES_LEXEME] if feature.street_id is not None else []),
+        ]
+        yield (
+            feature_id,
+            feature.lat,
+            feature.lon,
+            feature.importance,
+            feature.street_id,
+            format_tsvector(lexemes),
+            feature.names[0],
+            feature.address,
+            feature.category_key,
+            "\n".join(" ".join(words) for words in names),
+            " ".join(context),
+        )
+
+
+def _build_address_rows(addresses: Sequence[Address], streets: Sequence[Feature]) -> Iterator[Row]:
+    entries = [
+        (street.street_id, parse_house_key(addresses[index].house_number), addresses[index])
+        for street in streets
+        for index in street.address_indexes
+    ]
+    lon_lats = get_lon_lats([address for _, _, address in entries])
+    group_ids = assign_group_ids((street_id, house_key) for street_id, house_key, _ in entries)
+    labels = cluster_points(lon_lats, group_ids, MAX_DUPLICATE_ADDRESS_GAP_M)
+    searchable_indexes = set(find_central_indexes(lon_lats, labels).tolist())
+    for index, (street_id, house_key, address) in enumerate(entries):
+        district = "" if address.district == address.town else address.district
+        yield (
+            index,
+            street_id if index in searchable_indexes else None,
+            house_key,
+            f"{address.street} {address.house_number}",
+            join_address(district, f"{address.postcode} {address.town}".strip()),
+            f"SRID=4326;POINT({address.lon:.7f} {address.lat:.7f})",
+        )
+
+
+def _build_shape_rows(features: Sequence[Feature]) -> Iterator[Row]:
+    geometries = shapely.set_srid(np.array([feature.geometry for feature in features], dtype=object), 4326)
+    for feature_id, wkb in enumerate(shapely.to_wkb(geometries, hex=True, include_srid=True)):
+        if wkb is not None:
+            yield feature_id, wkb
+
+
+def _build_term_rows(features: Sequence[Feature]) -> Iterator[Row]:
+    names = _list_spellings(
+        name for feature in features if feature.category_key != "postcode" for name in feature.names
+    )
+    for term in sorted(_list_terms(names)):
+        yield (term,)

@@ -1,16 +1,40 @@
-from fastapi import APIRouter
+"""GET /search and GET /reverse."""
 
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from chimeway.database import get_engine
+from chimeway.errors import ApiError
+from chimeway.geocoding.reverse import find_nearest_location
 from chimeway.geocoding.schemas import NamedLocation, SearchResultList
-from chimeway.schemas import Latitude, Longitude
+from chimeway.geocoding.search import find_locations
+from chimeway.schemas import Coordinate, Latitude, Longitude
+
+MAX_QUERY_LENGTH = 200
 
 router = APIRouter(tags=["geocoding"])
 
 
 @router.get("/search")
-def search_locations(q: str, lat: Latitude | None = None, lon: Longitude | None = None) -> SearchResultList:
-    raise NotImplementedError
+def search_locations(
+    q: Annotated[str, Query(max_length=MAX_QUERY_LENGTH)],
+    lat: Latitude | None = None,
+    lon: Longitude | None = None,
+) -> SearchResultList:
+    """Find addresses, streets and places, best first. `lat` and `lon` favour nearby results."""
+    if (lat is None) != (lon is None):
+        raise ApiError(422, "invalid_request", "query.lat and query.lon must be given together")
+    bias = None if lat is None or lon is None else Coordinate(lat=lat, lon=lon)
+    with get_engine().connect() as connection:
+        return SearchResultList(results=find_locations(connection, q, bias))
 
 
 @router.get("/reverse")
 def reverse_geocode(lat: Latitude, lon: Longitude) -> NamedLocation:
-    raise NotImplementedError
+    """Return the nearest address, else the nearest street or place, else 404 `not_found`."""
+    with get_engine().connect() as connection:
+        location = find_nearest_location(connection, Coordinate(lat=lat, lon=lon))
+    if location is None:
+        raise ApiError(404, "not_found", f"No address, street or place is near lat={lat}, lon={lon}")
+    return location

@@ -1,0 +1,84 @@
+"""The SQL of forward search: candidate features, their addresses, and corrections of mistyped words."""
+
+import math
+from collections.abc import Sequence
+from typing import NamedTuple
+
+from sqlalchemy import Connection, text
+
+from chimeway.geocoding.geometry import METRES_PER_DEGREE
+from chimeway.geocoding.house_numbers import get_base_number
+from chimeway.geocoding.query import Query
+from chimeway.geocoding.tsquery import (
+    build_filter_tsquery,
+    build_name_prefix_tsquery,
+    build_whole_name_tsquery,
+)
+from chimeway.schemas import Coordinate
+
+CANDIDATE_LIMIT = 40
+# The score falls by DISTANCE_WEIGHT * ln(1 + distance / DISTANCE_SCALE_M).
+DISTANCE_WEIGHT = 0.6
+DISTANCE_SCALE_M = 700
+
+
+class Candidate(NamedTuple):
+    name: str
+    address: str
+    lat: float
+    lon: float
+    category: str
+    importance: float
+    search_names: str
+    context: str
+    addresses: list[tuple[str, str, str, float, float]] | None
+    """The house key, name, address, lat and lon of each address that has a number of the query."""
+
+
+# The ORDER BY estimates the score of `ranking`, which then orders the candidates exactly.
+CANDIDATES_SQL = text("""
+    SELECT name, address, lat, lon, category, importance, search_names, context, (
+        SELECT json_agg(json_build_array(house_key, name, address, ST_Y(geometry), ST_X(geometry)))
+        FROM search_address
+        WHERE cardinality(CAST(:base_numbers AS text[])) > 0
+            AND version_id = ANY(:version_ids) AND version_id = feature.version_id
+            AND street_id = feature.street_id AND split_part(house_key, ' ', 1) = ANY(:base_numbers)
+    )
+    FROM (
+        SELECT * FROM search_feature
+        WHERE version_id = ANY(:version_ids) AND lexemes @@ CAST(:filter AS tsquery)
+        ORDER BY importance
+            + CASE
+                WHEN lexemes @@ CAST(:whole_name AS tsquery) THEN 2
+                WHEN lexemes @@ CAST(:name_prefix AS tsquery) THEN 1
+                ELSE 0
+            END
+            - :distance_weight * ln(1 + :scale * sqrt(
+                (lat - :lat) * (lat - :lat) + (lon - :lon) * (lon - :lon) * :squared_lon_scale
+            )) DESC
+        LIMIT :limit
+    ) AS feature
+""")
+
+
+def fetch_candidates(
+    connection: Connection, version_ids: Sequence[int], query: Query, bias: Coordinate | None
+) -> list[Candidate]:
+    center = bias or Coordinate(lat=0, lon=0)
+    rows = connection.execute(
+        CANDIDATES_SQL,
+        {
+            "version_ids": version_ids,
+            "filter": build_filter_tsquery(query),
+            "whole_name": build_whole_name_tsquery(query),
+            "name_prefix": build_name_prefix_tsquery(query),
+            "base_numbers": list({get_base_number(number.key) for number in query.house_numbers}),
+            "lat": center.lat,
+            "lon": center.lon,
+            "squared_lon_scale": math.cos(math.radians(center.lat)) ** 2,
+            "scale": METRES_PER_DEGREE / DISTANCE_SCALE_M,
+            "distance_weight": DISTANCE_WEIGHT if bias else 0.0,
+            "limit": CANDIDATE_LIMIT,
+        },
+    )
+    return [Candidate(*row) for row in rows]

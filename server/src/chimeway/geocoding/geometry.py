@@ -1,0 +1,73 @@
+"""Distances and clustering on the sphere."""
+
+import math
+from collections.abc import Hashable, Iterable
+
+import numpy as np
+from numpy.typing import NDArray
+from scipy.sparse import coo_array
+from scipy.sparse.csgraph import connected_components
+from scipy.spatial import KDTree
+
+FloatArray = NDArray[np.float64]
+IndexArray = NDArray[np.intp]
+
+EARTH_RADIUS_M = 6_371_000
+METRES_PER_DEGREE = math.radians(EARTH_RADIUS_M)
+
+
+def to_cartesian(lon_lats: FloatArray) -> FloatArray:
+    """Convert (lon, lat) rows to Earth-centred metres, in which short distances hold at any latitude."""
+    lon, lat = np.radians(lon_lats.reshape(-1, 2)).T
+    return EARTH_RADIUS_M * np.column_stack(
+        [np.cos(lat) * np.cos(lon), np.cos(lat) * np.sin(lon), np.sin(lat)]
+    )
+
+
+def assign_group_ids(keys: Iterable[Hashable]) -> IndexArray:
+    """Return an integer for each key, equal for equal keys."""
+    ids: dict[Hashable, int] = {}
+    return np.array([ids.setdefault(key, len(ids)) for key in keys], dtype=np.intp)
+
+
+def cluster_points(lon_lats: FloatArray, group_ids: IndexArray, max_gap_m: float) -> IndexArray:
+    """Return a cluster label for each point. Points of one group with gaps of about `max_gap_m` share it."""
+    cell_size_m = max_gap_m / 4
+    # Rounding to cells bounds the number of pairs; the fourth axis keeps the groups apart.
+    cells = np.column_stack([np.round(to_cartesian(lon_lats) / cell_size_m), group_ids * 8.0])
+    unique_cells, cell_indexes = np.unique(cells, axis=0, return_inverse=True)
+    pairs = KDTree(unique_cells).query_pairs(4, output_type="ndarray")
+    graph = coo_array((np.ones(len(pairs)), (pairs[:, 0], pairs[:, 1])), shape=(len(unique_cells),) * 2)
+    labels: IndexArray = connected_components(graph, directed=False)[1].astype(np.intp)[cell_indexes]
+    return labels
+
+
+def find_central_indexes(lon_lats: FloatArray, labels: IndexArray) -> IndexArray:
+    """Return, for each label in ascending order, the index of the point nearest to its cluster's centroid."""
+    _, labels, counts = np.unique(labels, return_inverse=True, return_counts=True)
+    points = to_cartesian(lon_lats)
+    centroids = np.column_stack([np.bincount(labels, axis) / counts for axis in points.T])
+    order = np.lexsort((np.linalg.norm(points - centroids[labels], axis=1), labels))
+    central_indexes: IndexArray = order[np.cumsum(counts) - counts]
+    return central_indexes
+
+
+def find_nearest_values(
+    source_lon_lats: FloatArray, source_values: list[str], lon_lats: FloatArray, max_distance_m: float
+) -> list[str]:
+    """Return the value of the source nearest to each of `lon_lats`, or "" beyond `max_distance_m`."""
+    tree = KDTree(to_cartesian(source_lon_lats))
+    _, indexes = tree.query(to_cartesian(lon_lats), distance_upper_bound=max_distance_m)
+    values = [*source_values, ""]
+    return [values[index] for index in np.atleast_1d(indexes).tolist()]
+
+
+def compute_distance_m(lat: float, lon: float, other_lat: float, other_lon: float) -> float:
+    """Return the great-circle distance."""
+    haversine = (
+        math.sin(math.radians(other_lat - lat) / 2) ** 2
+        + math.cos(math.radians(lat))
+        * math.cos(math.radians(other_lat))
+        * math.sin(math.radians(other_lon - lon) / 2) ** 2
+    )
+    return 2 * EARTH_RADIUS_M * math.asin(min(1.0, math.sqrt(haversine)))

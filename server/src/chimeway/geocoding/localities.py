@@ -1,0 +1,84 @@
+"""Fills in the town and the district of addresses that lack them."""
+
+from collections.abc import Mapping, Sequence
+
+import numpy as np
+import shapely
+from scipy.spatial import KDTree
+
+from chimeway.geocoding.extract import Address, Boundary, Extract, NamedObject
+from chimeway.geocoding.geometry import FloatArray, find_nearest_values, to_cartesian
+
+# The distance up to which a place node of each category lends its name.
+TOWN_RADII_M = {"city": 20_000, "town": 5_000, "village": 3_000, "hamlet": 500}
+DISTRICT_RADII_M = {"suburb": 2_000, "neighbourhood": 600}
+NEIGHBOUR_RADIUS_M = 250
+MAX_TOWN_DISTANCE_M = 20_000
+MUNICIPALITY_ADMIN_LEVEL = 8
+
+
+def get_lon_lats(addresses: Sequence[Address]) -> FloatArray:
+    return np.array([(address.lon, address.lat) for address in addresses]).reshape(-1, 2)
+
+
+def assign_localities(extract: Extract, addresses: Sequence[Address]) -> None:
+    """Set each empty `town` and `district` from the first source that knows it."""
+    town_names = {place.names[0] for place in extract.places if place.category_key in TOWN_RADII_M}
+    local_boundaries = [
+        boundary for boundary in extract.boundaries if boundary.admin_level >= MUNICIPALITY_ADMIN_LEVEL
+    ]
+    town_boundaries = [boundary for boundary in local_boundaries if boundary.name in town_names]
+    tagged = [address for address in addresses if address.town]
+    tagged_towns = get_lon_lats(tagged), [address.town for address in tagged]
+
+    untagged = [address for address in addresses if not address.town]
+    lon_lats = get_lon_lats(untagged)
+    for address, *towns in zip(
+        untagged,
+        find_nearest_values(*tagged_towns, lon_lats, NEIGHBOUR_RADIUS_M),
+        find_boundary_names(town_boundaries, lon_lats),
+        _find_place_names(extract.places, TOWN_RADII_M, lon_lats),
+        find_nearest_values(*tagged_towns, lon_lats, MAX_TOWN_DISTANCE_M),
+        find_boundary_names(local_boundaries, lon_lats),
+        strict=True,
+    ):
+        address.town = next(filter(None, towns), "")
+
+    untagged = [address for address in addresses if not address.district]
+    lon_lats = get_lon_lats(untagged)
+    for address, boundary_name, place_name in zip(
+        untagged,
+        find_boundary_names(local_boundaries, lon_lats),
+        _find_place_names(extract.places, DISTRICT_RADII_M, lon_lats),
+        strict=True,
+    ):
+        address.district = boundary_name if boundary_name and boundary_name != address.town else place_name
+
+
+def find_boundary_names(boundaries: Sequence[Boundary], lon_lats: FloatArray) -> list[str]:
+    """Return the name of the smallest boundary around each point, or ""."""
+    names = np.full(len(lon_lats), "", dtype=object)
+    lons, lats = lon_lats.T
+    for boundary in sorted(boundaries, key=lambda boundary: -boundary.area.area):
+        west, south, east, north = boundary.area.bounds
+        indexes = np.flatnonzero((lons >= west) & (lons <= east) & (lats >= south) & (lats <= north))
+        shapely.prepare(boundary.area)
+        names[indexes[shapely.contains_xy(boundary.area, lons[indexes], lats[indexes])]] = boundary.name
+    return list(names)
+
+
+def _find_place_names(
+    places: Sequence[NamedObject], radii_m: Mapping[str, int], lon_lats: FloatArray
+) -> list[str]:
+    """Return the name of the place that is nearest to each point relative to its radius, or ""."""
+    names = np.full(len(lon_lats), "", dtype=object)
+    best_ratios = np.ones(len(lon_lats))
+    points = to_cartesian(lon_lats)
+    for category_key, radius_m in radii_m.items():
+        sources = [place for place in places if place.category_key == category_key]
+        tree = KDTree(to_cartesian(get_lon_lats([place.address for place in sources])))
+        distances_m, indexes = np.atleast_1d(*tree.query(points, distance_upper_bound=radius_m))
+        is_nearer = distances_m / radius_m < best_ratios
+        best_ratios[is_nearer] = distances_m[is_nearer] / radius_m
+        names[is_nearer] = np.array([place.names[0] for place in sources], dtype=object)[indexes[is_nearer]]
+    return list(names)

@@ -1,0 +1,89 @@
+"""Computes the cost of reading a query as one feature. A lower cost is a better match."""
+
+import math
+from collections.abc import Iterable, Sequence
+
+from chimeway.geocoding.lexemes import list_name_terms
+from chimeway.geocoding.query import HouseNumber, Query, Span
+from chimeway.geocoding.text import Words
+
+CONTEXT_COST = 0.4
+CATEGORY_COST = 0.2
+# For the share of the name's letters that the query leaves out.
+OMISSION_COST = 1.2
+REORDER_COST = 0.2
+SKIPPED_START_COST = 0.2
+
+
+def compute_match_cost(
+    query: Query,
+    names: Iterable[Words],
+    context: Sequence[str],
+    category_key: str,
+    house_number: HouseNumber | None = None,
+) -> float:
+    """Return the lowest cost over `names`, or infinity if a word outside `house_number` matches nothing."""
+    spans = query.spans
+    if house_number:
+        spans = [span for span in spans if span.end <= house_number.start or span.start >= house_number.end]
+    context_costs = [(span, cost) for span in spans if (cost := _match_context(span, context)) < math.inf]
+    category_costs = [
+        (span, CATEGORY_COST + span.category_costs[category_key])
+        for span in spans
+        if category_key in span.category_costs
+    ]
+    return min(_match_name(query, spans, name, context_costs, category_costs, house_number) for name in names)
+
+
+def _match_context(span: Span, context: Sequence[str]) -> float:
+    costs = (span.compute_cost(word) for word in context if span.is_last or word in span.term_costs)
+    return CONTEXT_COST + min((cost for cost in costs if cost is not None), default=math.inf)
+
+
+def _match_name(
+    query: Query,
+    spans: Sequence[Span],
+    name: Words,
+    context_costs: Sequence[tuple[Span, float]],
+    category_costs: Sequence[tuple[Span, float]],
+    house_number: HouseNumber | None,
+) -> float:
+    """Find the cheapest way to cover the query's words with spans, using each name word at most once."""
+    category_bit = 1 << len(name)
+    # For each start index: the end index, the cost and the mask of each step. A substring covers no whole word.
+    steps: list[list[tuple[int, float, int]]] = [[] for _ in query.words]
+    substring_bit = category_bit << 1
+    for term, start, end in list_name_terms(name):
+        for span in spans:
+            if (cost := span.compute_cost(term)) is not None:
+                steps[span.start].append((span.end, cost, (1 << end) - (1 << start) or substring_bit))
+    for span, cost in category_costs:
+        steps[span.start].append((span.end, cost, category_bit))
+    for span, cost in context_costs:
+        steps[span.start].append((span.end, cost, 0))
+    if house_number:
+        steps[house_number.start].append((house_number.end, 0.0, 0))
+
+    costs_by_mask: list[dict[int, float]] = [{0: 0.0}, *({} for _ in query.words)]
+    for index, index_steps in enumerate(steps):
+        for mask, path_cost in costs_by_mask[index].items():
+            for end, cost, step_mask in index_steps:
+                if mask & step_mask & (category_bit - 1):
+                    continue
+                is_reordered = 0 < step_mask < mask & (category_bit - 1)
+                total_cost = path_cost + cost + REORDER_COST * is_reordered
+                if total_cost < costs_by_mask[end].get(mask | step_mask, math.inf):
+                    costs_by_mask[end][mask | step_mask] = total_cost
+    return min(
+        (
+            cost + (0.0 if mask == category_bit else _compute_omission_cost(name, mask))
+            for mask, cost in costs_by_mask[-1].items()
+            if mask
+        ),
+        default=math.inf,
+    )
+
+
+def _compute_omission_cost(name: Words, mask: int) -> float:
+    omitted_length = sum(len(word) for index, word in enumerate(name) if not mask >> index & 1)
+    return OMISSION_COST * omitted_length / sum(map(len, name)) + SKIPPED_START_COST * (not mask & 1)

@@ -1,0 +1,80 @@
+"""Forward search: tries the query as typed, then with corrections, then without its least useful words."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import Connection
+
+from chimeway.geocoding.abbreviations import STREET_TYPE_WORDS
+from chimeway.geocoding.candidates import fetch_candidates
+from chimeway.geocoding.coordinates import parse_coordinates
+from chimeway.geocoding.corrections import add_corrections
+from chimeway.geocoding.query import TYPO_COST, parse_query
+from chimeway.geocoding.ranking import Match, compute_distance_cost, list_matches, select_best_matches
+from chimeway.geocoding.reverse import find_nearest_location
+from chimeway.geocoding.schemas import SearchResult
+from chimeway.geocoding.text import Words, is_unspaced, join_address, split_words
+from chimeway.regions.catalog import list_regions
+from chimeway.schemas import Coordinate
+
+MAX_WORD_COUNT = 16
+# About 50 km. A match beyond it does not rule out a typing mistake in a nearer name.
+MAX_LOCAL_DISTANCE_COST = 2.6
+
+
+def find_locations(connection: Connection, text: str, bias: Coordinate | None) -> list[SearchResult]:
+    if point := parse_coordinates(text):
+        return [_describe_point(connection, point)]
+    version_ids = [region.version_id for region in list_regions()]
+    words = split_words(text)[:MAX_WORD_COUNT]
+    matches = _find_matches(connection, version_ids, words, bias) or _find_matches(
+        connection, version_ids, _shorten_query(text, words), bias
+    )
+    return [
+        SearchResult(
+            name=match.name,
+            address=match.address,
+            feature_type=match.feature_type,
+            lat=match.lat,
+            lon=match.lon,
+        )
+        for match in select_best_matches(matches, bias)
+    ]
+
+
+def _describe_point(connection: Connection, point: Coordinate) -> SearchResult:
+    nearest = find_nearest_location(connection, point)
+    return SearchResult(
+        name=f"{point.lat:.5f}, {point.lon:.5f}",
+        address=join_address(nearest.name, nearest.address) if nearest else "",
+        feature_type="coordinates",
+        lat=point.lat,
+        lon=point.lon,
+    )
+
+
+def _find_matches(
+    connection: Connection, version_ids: Sequence[int], words: Words, bias: Coordinate | None
+) -> list[Match]:
+    joined_words = "".join(words)
+    if len(joined_words) < 2 and not is_unspaced(joined_words):
+        return []
+    query = parse_query(words)
+    matches = list_matches(query, fetch_candidates(connection, version_ids, query, bias))
+    if any(
+        match.cost < TYPO_COST and compute_distance_cost(match, bias) < MAX_LOCAL_DISTANCE_COST
+        for match in matches
+    ):
+        return matches
+    add_corrections(connection, version_ids, query)
+    return matches + list_matches(query, fetch_candidates(connection, version_ids, query, bias))
+
+
+def _shorten_query(text: str, words: Words) -> Words:
+    """Drop the part after the last comma (often a country), else words like `street`, else the last word."""
+    shortened_queries = (
+        split_words(text.rpartition(",")[0])[:MAX_WORD_COUNT],
+        tuple(word for word in words if word not in STREET_TYPE_WORDS),
+    )
+    return next(
+        (shortened for shortened in shortened_queries if shortened and shortened != words), words[:-1]
+    )
