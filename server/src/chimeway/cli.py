@@ -1,31 +1,62 @@
 """Operator commands."""
 
 import json
+import sys
 from pathlib import Path
+from typing import Annotated
 
 import typer
+import uvicorn
 
+from chimeway.auth.tokens import InvalidSecretError, get_token_secret
 from chimeway.main import create_app
-from chimeway.regions.importer import import_region
-from chimeway.schema_setup import create_database_if_missing, migrate_database
+from chimeway.regions import commands as region_commands
+from chimeway.regions.errors import RegionError
+from chimeway.schema_setup import DatabaseSetupError, prepare_database
+from chimeway.uvicorn_options import get_uvicorn_options
 
-app = typer.Typer(no_args_is_help=True)
+GRACEFUL_SHUTDOWN_TIMEOUT_S = 10
+
+app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+app.add_typer(region_commands.app, name="region")
 
 
 @app.command("migrate")
 def run_migrations() -> None:
     """Create the database if it is missing, and migrate it."""
-    create_database_if_missing()
-    migrate_database()
+    prepare_database()
 
 
-@app.command("import-region")
-def run_import(name: str, extracts: list[Path]) -> None:
-    """Import or replace a region."""
-    import_region(name, extracts)
+@app.command("serve")
+def run_server(
+    host: str = "127.0.0.1",
+    port: int = 8000,
+    workers: Annotated[int, typer.Option(min=1, help="Number of API processes.")] = 1,
+    reload: Annotated[bool, typer.Option(help="Restart when a source file changes.")] = False,
+) -> None:
+    """Serve the API."""
+    get_token_secret()
+    uvicorn.run(
+        "chimeway.main:create_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        reload=reload,
+        reload_dirs=str(Path(__file__).parent) if reload else None,
+        timeout_graceful_shutdown=GRACEFUL_SHUTDOWN_TIMEOUT_S,
+        **get_uvicorn_options(),
+    )
 
 
 @app.command("openapi")
 def write_openapi(output_path: Path) -> None:
     """Write the OpenAPI document."""
     output_path.write_text(json.dumps(create_app().openapi(), indent=2) + "\n", encoding="utf-8")
+
+
+def main() -> None:
+    try:
+        app()
+    except (DatabaseSetupError, InvalidSecretError, RegionError) as error:
+        sys.exit(str(error))

@@ -12,7 +12,7 @@ class Settings(BaseSettings):
     environment: Literal["development", "production"] = "production"
     database_url: str = "postgresql:///chimeway"
     redis_url: str = "redis://localhost:6379"
-    data_directory: Path = Path("data")
+    data_directory: Path = Path(__file__).parents[2] / "data"
     tile_cache_size_mb: int = 2048
     tile_render_process_count: int = 3
 
@@ -37,6 +37,8 @@ class Settings(BaseSettings):
     # Addresses or networks of the proxies whose X-Forwarded-For header is trusted.
     trusted_proxies: list[IPvAnyNetwork] = []
     cors_origins: list[str] = []
+    # Logs each request by its route template, status and duration.
+    access_log: bool = False
     request_timeout_s: PositiveFloat = 9
     # Per worker process.
     max_concurrent_requests: PositiveInt = 128

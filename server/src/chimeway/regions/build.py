@@ -9,6 +9,8 @@ from psycopg import sql
 
 from chimeway.database import Connection
 
+ProgressReporter = Callable[[str], None]
+
 
 @dataclass(frozen=True)
 class RegionBuild:
@@ -18,7 +20,14 @@ class RegionBuild:
     bbox: tuple[float, float, float, float]
     """West, south, east and north limits of the road network, without stray objects."""
     output_directory: Path
-    report_progress: Callable[[str], None]
+    report_progress: ProgressReporter
+
+
+Stage = Callable[[RegionBuild], None]
+
+
+def get_partition_suffix(version_id: int) -> str:
+    return f"_v{version_id}"
 
 
 @contextmanager
@@ -28,7 +37,7 @@ def create_partition(connection: Connection, table_name: str, version_id: int) -
     `table_name` is partitioned by LIST (version_id). Deleting a version drops its partitions.
     """
     table = sql.Identifier(table_name)
-    partition = sql.Identifier(f"{table_name}_v{version_id}")
+    partition = sql.Identifier(table_name + get_partition_suffix(version_id))
     connection.execute(sql.SQL("CREATE TABLE {} (LIKE {} INCLUDING DEFAULTS)").format(partition, table))
     yield partition
     connection.execute(

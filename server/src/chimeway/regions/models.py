@@ -1,4 +1,4 @@
-"""The region table."""
+"""The region tables."""
 
 from datetime import datetime
 from pathlib import Path
@@ -24,6 +24,15 @@ class Region(SQLModel, table=True):
 
     def contains_point(self, lat: float, lon: float) -> bool:
         return self.south <= lat <= self.north and self.west <= lon <= self.east
+
+
+class RegionVersion(SQLModel, table=True):
+    """An import whose files or partitions may exist: in progress, served, retired or abandoned."""
+
+    __tablename__ = "region_version"
+
+    id: int = Field(primary_key=True)
+    retired_at: datetime | None = Field(default=None, sa_type=DateTime(timezone=True))
 
 
 def get_version_directory(version_id: int) -> Path:
