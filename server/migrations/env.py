@@ -9,4 +9,6 @@ from chimeway.database import get_engine
 with get_engine().connect() as connection:
     context.configure(connection=connection, target_metadata=SQLModel.metadata)
     with context.begin_transaction():
+        # Building an index can take longer than the timeout for requests.
+        context.execute("SET LOCAL statement_timeout = 0")
         context.run_migrations()

@@ -7,23 +7,37 @@ from fastapi.testclient import TestClient
 from hypothesis import settings
 from sqlalchemy import make_url
 
-from chimeway.database import get_engine
+from chimeway.database import get_engine, open_connection
+from chimeway.hazards.nearby import clear_hazard_cache
 from chimeway.main import create_app
+from chimeway.redis_client import get_prefixed_key, get_redis
 from chimeway.schema_setup import create_database_if_missing, migrate_database
 from chimeway.settings import get_settings
+from dev.mail_catcher import Inbox, start_smtp_server
+from tests.support.accounts import create_auth_headers
+from tests.support.sockets import find_free_port
 
 settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 settings.load_profile("seeded")
 
 
+def pytest_configure():
+    # Set before collection, because the Celery application reads the prefix on import.
+    os.environ["REDIS_KEY_PREFIX"] = f"chimeway_test_{uuid.uuid4().hex[:8]}"
+    get_settings.cache_clear()
+
+
 @pytest.fixture(scope="session", autouse=True)
 def test_database(tmp_path_factory):
-    """Point the settings at a new database and data directory, and drop the database afterwards."""
+    """Point the settings at a new database and data directory, and remove this run's data afterwards."""
     server_url = get_settings().database_url
     database_name = f"chimeway_test_{uuid.uuid4().hex[:8]}"
     os.environ["ENVIRONMENT"] = "development"
     os.environ["DATABASE_URL"] = make_url(server_url).set(database=database_name).render_as_string(False)
     os.environ["DATA_DIRECTORY"] = str(tmp_path_factory.mktemp("data"))
+    # A busy machine must not turn a slow test into a timeout.
+    for name in ("REQUEST_TIMEOUT_S", "DATABASE_TIMEOUT_S", "SMTP_TIMEOUT_S", "REDIS_TIMEOUT_S"):
+        os.environ[name] = "120"
     get_settings.cache_clear()
     create_database_if_missing()
     migrate_database()
@@ -31,9 +45,49 @@ def test_database(tmp_path_factory):
     get_engine().dispose()
     with psycopg.connect(server_url, dbname="postgres", autocommit=True) as connection:
         connection.execute(f"DROP DATABASE {database_name} WITH (FORCE)")
+    for key in get_redis().scan_iter(get_prefixed_key("*")):
+        get_redis().delete(key)
 
 
 @pytest.fixture(scope="session")
 def client(test_database):
     with TestClient(create_app()) as test_client:
         yield test_client
+
+
+@pytest.fixture
+def override_settings():
+    """Return a function that sets environment variables for one test, and reloads what depends on them."""
+
+    def reload_settings():
+        get_engine().dispose()
+        for cached_function in (get_settings, get_engine, get_redis):
+            cached_function.cache_clear()
+
+    def set_variables(**variables):
+        for name, value in variables.items():
+            patch.setenv(name.upper(), str(value))
+        reload_settings()
+
+    with pytest.MonkeyPatch.context() as patch:
+        yield set_variables
+    reload_settings()
+
+
+@pytest.fixture
+def inbox(override_settings):
+    """Receive the server's email over real SMTP."""
+    messages = Inbox()
+    controller = start_smtp_server(messages, find_free_port())
+    override_settings(smtp_host="127.0.0.1", smtp_port=controller.port)
+    yield messages
+    controller.stop()
+
+
+@pytest.fixture
+def sign_in():
+    """Return a function that creates an account and returns its headers. Reports end with the test."""
+    yield create_auth_headers
+    with open_connection() as connection:
+        connection.execute("DELETE FROM hazard_report")
+    clear_hazard_cache()

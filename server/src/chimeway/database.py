@@ -1,12 +1,11 @@
 """PostgreSQL connections: a pooled engine for requests, and plain connections for bulk loads."""
 
 import math
-from collections.abc import Iterator, Mapping, Sequence
+from collections.abc import Mapping, Sequence
 from functools import cache
-from typing import Annotated, Any
+from typing import Any
 
 import psycopg
-from fastapi import Depends
 from psycopg.rows import TupleRow
 from sqlalchemy import Engine, Row, make_url
 from sqlmodel import Session, create_engine
@@ -60,11 +59,3 @@ def open_connection() -> Connection:
 
 def create_session() -> Session:
     return Session(get_engine(), expire_on_commit=False)
-
-
-def open_session() -> Iterator[Session]:
-    with create_session() as session:
-        yield session
-
-
-SessionDependency = Annotated[Session, Depends(open_session)]

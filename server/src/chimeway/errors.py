@@ -1,13 +1,23 @@
 """Converts exceptions to `{code, message}` responses."""
 
+import json
 import math
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from http import HTTPStatus
+from typing import Any
 
-from fastapi import FastAPI, Request
+import psycopg
+import sqlalchemy.exc
+from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
-from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
+
+# A lost or refused connection, a statement timeout, or an exhausted pool.
+DATABASE_OUTAGE_ERRORS = (
+    psycopg.OperationalError,
+    sqlalchemy.exc.OperationalError,
+    sqlalchemy.exc.TimeoutError,
+)
 
 
 class ApiError(Exception):
@@ -22,8 +32,11 @@ class ApiError(Exception):
         self.message = message
         self.headers = headers
 
-    def to_response(self) -> JSONResponse:
-        return JSONResponse({"code": self.code, "message": self.message}, self.status_code, self.headers)
+    def to_json(self) -> str:
+        return json.dumps({"code": self.code, "message": self.message})
+
+    def to_response(self) -> Response:
+        return Response(self.to_json(), self.status_code, self.headers, media_type="application/json")
 
 
 class RetryLaterError(ApiError):
@@ -38,18 +51,32 @@ class RateLimitError(RetryLaterError):
         super().__init__(429, "rate_limit_exceeded", "The request rate exceeds the limit.", retry_after_s)
 
 
+class OverloadError(RetryLaterError):
+    def __init__(self) -> None:
+        super().__init__(503, "server_overloaded", "The server is at its concurrency limit.", retry_after_s=1)
+
+
+class ServiceUnavailableError(RetryLaterError):
+    def __init__(self, message: str) -> None:
+        super().__init__(503, "service_unavailable", message, retry_after_s=5)
+
+
+def create_validation_error(errors: Sequence[Mapping[str, Any]]) -> ApiError:
+    """Describe the first of pydantic's `errors` by its location."""
+    location = ".".join(str(part) for part in errors[0]["loc"]) or "message"
+    return ApiError(422, "invalid_request", f"{location}: {errors[0]['msg']}")
+
+
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
-    async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
+    async def handle_api_error(_: Request, error: ApiError) -> Response:
         return error.to_response()
 
     @app.exception_handler(RequestValidationError)
-    async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
-        first_error = error.errors()[0]
-        location = ".".join(str(part) for part in first_error["loc"])
-        return ApiError(422, "invalid_request", f"{location}: {first_error['msg']}").to_response()
+    async def handle_validation_error(_: Request, error: RequestValidationError) -> Response:
+        return create_validation_error(error.errors()).to_response()
 
     @app.exception_handler(HTTPException)
-    async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
+    async def handle_http_error(_: Request, error: HTTPException) -> Response:
         code = HTTPStatus(error.status_code).name.lower()
         return ApiError(error.status_code, code, error.detail, error.headers).to_response()

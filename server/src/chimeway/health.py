@@ -3,9 +3,8 @@
 from typing import Literal
 
 from fastapi import APIRouter
-from sqlmodel import select
 
-from chimeway.database import SessionDependency
+from chimeway.database import fetch_rows
 from chimeway.schemas import ApiModel
 
 router = APIRouter(tags=["health"])
@@ -16,6 +15,7 @@ class Health(ApiModel):
 
 
 @router.get("/health")
-def get_health(session: SessionDependency) -> Health:
-    session.exec(select(1))
+def get_health() -> Health:
+    """Check PostgreSQL. Redis is not checked, because the server works without it."""
+    fetch_rows("SELECT 1")
     return Health(status="ok")

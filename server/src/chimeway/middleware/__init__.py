@@ -1,0 +1,1 @@
+"""Pure ASGI middleware. `BaseHTTPMiddleware` would add a task and a stream to every request."""
