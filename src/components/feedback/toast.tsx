@@ -1,0 +1,87 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import {
+  radius,
+  shadows,
+  sizes,
+  spacing,
+  useStyles,
+  type Palette,
+} from '@/theme';
+
+interface ToastContent {
+  message: string;
+  icon?: IconName;
+  action?: { label: string; onPress(): void };
+}
+
+export function showToast(content: ToastContent): void {
+  Toast.show({
+    type: 'message',
+    props: content,
+    visibilityTime: content.action ? 6000 : 3500,
+  });
+}
+
+function ToastMessage({
+  message,
+  icon = 'check-circle',
+  action,
+}: ToastContent) {
+  const styles = useStyles(createStyles);
+  function handleAction(): void {
+    Toast.hide();
+    action?.onPress();
+  }
+  return (
+    <View role='alert' style={styles.toast}>
+      <Icon name={icon} size={22} color='background' />
+      <AppText variant='label' color='background' style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Touchable onPress={handleAction} style={styles.action}>
+          <AppText variant='bodyStrong' color='background'>
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const toastConfig: ToastConfig = {
+  message: ({ props }) => <ToastMessage {...props} />,
+};
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
+}
+
+const createStyles = (colors: Palette) =>
+  StyleSheet.create({
+    toast: {
+      alignSelf: 'stretch',
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      minHeight: sizes.button,
+      marginHorizontal: spacing.lg,
+      paddingHorizontal: spacing.lg,
+      borderRadius: radius.lg,
+      backgroundColor: colors.text,
+      ...shadows.floating,
+    },
+    message: { flex: 1, paddingVertical: spacing.md },
+    action: {
+      justifyContent: 'center',
+      minHeight: sizes.touchTarget,
+      minWidth: sizes.touchTarget,
+    },
+  });

@@ -1,0 +1,99 @@
+import {
+  ActivityIndicator,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { radius, sizes, spacing, useTheme, type ColorName } from '@/theme';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  primary: { foreground: 'onPrimary', background: 'primary' },
+  secondary: { foreground: 'text', background: 'surfaceAlt' },
+  hazard: { foreground: 'onHazard', background: 'hazard' },
+  destructive: { foreground: 'surface', background: 'danger' },
+  text: { foreground: 'primary', background: null },
+  destructiveText: { foreground: 'danger', background: null },
+} as const satisfies Record<
+  string,
+  { foreground: ColorName; background: ColorName | null }
+>;
+
+const HEIGHTS = {
+  compact: sizes.touchTarget,
+  regular: sizes.button,
+  riding: sizes.ridingTouchTarget,
+};
+
+interface ButtonProps {
+  label: string;
+  onPress(): void;
+  icon?: IconName;
+  variant?: keyof typeof VARIANTS;
+  size?: keyof typeof HEIGHTS;
+  isDisabled?: boolean;
+  isLoading?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  icon,
+  variant = 'primary',
+  size = 'regular',
+  isDisabled,
+  isLoading,
+  style,
+}: ButtonProps) {
+  const { colors } = useTheme();
+  const { foreground, background } = VARIANTS[variant];
+  const contentColor = isDisabled ? 'textMuted' : foreground;
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        { minHeight: HEIGHTS[size] },
+        background && {
+          backgroundColor: colors[isDisabled ? 'surfaceAlt' : background],
+        },
+        style,
+      ]}
+    >
+      {isLoading ? (
+        <ActivityIndicator color={colors[contentColor]} />
+      ) : (
+        icon && <Icon name={icon} size={22} color={contentColor} />
+      )}
+      <AppText
+        variant={size === 'riding' ? 'heading' : 'bodyStrong'}
+        color={contentColor}
+        align='center'
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.lg,
+  },
+  label: { flexShrink: 1 },
+});

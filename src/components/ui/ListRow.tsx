@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, type Tone } from '@/theme';
+
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Content at the row's end that is part of its touch target. */
+  detail?: ReactNode;
+  /** A separate control at the row's end. */
+  control?: ReactNode;
+  onPress?(): void;
+  onLongPress?(): void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  detail,
+  control,
+  onPress,
+  onLongPress,
+}: ListRowProps) {
+  const content = (
+    <>
+      {icon && <IconCircle name={icon} tone={tone} />}
+      <View style={styles.texts}>
+        <AppText
+          variant='bodyStrong'
+          color={tone === 'danger' ? 'danger' : 'text'}
+          numberOfLines={2}
+        >
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant='caption' color='textMuted' numberOfLines={3}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {detail}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable
+          onPress={() => onPress()}
+          onLongPress={onLongPress}
+          style={styles.content}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {control && <View style={styles.control}>{control}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 64,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1 },
+  control: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: spacing.md,
+  },
+});

@@ -1,0 +1,3 @@
+export const createPreferences = `
+  CREATE TABLE preference (key TEXT PRIMARY KEY, json TEXT NOT NULL);
+`;

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const hazardsSlice = createSlice({
+  name: 'hazards',
+  initialState: {},
+  reducers: {},
+});

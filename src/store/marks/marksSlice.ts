@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const marksSlice = createSlice({
+  name: 'marks',
+  initialState: {},
+  reducers: {},
+});

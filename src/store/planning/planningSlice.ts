@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const planningSlice = createSlice({
+  name: 'planning',
+  initialState: {},
+  reducers: {},
+});

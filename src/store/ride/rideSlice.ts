@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const rideSlice = createSlice({
+  name: 'ride',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,4 @@
+import type { AppThunk } from '../effects';
+
+export const startRideController =
+  (): AppThunk<Promise<void>> => async () => {};

@@ -1,0 +1,3 @@
+import type { AppThunk } from '../effects';
+
+export const startSavedRoutes = (): AppThunk<Promise<void>> => async () => {};

@@ -1,0 +1,36 @@
+import type { TextStyle } from 'react-native';
+
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+
+export const radius = { sm: 10, md: 14, lg: 18, xl: 28, pill: 999 };
+
+export const sizes = { touchTarget: 48, button: 54, ridingTouchTarget: 64 };
+
+export const typography = {
+  hero: { fontSize: 52, lineHeight: 58, fontWeight: '700', letterSpacing: -1 },
+  display: {
+    fontSize: 30,
+    lineHeight: 36,
+    fontWeight: '700',
+    letterSpacing: -0.5,
+  },
+  title: {
+    fontSize: 23,
+    lineHeight: 29,
+    fontWeight: '700',
+    letterSpacing: -0.3,
+  },
+  heading: { fontSize: 18, lineHeight: 24, fontWeight: '700' },
+  bodyStrong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
+  body: { fontSize: 16, lineHeight: 22, fontWeight: '400' },
+  label: { fontSize: 14, lineHeight: 19, fontWeight: '600' },
+  caption: { fontSize: 14, lineHeight: 19, fontWeight: '400' },
+  small: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+} satisfies Record<string, TextStyle>;
+
+export const shadows = {
+  floating: { boxShadow: '0 2px 10px rgba(15, 20, 28, 0.16)' },
+  sheet: { boxShadow: '0 -2px 18px rgba(15, 20, 28, 0.14)' },
+};
+
+export const pressedStyle = { opacity: 0.7 };

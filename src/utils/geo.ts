@@ -1,0 +1,43 @@
+import { bearing } from '@turf/bearing';
+import { destination } from '@turf/destination';
+import { distance } from '@turf/distance';
+import { bearingToAzimuth } from '@turf/helpers';
+
+import type { BoundingBox, Coordinate, Position } from '@/api/types';
+
+export const toPosition = ({ lat, lon }: Coordinate): Position => [lon, lat];
+
+export const toCoordinate = ([lon, lat]: Position): Coordinate => ({
+  lat,
+  lon,
+});
+
+export function measureDistanceM(from: Coordinate, to: Coordinate): number {
+  return distance(toPosition(from), toPosition(to), { units: 'meters' });
+}
+
+/** Returns degrees clockwise from north, in [0, 360). */
+export function measureBearingDeg(from: Coordinate, to: Coordinate): number {
+  return bearingToAzimuth(bearing(toPosition(from), toPosition(to)));
+}
+
+export function offsetCoordinate(
+  origin: Coordinate,
+  distanceM: number,
+  bearingDeg: number,
+): Coordinate {
+  const point = destination(toPosition(origin), distanceM, bearingDeg, {
+    units: 'meters',
+  });
+  const [lon = 0, lat = 0] = point.geometry.coordinates;
+  return { lat, lon };
+}
+
+export function containsCoordinate(
+  [west, south, east, north]: BoundingBox,
+  { lat, lon }: Coordinate,
+): boolean {
+  const containsLon =
+    west <= east ? west <= lon && lon <= east : west <= lon || lon <= east;
+  return containsLon && south <= lat && lat <= north;
+}
