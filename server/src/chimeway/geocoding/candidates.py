@@ -4,8 +4,7 @@ import math
 from collections.abc import Sequence
 from typing import NamedTuple
 
-from sqlalchemy import Connection, text
-
+from chimeway.database import fetch_rows
 from chimeway.geocoding.geometry import METRES_PER_DEGREE
 from chimeway.geocoding.house_numbers import get_base_number
 from chimeway.geocoding.query import Query
@@ -36,36 +35,34 @@ class Candidate(NamedTuple):
 
 
 # The ORDER BY estimates the score of `ranking`, which then orders the candidates exactly.
-CANDIDATES_SQL = text("""
+CANDIDATES_SQL = """
     SELECT name, address, lat, lon, category, importance, search_names, context, (
         SELECT json_agg(json_build_array(house_key, name, address, ST_Y(geometry), ST_X(geometry)))
         FROM search_address
-        WHERE cardinality(CAST(:base_numbers AS text[])) > 0
-            AND version_id = ANY(:version_ids) AND version_id = feature.version_id
-            AND street_id = feature.street_id AND split_part(house_key, ' ', 1) = ANY(:base_numbers)
+        WHERE cardinality(%(base_numbers)s::text[]) > 0
+            AND version_id = ANY(%(version_ids)s) AND version_id = feature.version_id
+            AND street_id = feature.street_id AND split_part(house_key, ' ', 1) = ANY(%(base_numbers)s)
     )
     FROM (
         SELECT * FROM search_feature
-        WHERE version_id = ANY(:version_ids) AND lexemes @@ CAST(:filter AS tsquery)
+        WHERE version_id = ANY(%(version_ids)s) AND lexemes @@ %(filter)s::tsquery
         ORDER BY importance
             + CASE
-                WHEN lexemes @@ CAST(:whole_name AS tsquery) THEN 2
-                WHEN lexemes @@ CAST(:name_prefix AS tsquery) THEN 1
+                WHEN lexemes @@ %(whole_name)s::tsquery THEN 2
+                WHEN lexemes @@ %(name_prefix)s::tsquery THEN 1
                 ELSE 0
             END
-            - :distance_weight * ln(1 + :scale * sqrt(
-                (lat - :lat) * (lat - :lat) + (lon - :lon) * (lon - :lon) * :squared_lon_scale
+            - %(distance_weight)s * ln(1 + %(scale)s * sqrt(
+                (lat - %(lat)s) * (lat - %(lat)s) + (lon - %(lon)s) * (lon - %(lon)s) * %(squared_lon_scale)s
             )) DESC
-        LIMIT :limit
+        LIMIT %(limit)s
     ) AS feature
-""")
+"""
 
 
-def fetch_candidates(
-    connection: Connection, version_ids: Sequence[int], query: Query, bias: Coordinate | None
-) -> list[Candidate]:
+def fetch_candidates(version_ids: Sequence[int], query: Query, bias: Coordinate | None) -> list[Candidate]:
     center = bias or Coordinate(lat=0, lon=0)
-    rows = connection.execute(
+    rows = fetch_rows(
         CANDIDATES_SQL,
         {
             "version_ids": version_ids,

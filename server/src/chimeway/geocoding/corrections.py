@@ -2,22 +2,21 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import Connection, text
-
+from chimeway.database import fetch_rows
 from chimeway.geocoding.query import Query, Span
 
 MIN_CORRECTED_LENGTH = 4
 MIN_PREFIX_LENGTH = 6
 CORRECTION_LIMIT = 12
 
-TERMS_SQL = text("""
+TERMS_SQL = """
     SELECT term FROM search_term
-    WHERE version_id = ANY(:version_ids) AND term LIKE ANY(:patterns)
-    ORDER BY length(term) LIMIT :limit
-""")
+    WHERE version_id = ANY(%(version_ids)s) AND term LIKE ANY(%(patterns)s)
+    ORDER BY length(term) LIMIT %(limit)s
+"""
 
 
-def add_corrections(connection: Connection, version_ids: Sequence[int], query: Query) -> None:
+def add_corrections(version_ids: Sequence[int], query: Query) -> None:
     for span in query.spans:
         if _is_correctable(query, span):
             parameters = {
@@ -25,7 +24,7 @@ def add_corrections(connection: Connection, version_ids: Sequence[int], query: Q
                 "patterns": _list_patterns(span.text),
                 "limit": CORRECTION_LIMIT,
             }
-            for term in connection.scalars(TERMS_SQL, parameters):
+            for (term,) in fetch_rows(TERMS_SQL, parameters):
                 span.add_correction(term)
 
 

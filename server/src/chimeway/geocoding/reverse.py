@@ -2,8 +2,7 @@
 
 import math
 
-from sqlalchemy import Connection, text
-
+from chimeway.database import fetch_rows
 from chimeway.geocoding.geometry import METRES_PER_DEGREE
 from chimeway.geocoding.schemas import NamedLocation
 from chimeway.regions.catalog import list_regions
@@ -13,32 +12,32 @@ MAX_ADDRESS_DISTANCE_M = 100
 MAX_FEATURE_DISTANCE_M = 300
 
 # Each query selects by bounding box, and measures in a plane whose longitudes are scaled for the latitude.
-POINT = "ST_Point(:lon, :lat, 4326)"
-IS_NEAR = f"geometry && ST_Expand({POINT}, :radius_deg / :lon_scale, :radius_deg)"
-SCALED_PAIR = "ST_Scale(geometry, :lon_scale, 1), ST_Point(:lon * :lon_scale, :lat, 4326)"
+POINT = "ST_Point(%(lon)s, %(lat)s, 4326)"
+IS_NEAR = f"geometry && ST_Expand({POINT}, %(radius_deg)s / %(lon_scale)s, %(radius_deg)s)"
+SCALED_PAIR = "ST_Scale(geometry, %(lon_scale)s, 1), ST_Point(%(lon)s * %(lon_scale)s, %(lat)s, 4326)"
 
-ADDRESS_SQL = text(f"""
+ADDRESS_SQL = f"""
     SELECT name, address, ST_Y(geometry) AS lat, ST_X(geometry) AS lon
     FROM search_address
-    WHERE version_id = ANY(:version_ids) AND {IS_NEAR} AND ST_Distance({SCALED_PAIR}) <= :radius_deg
+    WHERE version_id = ANY(%(version_ids)s) AND {IS_NEAR} AND ST_Distance({SCALED_PAIR}) <= %(radius_deg)s
     ORDER BY ST_Distance({SCALED_PAIR}), id
     LIMIT 1
-""")
+"""
 # Of several areas around the point, the smallest is the most specific.
-FEATURE_SQL = text(f"""
-    SELECT name, address, ST_Y(point) AS lat, ST_X(point) / :lon_scale AS lon
+FEATURE_SQL = f"""
+    SELECT name, address, ST_Y(point) AS lat, ST_X(point) / %(lon_scale)s AS lon
     FROM (
         SELECT version_id, feature_id, ST_ClosestPoint({SCALED_PAIR}) AS point
         FROM search_shape
-        WHERE version_id = ANY(:version_ids) AND {IS_NEAR} AND ST_Distance({SCALED_PAIR}) <= :radius_deg
+        WHERE version_id = ANY(%(version_ids)s) AND {IS_NEAR} AND ST_Distance({SCALED_PAIR}) <= %(radius_deg)s
         ORDER BY ST_Distance({SCALED_PAIR}), ST_Area(geometry)
         LIMIT 1
     ) AS nearest
     JOIN search_feature AS feature ON (feature.version_id, feature.id) = (nearest.version_id, feature_id)
-""")
+"""
 
 
-def find_nearest_location(connection: Connection, point: Coordinate) -> NamedLocation | None:
+def find_nearest_location(point: Coordinate) -> NamedLocation | None:
     parameters = {
         "version_ids": [region.version_id for region in list_regions()],
         "lat": point.lat,
@@ -46,9 +45,6 @@ def find_nearest_location(connection: Connection, point: Coordinate) -> NamedLoc
         "lon_scale": math.cos(math.radians(point.lat)),
     }
     for statement, radius_m in ((ADDRESS_SQL, MAX_ADDRESS_DISTANCE_M), (FEATURE_SQL, MAX_FEATURE_DISTANCE_M)):
-        row = connection.execute(
-            statement, {**parameters, "radius_deg": radius_m / METRES_PER_DEGREE}
-        ).first()
-        if row:
-            return NamedLocation.model_validate(row, from_attributes=True)
+        if rows := fetch_rows(statement, {**parameters, "radius_deg": radius_m / METRES_PER_DEGREE}):
+            return NamedLocation.model_validate(rows[0], from_attributes=True)
     return None

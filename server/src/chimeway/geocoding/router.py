@@ -4,7 +4,6 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from chimeway.database import get_engine
 from chimeway.errors import ApiError
 from chimeway.geocoding.reverse import find_nearest_location
 from chimeway.geocoding.schemas import NamedLocation, SearchResultList
@@ -26,15 +25,13 @@ def search_locations(
     if (lat is None) != (lon is None):
         raise ApiError(422, "invalid_request", "query.lat and query.lon must be given together")
     bias = None if lat is None or lon is None else Coordinate(lat=lat, lon=lon)
-    with get_engine().connect() as connection:
-        return SearchResultList(results=find_locations(connection, q, bias))
+    return SearchResultList(results=find_locations(q, bias))
 
 
 @router.get("/reverse")
 def reverse_geocode(lat: Latitude, lon: Longitude) -> NamedLocation:
     """Return the nearest address, else the nearest street or place, else 404 `not_found`."""
-    with get_engine().connect() as connection:
-        location = find_nearest_location(connection, Coordinate(lat=lat, lon=lon))
+    location = find_nearest_location(Coordinate(lat=lat, lon=lon))
     if location is None:
         raise ApiError(404, "not_found", f"No address, street or place is near lat={lat}, lon={lon}")
     return location

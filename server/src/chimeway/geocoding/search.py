@@ -2,8 +2,6 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import Connection
-
 from chimeway.geocoding.abbreviations import STREET_TYPE_WORDS
 from chimeway.geocoding.candidates import fetch_candidates
 from chimeway.geocoding.coordinates import parse_coordinates
@@ -21,13 +19,13 @@ MAX_WORD_COUNT = 16
 MAX_LOCAL_DISTANCE_COST = 2.6
 
 
-def find_locations(connection: Connection, text: str, bias: Coordinate | None) -> list[SearchResult]:
+def find_locations(text: str, bias: Coordinate | None) -> list[SearchResult]:
     if point := parse_coordinates(text):
-        return [_describe_point(connection, point)]
+        return [_describe_point(point)]
     version_ids = [region.version_id for region in list_regions()]
     words = split_words(text)[:MAX_WORD_COUNT]
-    matches = _find_matches(connection, version_ids, words, bias) or _find_matches(
-        connection, version_ids, _shorten_query(text, words), bias
+    matches = _find_matches(version_ids, words, bias) or _find_matches(
+        version_ids, _shorten_query(text, words), bias
     )
     return [
         SearchResult(
@@ -41,8 +39,8 @@ def find_locations(connection: Connection, text: str, bias: Coordinate | None) -
     ]
 
 
-def _describe_point(connection: Connection, point: Coordinate) -> SearchResult:
-    nearest = find_nearest_location(connection, point)
+def _describe_point(point: Coordinate) -> SearchResult:
+    nearest = find_nearest_location(point)
     return SearchResult(
         name=f"{point.lat:.5f}, {point.lon:.5f}",
         address=join_address(nearest.name, nearest.address) if nearest else "",
@@ -52,21 +50,19 @@ def _describe_point(connection: Connection, point: Coordinate) -> SearchResult:
     )
 
 
-def _find_matches(
-    connection: Connection, version_ids: Sequence[int], words: Words, bias: Coordinate | None
-) -> list[Match]:
+def _find_matches(version_ids: Sequence[int], words: Words, bias: Coordinate | None) -> list[Match]:
     joined_words = "".join(words)
     if len(joined_words) < 2 and not is_unspaced(joined_words):
         return []
     query = parse_query(words)
-    matches = list_matches(query, fetch_candidates(connection, version_ids, query, bias))
+    matches = list_matches(query, fetch_candidates(version_ids, query, bias))
     if any(
         match.cost < TYPO_COST and compute_distance_cost(match, bias) < MAX_LOCAL_DISTANCE_COST
         for match in matches
     ):
         return matches
-    add_corrections(connection, version_ids, query)
-    return matches + list_matches(query, fetch_candidates(connection, version_ids, query, bias))
+    add_corrections(version_ids, query)
+    return matches + list_matches(query, fetch_candidates(version_ids, query, bias))
 
 
 def _shorten_query(text: str, words: Words) -> Words:
