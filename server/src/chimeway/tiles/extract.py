@@ -11,7 +11,8 @@ import osmium
 import shapely
 from osmium.osm import Node, Relation, Way
 
-from chimeway.tiles import label_classes, layers
+from chimeway.tiles import layers
+from chimeway.tiles.labels import classes as label_classes
 from chimeway.tiles.layers import Layer
 from chimeway.tiles.polygons import assemble_multipolygon
 

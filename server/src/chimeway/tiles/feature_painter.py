@@ -6,24 +6,10 @@ import skia
 
 from chimeway.tiles import style
 from chimeway.tiles.grid import Tile
+from chimeway.tiles.paints import create_fill_paint, create_stroke_paint
 from chimeway.tiles.polygons import GeometryArray
 from chimeway.tiles.queries import LayerGeometries
 from chimeway.tiles.style import Fill, Stroke, interpolate_width
-
-OPAQUE = 0xFF000000
-
-
-def create_fill_paint(color: int) -> skia.Paint:
-    return skia.Paint(Color=OPAQUE | color, AntiAlias=True)
-
-
-def create_stroke_paint(color: int, width_pt: float) -> skia.Paint:
-    paint = create_fill_paint(color)
-    paint.setStyle(skia.Paint.kStroke_Style)
-    paint.setStrokeWidth(width_pt)
-    paint.setStrokeCap(skia.Paint.kRound_Cap)
-    paint.setStrokeJoin(skia.Paint.kRound_Join)
-    return paint
 
 
 class FeaturePainter:

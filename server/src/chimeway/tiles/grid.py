@@ -30,6 +30,14 @@ class Bounds(NamedTuple):
             self.west - margin_m, self.south - margin_m, self.east + margin_m, self.north + margin_m
         )
 
+    def contains(self, other: Self) -> bool:
+        return (
+            self.west <= other.west
+            and other.east <= self.east
+            and self.south <= other.south
+            and other.north <= self.north
+        )
+
     def intersects(self, other: Self) -> bool:
         return (
             self.west < other.east

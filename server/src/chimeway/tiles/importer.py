@@ -12,6 +12,8 @@ from chimeway.regions.build import RegionBuild, create_partition
 from chimeway.tiles.coastline import build_sea
 from chimeway.tiles.extract import ExtractReader, Feature
 from chimeway.tiles.grid import MAX_ZOOM, SRID, TILE_SIZE_PT, Bounds, get_coverage, get_metres_per_point
+from chimeway.tiles.labels.label import Label
+from chimeway.tiles.labels.placement import place_labels
 from chimeway.tiles.layers import BUILDING, SEA
 from chimeway.tiles.models import DETAIL_ZOOMS
 from chimeway.tiles.polygons import MAX_VERTEX_COUNT, load_geometries, split_polygon
@@ -51,9 +53,16 @@ def build_map_layers(build: RegionBuild) -> None:
     with open_connection() as connection:
         build.report_progress("Reading map features")
         _stage_features(connection, _iterate_feature_rows(reader, coverage))
-        build.report_progress("Generalizing map layers")
-        with create_partition(connection, "map_feature", build.version_id) as partition:
-            _insert_features(connection, partition, build.version_id)
+        with (
+            create_partition(connection, "map_feature", build.version_id) as feature_partition,
+            create_partition(connection, "map_label", build.version_id) as label_partition,
+        ):
+            build.report_progress("Generalizing map layers")
+            _insert_features(connection, feature_partition, build.version_id)
+            build.report_progress("Placing map labels")
+            _insert_labels(
+                connection, label_partition, build.version_id, place_labels(reader.names, coverage)
+            )
 
 
 def _iterate_feature_rows(reader: ExtractReader, coverage: Bounds) -> Iterator[FeatureRow]:
@@ -113,3 +122,13 @@ def _insert_features(connection: Connection, partition: sql.Identifier, version_
         query = INSERT_FEATURES.format(partition=partition, srid=SRID)
         row_count += connection.execute(query, parameters).rowcount
         lowest_zoom = detail_zoom + 1
+
+
+def _insert_labels(
+    connection: Connection, partition: sql.Identifier, version_id: int, labels: Iterable[Label]
+) -> None:
+    statement = sql.SQL("COPY {} (version_id, id, zoom, label_class, text, geometry) FROM STDIN")
+    with connection.cursor().copy(statement.format(partition)) as copy:
+        for label_id, label in enumerate(labels):
+            geometry = f"SRID={SRID};{label.geometry.wkb_hex}"
+            copy.write_row((version_id, label_id, label.zoom, label.label_class, label.text, geometry))

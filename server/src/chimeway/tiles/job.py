@@ -6,7 +6,9 @@ from dataclasses import dataclass
 from pathlib import Path
 
 from chimeway.regions.models import Region, get_version_directory
-from chimeway.tiles.grid import Bounds, Tile, get_coverage
+from chimeway.tiles.grid import TILE_SIZE_PT, Bounds, Tile, get_coverage, get_metres_per_point
+from chimeway.tiles.labels.classes import MAX_LABEL_ZOOM
+from chimeway.tiles.labels.collisions import CONFLICT_RANGE_PT
 from chimeway.tiles.style import STYLE_VERSION
 from chimeway.tiles.themes import Theme
 
@@ -16,7 +18,7 @@ class TileJob:
     tile: Tile
     theme: Theme
     coverages: dict[int, Bounds]
-    """The coverage of each region that touches the tile, by version id."""
+    """The coverage of each region that can affect the tile, by version id."""
     content_key: str
     """Changes with the style, the theme and each import of those regions."""
 
@@ -33,15 +35,20 @@ class TileJob:
 
 def create_tile_job(tile: Tile, theme: Theme, regions: Sequence[Region]) -> TileJob | None:
     """Return None if `tile` is outside each of `regions`."""
+    vicinity = tile.bounds.expand(
+        (CONFLICT_RANGE_PT + TILE_SIZE_PT) * get_metres_per_point(min(tile.zoom, MAX_LABEL_ZOOM))
+    )
     coverages = {}
     key_parts = [str(STYLE_VERSION), theme.value]
     for region in regions:
         coverage = get_region_coverage(region)
-        if coverage.intersects(tile.bounds):
+        if coverage.intersects(vicinity):
             coverages[region.version_id] = coverage
             key_parts.append(f"{region.version_id}@{region.imported_at.timestamp()}")
+    if not any(coverage.intersects(tile.bounds) for coverage in coverages.values()):
+        return None
     content_key = hashlib.blake2s(" ".join(key_parts).encode(), digest_size=8).hexdigest()
-    return TileJob(tile, theme, coverages, content_key) if coverages else None
+    return TileJob(tile, theme, coverages, content_key)
 
 
 def get_region_coverage(region: Region) -> Bounds:

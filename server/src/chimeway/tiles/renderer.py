@@ -3,14 +3,15 @@
 import numpy as np
 import skia
 from PIL import Image
-from sqlmodel import Session
 
-from chimeway.database import get_engine
-from chimeway.tiles.feature_painter import OPAQUE, FeaturePainter
+from chimeway.database import create_session
+from chimeway.tiles.feature_painter import FeaturePainter
 from chimeway.tiles.grid import TILE_SIZE_PT, TILE_SIZE_PX
 from chimeway.tiles.job import TileJob
+from chimeway.tiles.labels.painter import paint_label
+from chimeway.tiles.paints import OPAQUE
 from chimeway.tiles.png import encode_png
-from chimeway.tiles.queries import load_features
+from chimeway.tiles.queries import load_features, load_labels
 from chimeway.tiles.themes import THEME_COLORS
 
 PIXEL_RATIO = TILE_SIZE_PX / TILE_SIZE_PT
@@ -18,8 +19,9 @@ PIXEL_RATIO = TILE_SIZE_PX / TILE_SIZE_PT
 
 def render_tile(job: TileJob) -> bytes:
     """Return the PNG. It is transparent outside the regions, where the app's default map shows through."""
-    with Session(get_engine()) as session:
+    with create_session() as session:
         features = load_features(session, job.tile, list(job.coverages))
+        labels = load_labels(session, job.tile, list(job.coverages))
 
     colors = THEME_COLORS[job.theme]
     pixels = np.zeros((TILE_SIZE_PX, TILE_SIZE_PX, 4), dtype=np.uint8)
@@ -29,6 +31,8 @@ def render_tile(job: TileJob) -> bytes:
         canvas.clipPath(_build_coverage_path(job))
         canvas.drawColor(OPAQUE | colors["land"])
         FeaturePainter(canvas, job.tile, colors, features).paint()
+    for label in labels:
+        paint_label(canvas, job.tile, colors, label)
     return encode_png(Image.fromarray(pixels), job.theme)
 
 

@@ -6,7 +6,7 @@ import numpy as np
 
 from chimeway.tiles.grid import MAX_ZOOM
 
-STYLE_VERSION = 1
+STYLE_VERSION = 2
 """Part of each tile's cache key and ETag. Increment it when a change alters the rendered image."""
 
 BRIDGE_MIN_ZOOM = 14

@@ -17,7 +17,7 @@ class LabelClass(NamedTuple):
     size_pt: float
     color: str
     weight: str = "Medium"
-    padding_pt: float = 6
+    padding_pt: float = 4
     symbol: str | None = None
 
     def get_size_pt(self, zoom: int) -> float:
@@ -27,23 +27,23 @@ class LabelClass(NamedTuple):
 
 # In priority order: a label is dropped where it would collide with one of an earlier class.
 LABEL_CLASSES = {
-    "city": LabelClass(4, 13, 14, "place_text", "Bold", padding_pt=10),
-    "town": LabelClass(8, 14, 11.5, "place_text", padding_pt=12),
-    "suburb": LabelClass(11, 14, 10.5, "district_text", padding_pt=14),
-    "village": LabelClass(11, 15, 10.5, "place_text", padding_pt=12),
-    "island": LabelClass(8, 15, 10.5, "district_text", "MediumItalic", padding_pt=10),
+    "city": LabelClass(4, 13, 14, "place_text", "Bold", padding_pt=8),
+    "town": LabelClass(8, 14, 11.5, "place_text", padding_pt=10),
+    "suburb": LabelClass(11, 14, 10.5, "district_text", padding_pt=12),
+    "village": LabelClass(11, 15, 10.5, "place_text", padding_pt=10),
+    "island": LabelClass(8, 15, 10.5, "district_text", "MediumItalic", padding_pt=8),
     "station": LabelClass(14, 18, 10, "station_text", symbol="station"),
-    "quarter": LabelClass(14, 15, 11, "district_text", padding_pt=14),
+    "quarter": LabelClass(14, 15, 11, "district_text", padding_pt=12),
     "lake": LabelClass(9, 18, 9.5, "water_text", "MediumItalic"),
-    "park": LabelClass(12, 18, 9.5, "park_text", padding_pt=8),
+    "park": LabelClass(12, 18, 9.5, "park_text", padding_pt=6),
     "river": LabelClass(13, 18, 10, "water_text", "MediumItalic"),
     "main_road": LabelClass(14, 18, 10, "road_text"),
     "metro_station": LabelClass(15, 18, 10, "station_text", symbol="station"),
     "street": LabelClass(15, 18, 10, "road_text"),
     "cycleway": LabelClass(15, 18, 9.5, "park_text"),
     "canal": LabelClass(15, 18, 10, "water_text", "MediumItalic"),
-    "hamlet": LabelClass(14, 16, 10, "district_text", padding_pt=14),
-    "landmark": LabelClass(16, 18, 9.5, "district_text", padding_pt=10, symbol="dot"),
+    "hamlet": LabelClass(14, 16, 10, "district_text", padding_pt=12),
+    "landmark": LabelClass(16, 18, 9.5, "district_text", padding_pt=8, symbol="dot"),
     "bicycle_shop": LabelClass(17, 18, 9.5, "park_text", symbol="bicycle"),
     "path": LabelClass(17, 18, 10, "road_text"),
 }

@@ -1,0 +1,47 @@
+"""Finds the stretches of lines that are long and straight enough to carry text."""
+
+import numpy as np
+import shapely
+from numpy.typing import NDArray
+
+from chimeway.tiles.grid import FloatArray
+from chimeway.tiles.polygons import GeometryArray
+
+SAMPLE_COUNT = 7
+MAX_TURN_RAD = np.radians(24)
+MAX_TOTAL_TURN_RAD = np.radians(50)
+STRAIGHT_TOTAL_TURN_RAD = np.radians(15)
+
+
+def find_stretches(
+    lines: GeometryArray, widths_m: FloatArray, step_m: float
+) -> tuple[NDArray[np.int64], FloatArray]:
+    """Return line indices and west-to-east polylines of shape (count, SAMPLE_COUNT, 2).
+
+    A line's stretches are `step_m` apart and `widths_m[index]` long. Straight and central ones come first.
+    """
+    coordinates, coordinate_lines = shapely.get_coordinates(lines, return_index=True)
+    # All lines are laid end to end on one distance axis, so that one interpolation serves them all.
+    steps = np.linalg.norm(np.diff(coordinates, axis=0), axis=1)
+    distances = np.concatenate([[0], np.cumsum(np.where(np.diff(coordinate_lines) == 0, steps, 1))])
+    starts = distances[np.searchsorted(coordinate_lines, np.arange(len(lines)))]
+    lengths = shapely.length(lines)
+
+    side_counts = np.floor((lengths - widths_m) / 2 / step_m).astype(np.int64)
+    counts = np.maximum(2 * side_counts + 1, 0)
+    indices = np.repeat(np.arange(len(lines)), counts)
+    offsets = np.arange(len(indices)) - (np.cumsum(counts) - counts + side_counts)[indices]
+    centers = (starts + lengths / 2)[indices] + offsets * step_m
+    samples = centers[:, None] + widths_m[indices, None] * np.linspace(-0.5, 0.5, SAMPLE_COUNT)
+    points = np.interp(samples, distances, coordinates[:, 0] + 1j * coordinates[:, 1])
+
+    segments = np.diff(points)
+    turns = np.abs(np.angle(segments[:, 1:] * segments[:, :-1].conj()))
+    total_turns = turns.sum(axis=1)
+    is_readable = (turns.max(axis=1) < MAX_TURN_RAD) & (total_turns < MAX_TOTAL_TURN_RAD)
+    order = np.lexsort((np.abs(offsets), total_turns > STRAIGHT_TOTAL_TURN_RAD, indices))
+    order = order[is_readable[order]]
+
+    points = points[order]
+    points = np.where(points[:, :1].real > points[:, -1:].real, points[:, ::-1], points)
+    return indices[order], np.stack([points.real, points.imag], axis=-1)
