@@ -1,5 +1,6 @@
 """The disk cache of rendered tiles, shared by the API's processes and the Celery workers."""
 
+import logging
 import os
 import uuid
 from contextlib import suppress
@@ -12,10 +13,26 @@ from chimeway.settings import get_settings
 from chimeway.tiles.job import TileJob
 from chimeway.tiles.renderer import render_tile
 
+logger = logging.getLogger(__name__)
+
 PRUNED_SIZE_RATIO = 0.8
 """Pruning leaves this share of the limit, so that the tiles written before the next pruning still fit."""
 PRUNE_INTERVAL_RATIO = 0.02
-"""A process prunes each time that it has written this share of the limit."""
+
+
+class PruneSchedule:
+    """Makes pruning due at a writer's first tile, and then after each PRUNE_INTERVAL_RATIO of the limit."""
+
+    def __init__(self) -> None:
+        self._remaining_size = 0.0
+
+    def record_write(self, size: int) -> bool:
+        """Return whether pruning is due."""
+        self._remaining_size -= size
+        if self._remaining_size > 0:
+            return False
+        self._remaining_size = PRUNE_INTERVAL_RATIO * _get_size_limit()
+        return True
 
 
 async def read_cached_tile(job: TileJob) -> bytes | None:
@@ -28,18 +45,24 @@ async def read_cached_tile(job: TileJob) -> bytes | None:
 
 def render_into_cache(job: TileJob) -> bytes:
     content = render_tile(job)
-    write_atomically(job.cache_path, content)
+    try:
+        _write_atomically(job.cache_path, content)
+    except OSError as error:
+        logger.warning("A tile was rendered but not cached: %s", error.strerror)
     return content
 
 
-def write_atomically(path: Path, content: bytes) -> None:
+def _write_atomically(path: Path, content: bytes) -> None:
     temporary_path = path.with_suffix(f".{uuid.uuid4().hex}.tmp")
     path.parent.mkdir(parents=True, exist_ok=True)
-    temporary_path.write_bytes(content)
-    temporary_path.replace(path)
+    try:
+        temporary_path.write_bytes(content)
+        temporary_path.replace(path)
+    finally:
+        temporary_path.unlink(missing_ok=True)
 
 
-def get_size_limit() -> int:
+def _get_size_limit() -> int:
     return get_settings().tile_cache_size_mb * 1024**2
 
 
@@ -51,7 +74,7 @@ def prune_cache() -> None:
         for path in get_version_directory(0).parent.glob("*/tiles/*/*/*/*"):
             with suppress(FileNotFoundError):
                 files.append((path.stat(), path))
-    excess_size = sum(status.st_size for status, _ in files) - PRUNED_SIZE_RATIO * get_size_limit()
+    excess_size = sum(status.st_size for status, _ in files) - PRUNED_SIZE_RATIO * _get_size_limit()
     for status, path in sorted(files, key=lambda file: max(file[0].st_atime, file[0].st_mtime)):
         if excess_size <= 0:
             break

@@ -9,7 +9,7 @@ from typing import NamedTuple
 
 import osmium
 import shapely
-from osmium.osm import Node, Relation, Way
+from osmium.osm import Node, Relation, TagList, Way
 
 from chimeway.tiles import layers
 from chimeway.tiles.labels import classes as label_classes
@@ -59,7 +59,8 @@ class ExtractReader:
             if isinstance(relation, Relation):
                 self._read_relation(relation)
 
-        node_filter = osmium.filter.KeyFilter(*label_classes.POINT_LABEL_CLASSES).enable_for(osmium.osm.NODE)
+        node_filter = osmium.filter.KeyFilter(*label_classes.POINT_LABEL_CLASSES)
+        node_filter.enable_for(osmium.osm.NODE)
         processor = osmium.FileProcessor(self._extract_path, osmium.osm.NODE | osmium.osm.WAY)
         for osm_object in processor.with_locations().with_filter(node_filter):
             if isinstance(osm_object, Way):
@@ -76,7 +77,7 @@ class ExtractReader:
         layer = layers.classify_area(relation.tags)
         if layer is None and len(relation.tags) > 1:
             return
-        label_class = label_classes.classify_area_label(layer, relation.tags) if layer else None
+        label_class = label_classes.classify_area_label(layer, relation.tags)
         multipolygon = Multipolygon(layer, label_class, label_classes.get_label_text(relation.tags))
         self._multipolygons.append(multipolygon)
         for member in relation.members:
@@ -94,7 +95,8 @@ class ExtractReader:
     def _read_way(self, way: Way) -> Iterator[Feature]:
         tags = way.tags
         lines = self._read_lines(way)
-        area_layer = layers.classify_area(tags) if len(way.nodes) > 3 and way.is_closed() else None
+        is_ring = len(way.nodes) > 3 and way.is_closed()
+        area_layer = layers.classify_area(tags) if is_ring else None
         is_drawn_by_relation = False
         for multipolygon, role in self._memberships.get(way.id, ()):
             multipolygon.member_lines.extend(lines)
@@ -105,21 +107,27 @@ class ExtractReader:
             self.coastlines.extend(lines)
 
         text = label_classes.get_label_text(tags)
-        if area_layer and lines:
-            wkb = lines[0] if len(lines) == 1 else assemble_multipolygon(lines)
-            if wkb and text:
-                self._add_name(label_classes.classify_area_label(area_layer, tags), text, wkb, is_area=True)
-            if wkb and not is_drawn_by_relation:
-                yield Feature(area_layer, 0, True, wkb)
-        elif layer := layers.classify_line(tags):
-            level = layers.get_level(tags)
-            marking = layers.classify_cycle_marking(layer, tags)
-            for wkb in lines:
-                yield Feature(layer, level, False, wkb)
-                if marking:
-                    yield Feature(marking, level, False, wkb)
-                if level >= 0:
-                    self._add_name(label_classes.LINE_LABEL_CLASSES.get(layer.name), text, wkb, is_area=False)
+        if area_layer is None and (line_layer := layers.classify_line(tags)):
+            yield from self._read_line_features(line_layer, tags, text, lines)
+        elif is_ring and (outline := lines[0] if len(lines) == 1 else assemble_multipolygon(lines)):
+            if text:
+                self._add_name(
+                    label_classes.classify_area_label(area_layer, tags), text, outline, is_area=True
+                )
+            if area_layer and not is_drawn_by_relation:
+                yield Feature(area_layer, 0, True, outline)
+
+    def _read_line_features(
+        self, layer: Layer, tags: TagList, text: str | None, lines: list[bytes]
+    ) -> Iterator[Feature]:
+        level = layers.get_level(tags)
+        marking = layers.classify_cycle_marking(layer, tags)
+        for wkb in lines:
+            yield Feature(layer, level, False, wkb)
+            if marking:
+                yield Feature(marking, level, False, wkb)
+            if level >= 0:
+                self._add_name(label_classes.LINE_LABEL_CLASSES.get(layer.name), text, wkb, is_area=False)
 
     def _read_lines(self, way: Way) -> list[bytes]:
         """Return the way as one line, or as one line per run of nodes that the extract holds."""

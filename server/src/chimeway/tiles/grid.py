@@ -65,7 +65,8 @@ class Tile(NamedTuple):
     def to_points(self, coordinates: FloatArray) -> FloatArray:
         """Convert Mercator `coordinates` to points from the tile's top left corner."""
         west, _, _, north = self.bounds
-        return (coordinates - np.array([west, north])) * np.array([1, -1]) / get_metres_per_point(self.zoom)
+        scale = 1 / get_metres_per_point(self.zoom)
+        return np.column_stack([(coordinates[:, 0] - west) * scale, (north - coordinates[:, 1]) * scale])
 
 
 def get_metres_per_point(zoom: int) -> float:
@@ -75,7 +76,7 @@ def get_metres_per_point(zoom: int) -> float:
 def project_coordinates(lon_lat: FloatArray) -> FloatArray:
     longitudes = np.radians(lon_lat[:, 0])
     latitudes = np.radians(np.clip(lon_lat[:, 1], -MAX_LATITUDE, MAX_LATITUDE))
-    return EARTH_RADIUS_M * np.column_stack([longitudes, np.arcsinh(np.tan(latitudes))])
+    return np.column_stack([EARTH_RADIUS_M * longitudes, EARTH_RADIUS_M * np.arcsinh(np.tan(latitudes))])
 
 
 def get_coverage(bbox: tuple[float, float, float, float]) -> Bounds:

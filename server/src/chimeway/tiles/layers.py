@@ -12,10 +12,10 @@ class Layer(NamedTuple):
 
 SEA = Layer("sea", 0)
 WATER = Layer("water", 0)
-BUILDING = Layer("building", 14)
+BUILDING = Layer("building", 15)
 PLAZA = Layer("plaza", 15)
 CYCLEWAY = Layer("cycleway", 12)
-SHARED_PATH = Layer("shared_path", 14)
+SHARED_PATH = Layer("shared_path", 15)
 
 AREA_LAYERS: dict[str, dict[str, Layer]] = {
     "natural": {
@@ -42,7 +42,12 @@ AREA_LAYERS: dict[str, dict[str, Layer]] = {
         **dict.fromkeys(["residential", "commercial", "retail"], Layer("built_up", 0)),
         **dict.fromkeys(["industrial", "railway", "port", "quarry"], Layer("industrial", 10)),
     },
-    "amenity": {"grave_yard": Layer("park", 13), "parking": Layer("industrial", 16)},
+    "amenity": {
+        **dict.fromkeys(["hospital", "university", "college"], Layer("campus", 13)),
+        "school": Layer("campus", 15),
+        "grave_yard": Layer("park", 13),
+        "parking": Layer("industrial", 16),
+    },
     "tourism": {"zoo": Layer("park", 11)},
     "aeroway": {"aerodrome": Layer("industrial", 9)},
     "man_made": dict.fromkeys(["pier", "breakwater", "bridge"], Layer("deck", 14)),
@@ -66,7 +71,7 @@ ROAD_LAYERS = {
     "pedestrian": Layer("pedestrian", 14),
     "busway": Layer("service", 14),
     "service": Layer("service", 15),
-    "track": Layer("track", 14),
+    "track": Layer("track", 13),
     "cycleway": CYCLEWAY,
     "path": Layer("footway", 15),
     "footway": Layer("footway", 16),
@@ -123,7 +128,7 @@ def classify_cycle_marking(road: Layer, tags: TagList) -> Layer | None:
     if "yes" in (tags.get("bicycle_road"), tags.get("cyclestreet")):
         return Layer("cycle_street", 12)
     if any(tags.get(key) in CYCLE_LANE_VALUES for key in CYCLE_LANE_KEYS):
-        return Layer(f"{road.name}_cycle_lane", 14)
+        return Layer(f"{road.name}_cycle_lane", 15)
     return None
 
 

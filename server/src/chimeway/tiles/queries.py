@@ -61,9 +61,8 @@ def _select_parts(wkbs: list[bytes], bounds: Bounds) -> GeometryArray:
     """Return the parts that may touch `bounds`, unclipped so that dashes line up across tiles."""
     parts = shapely.get_parts(shapely.from_wkb(np.array(wkbs, dtype=object)))
     west, south, east, north = shapely.bounds(parts).T
-    return parts[
-        (west < bounds.east) & (east > bounds.west) & (south < bounds.north) & (north > bounds.south)
-    ]
+    is_near = (west < bounds.east) & (east > bounds.west) & (south < bounds.north) & (north > bounds.south)
+    return np.compress(is_near, parts)
 
 
 def _make_envelope(bounds: Bounds) -> ColumnElement[bytes]:

@@ -12,6 +12,7 @@ from concurrent.futures.process import BrokenProcessPool
 from chimeway.errors import ApiError
 from chimeway.tiles import cache
 from chimeway.tiles.job import TileJob
+from chimeway.tiles.renderer import warm_up_renderer
 
 MAX_PENDING_COUNT = 512
 PROCESS_NICENESS = 5
@@ -23,7 +24,7 @@ class RenderPool:
         self._executor = self._create_executor()
         self._slots = asyncio.Semaphore(process_count)
         self._pending_count = 0
-        self._size_until_pruning = 0.0
+        self._prune_schedule = cache.PruneSchedule()
 
     async def render_tile(self, job: TileJob, is_cancelled: Callable[[], Awaitable[bool]]) -> bytes:
         """Render and cache `job` when a process is free, unless its client has left by then."""
@@ -49,15 +50,17 @@ class RenderPool:
             if executor is self._executor:
                 self._executor = self._create_executor()
             raise _create_unavailable_error("A tile render process exited unexpectedly.") from error
-        self._size_until_pruning -= len(content)
-        if self._size_until_pruning <= 0:
-            self._size_until_pruning = cache.PRUNE_INTERVAL_RATIO * cache.get_size_limit()
+        if self._prune_schedule.record_write(len(content)):
             self._executor.submit(cache.prune_cache)
         return content
 
     def _create_executor(self) -> ProcessPoolExecutor:
         context = multiprocessing.get_context("spawn")
-        return ProcessPoolExecutor(self._process_count, context, initializer=_initialize_process)
+        executor = ProcessPoolExecutor(self._process_count, context, initializer=_initialize_process)
+        # The executor starts a process per submission. Starting them now spares the first tiles that delay.
+        for _ in range(self._process_count):
+            executor.submit(warm_up_renderer)
+        return executor
 
 
 def _create_unavailable_error(message: str) -> ApiError:

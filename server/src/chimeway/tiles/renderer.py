@@ -6,13 +6,13 @@ from PIL import Image
 
 from chimeway.database import create_session
 from chimeway.tiles.feature_painter import FeaturePainter
-from chimeway.tiles.grid import TILE_SIZE_PT, TILE_SIZE_PX
+from chimeway.tiles.grid import TILE_SIZE_PT, TILE_SIZE_PX, Tile
 from chimeway.tiles.job import TileJob
 from chimeway.tiles.labels.painter import paint_label
 from chimeway.tiles.paints import OPAQUE
 from chimeway.tiles.png import encode_png
 from chimeway.tiles.queries import load_features, load_labels
-from chimeway.tiles.themes import THEME_COLORS
+from chimeway.tiles.themes import THEME_COLORS, Theme
 
 PIXEL_RATIO = TILE_SIZE_PX / TILE_SIZE_PT
 
@@ -34,6 +34,12 @@ def render_tile(job: TileJob) -> bytes:
     for label in labels:
         paint_label(canvas, job.tile, colors, label)
     return encode_png(Image.fromarray(pixels), job.theme)
+
+
+def warm_up_renderer() -> None:
+    """Connect to the database, and build the queries and palettes, by rendering a tile of no region."""
+    for theme in Theme:
+        render_tile(TileJob(Tile(0, 0, 0), theme, coverages={}, content_key=""))
 
 
 def _build_coverage_path(job: TileJob) -> skia.Path:

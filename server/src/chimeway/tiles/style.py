@@ -6,7 +6,7 @@ import numpy as np
 
 from chimeway.tiles.grid import MAX_ZOOM
 
-STYLE_VERSION = 2
+STYLE_VERSION = 3
 """Part of each tile's cache key and ETag. Increment it when a change alters the rendered image."""
 
 BRIDGE_MIN_ZOOM = 14
@@ -44,12 +44,13 @@ TERTIARY_WIDTHS = {11: 0.8, 13: 2.2, 14: 3.6, 15: 5.6, 16: 8.5, 17: 13, 19: 34}
 SECONDARY_WIDTHS = {10: 0.8, 12: 1.8, 14: 4, 15: 6, 16: 9, 17: 14, 19: 38}
 PRIMARY_WIDTHS = {8: 0.7, 10: 1.2, 12: 2.2, 14: 4.4, 15: 6.6, 16: 10, 17: 15, 19: 42}
 LINK_WIDTHS = {12: 0.7, 14: 2.2, 16: 6, 17: 9, 19: 26}
-CYCLEWAY_WIDTHS = {12: 0.55, 13: 0.75, 14: 1.1, 15: 1.5, 16: 2, 17: 2.6, 19: 5}
+CYCLEWAY_WIDTHS = {12: 0.65, 13: 0.9, 14: 1.2, 15: 1.5, 16: 2, 17: 2.6, 19: 5}
 
 GROUND = (
-    Fill("built_up", "built_up", max_zoom=13),
+    Fill("built_up", "built_up", max_zoom=14),
     Fill("farmland", "farmland"),
     Fill("industrial", "industrial"),
+    Fill("campus", "campus"),
     Fill("grass", "grass"),
     Fill("park", "park"),
     Fill("wood", "wood"),
@@ -74,7 +75,7 @@ def _widen(widths: Widths) -> Widths:
     """Return the width of a road plus a cycle lane on each side."""
     return {
         zoom: interpolate_width(widths, zoom) + 1.3 * interpolate_width(CYCLEWAY_WIDTHS, zoom)
-        for zoom in range(14, MAX_ZOOM + 1)
+        for zoom in range(15, MAX_ZOOM + 1)
     }
 
 
@@ -83,7 +84,7 @@ NETWORK = (
     Stroke("sidewalk", "plaza", {18: 2.5, 19: 4}),
     Stroke("footway", "footway", {15: 0.6, 17: 1, 19: 1.6}, dashes_pt=(2.5, 2)),
     Stroke("steps", "footway", {16: 2.2, 19: 7}, dashes_pt=(1, 1.2)),
-    Stroke("track", "footway", {14: 0.6, 17: 1.4, 19: 2.4}, dashes_pt=(5, 2)),
+    Stroke("track", "footway", {13: 0.4, 17: 1.4, 19: 2.4}, dashes_pt=(5, 2)),
     Stroke("street_cycle_lane", "cycle_lane", _widen(STREET_WIDTHS)),
     Stroke("tertiary_cycle_lane", "cycle_lane", _widen(TERTIARY_WIDTHS)),
     Stroke("secondary_cycle_lane", "cycle_lane", _widen(SECONDARY_WIDTHS)),
@@ -102,7 +103,7 @@ NETWORK = (
     Stroke("tram", "tram", {15: 0.6, 19: 1.6}),
     Stroke("rail", "rail", {10: 0.5, 14: 0.7, 16: 1, 19: 2}),
     Stroke("rail", "rail", {16: 3, 19: 7}, dashes_pt=(0.8, 9), min_zoom=16),
-    Stroke("shared_path", "distant_cycleway", {14: 0.8, 17: 1.7, 19: 3}, dashes_pt=(3.5, 2)),
+    Stroke("shared_path", "distant_cycleway", {15: 1, 17: 1.7, 19: 3}, dashes_pt=(3.5, 2)),
     Stroke("cycle_street", "distant_cycleway", CYCLEWAY_WIDTHS, max_zoom=14),
     Stroke("cycle_street", "cycle_lane", {15: 2.8, 16: 4.6, 17: 7.5, 19: 21}, min_zoom=15),
     Stroke("cycleway", "distant_cycleway", CYCLEWAY_WIDTHS, max_zoom=14),

@@ -1,7 +1,7 @@
 """Background work for tiles."""
 
 from chimeway.regions.catalog import clear_region_cache, list_regions
-from chimeway.tiles.cache import prune_cache, render_into_cache
+from chimeway.tiles.cache import PruneSchedule, prune_cache, render_into_cache
 from chimeway.tiles.grid import iterate_tiles
 from chimeway.tiles.job import create_tile_job, get_region_coverage
 from chimeway.tiles.themes import Theme
@@ -19,6 +19,7 @@ def prerender_tiles(version_id: int) -> None:
     region = next((region for region in list_regions() if region.version_id == version_id), None)
     if region is None:
         return
+    prune_schedule = PruneSchedule()
     for zoom in range(MAX_PRERENDER_ZOOM + 1):
         tiles = list(iterate_tiles(get_region_coverage(region), zoom))
         if len(tiles) > MAX_PRERENDER_TILE_COUNT:
@@ -26,6 +27,5 @@ def prerender_tiles(version_id: int) -> None:
         for job in (create_tile_job(tile, theme, list_regions()) for theme in Theme for tile in tiles):
             if job is None or version_id not in job.coverages:
                 return
-            if not job.cache_path.exists():
-                render_into_cache(job)
-        prune_cache()
+            if not job.cache_path.exists() and prune_schedule.record_write(len(render_into_cache(job))):
+                prune_cache()

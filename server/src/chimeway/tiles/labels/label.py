@@ -2,6 +2,7 @@
 
 import math
 import textwrap
+from functools import lru_cache
 from typing import NamedTuple
 
 import shapely
@@ -40,9 +41,7 @@ class Label(NamedTuple):
 
     def lay_out_rows(self) -> list[TextRow]:
         """Wrap a point label into balanced rows, centred on the anchor or hanging below its symbol."""
-        row_count = math.ceil(len(self.text) / WRAP_LENGTH)
-        row_length = max(WRAP_LENGTH, math.ceil(len(self.text) / row_count) + 4)
-        rows = textwrap.wrap(self.text, row_length, break_long_words=False)
+        rows = _wrap_text(self.text)
         row_height_pt = LINE_HEIGHT_EM * self.size_pt
         top_pt = SYMBOL_RADIUS_PT if self.style.symbol else -row_height_pt * len(rows) / 2
         return [
@@ -63,3 +62,14 @@ class Label(NamedTuple):
         x, y = self.geometry.x, self.geometry.y
         south, north = y - bottom_pt * metres_per_point, y - top_pt * metres_per_point
         return shapely.box(x - half_width_m, south, x + half_width_m, north), 0
+
+
+@lru_cache(maxsize=4096)
+def _wrap_text(text: str) -> list[str]:
+    """Break `text` at spaces into one row per WRAP_LENGTH characters, keeping the longest row shortest."""
+    row_count = math.ceil(len(text) / WRAP_LENGTH)
+    attempts = (
+        textwrap.wrap(text, row_length, break_long_words=False, break_on_hyphens=False)
+        for row_length in range(len(text) // row_count, len(text) + 1)
+    )
+    return next(rows for rows in attempts if len(rows) <= row_count)

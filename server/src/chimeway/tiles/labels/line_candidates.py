@@ -8,6 +8,8 @@ from chimeway.tiles.grid import FloatArray
 from chimeway.tiles.polygons import GeometryArray
 
 SAMPLE_COUNT = 7
+MIN_LENGTH_RATIO = 0.8
+"""A line of at least this share of its text's width is extended at both ends to carry it."""
 MAX_TURN_RAD = np.radians(24)
 MAX_TOTAL_TURN_RAD = np.radians(50)
 STRAIGHT_TOTAL_TURN_RAD = np.radians(15)
@@ -27,12 +29,13 @@ def find_stretches(
     starts = distances[np.searchsorted(coordinate_lines, np.arange(len(lines)))]
     lengths = shapely.length(lines)
 
-    side_counts = np.floor((lengths - widths_m) / 2 / step_m).astype(np.int64)
-    counts = np.maximum(2 * side_counts + 1, 0)
+    spans = np.minimum(widths_m, lengths)
+    side_counts = np.floor((lengths - spans) / 2 / step_m).astype(np.int64)
+    counts = (2 * side_counts + 1) * (spans >= MIN_LENGTH_RATIO * widths_m)
     indices = np.repeat(np.arange(len(lines)), counts)
     offsets = np.arange(len(indices)) - (np.cumsum(counts) - counts + side_counts)[indices]
     centers = (starts + lengths / 2)[indices] + offsets * step_m
-    samples = centers[:, None] + widths_m[indices, None] * np.linspace(-0.5, 0.5, SAMPLE_COUNT)
+    samples = centers[:, None] + spans[indices, None] * np.linspace(-0.5, 0.5, SAMPLE_COUNT)
     points = np.interp(samples, distances, coordinates[:, 0] + 1j * coordinates[:, 1])
 
     segments = np.diff(points)
@@ -42,6 +45,9 @@ def find_stretches(
     order = np.lexsort((np.abs(offsets), total_turns > STRAIGHT_TOTAL_TURN_RAD, indices))
     order = order[is_readable[order]]
 
-    points = points[order]
+    indices, points, segments = indices[order], points[order], segments[order]
+    overhangs = (widths_m[indices] - np.abs(segments).sum(axis=1)) / 2
+    points[:, 0] -= overhangs * np.exp(1j * np.angle(segments[:, 0]))
+    points[:, -1] += overhangs * np.exp(1j * np.angle(segments[:, -1]))
     points = np.where(points[:, :1].real > points[:, -1:].real, points[:, ::-1], points)
-    return indices[order], np.stack([points.real, points.imag], axis=-1)
+    return indices, np.stack([points.real, points.imag], axis=-1)

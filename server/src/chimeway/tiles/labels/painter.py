@@ -27,12 +27,13 @@ def paint_label(canvas: skia.Canvas, tile: Tile, colors: dict[str, int], label: 
     else:
         path = _outline_along_line(label, points)
     color = colors[label.style.color]
-    canvas.drawPath(path, create_stroke_paint(colors["halo"], 2 * HALO_WIDTH_PT))
+    halo_color = colors["water_halo" if label.style.color == "water_text" else "halo"]
+    canvas.drawPath(path, create_stroke_paint(halo_color, 2 * HALO_WIDTH_PT))
     canvas.drawPath(path, create_fill_paint(color))
     if label.style.symbol:
         with skia.AutoCanvasRestore(canvas):
             canvas.translate(*points[0].round().tolist())
-            SYMBOL_PAINTERS[label.style.symbol](canvas, color, colors["halo"])
+            SYMBOL_PAINTERS[label.style.symbol](canvas, color, halo_color)
 
 
 def _outline_rows(label: Label, anchor_x: float, anchor_y: float) -> skia.Path:
@@ -88,4 +89,5 @@ def _add_glyph(
 def _load_outline(face: Face, glyph_id: int) -> skia.Path:
     font = skia.Font(face.typeface, OUTLINE_EM_SIZE)
     font.setHinting(skia.FontHinting.kNone)
+    font.setEmbolden(face.typeface.fontStyle().weight() < skia.FontStyle.kMedium_Weight)
     return font.getPath(glyph_id) or skia.Path()

@@ -18,7 +18,8 @@ from chimeway.tiles.labels.text import shape_text
 from chimeway.tiles.polygons import load_geometries
 
 MIN_AREA_RADIUS_PT = 13
-"""An area is labelled from the zoom at which a circle of this radius fits into it."""
+MAX_WIDTH_PER_RADIUS = 4
+"""An area is labelled once the largest circle inside it is large enough, absolutely and for its text."""
 LINE_STEP_PT = 20
 MIN_LINE_STEP_M = 60
 LINE_BATCH_SIZE = 2000
@@ -100,9 +101,11 @@ def _iterate_candidates(
 
 def _iterate_point_candidates(points: list[NamedPoint], label_class: str, zoom: int) -> Iterator[Label]:
     for point in points:
-        if point.radius_m >= MIN_AREA_RADIUS_PT * get_metres_per_point(zoom):
+        radius_pt = point.radius_m / get_metres_per_point(zoom)
+        if radius_pt >= MIN_AREA_RADIUS_PT:
             label = Label(zoom, label_class, point.text, point.anchor)
-            if all(0 < row.text.width * label.size_pt <= MAX_WIDTH_PT for row in label.lay_out_rows()):
+            max_width_pt = min(MAX_WIDTH_PT, MAX_WIDTH_PER_RADIUS * radius_pt)
+            if all(0 < row.text.width * label.size_pt <= max_width_pt for row in label.lay_out_rows()):
                 yield label
 
 

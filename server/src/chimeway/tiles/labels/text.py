@@ -89,7 +89,9 @@ def _find_face(character: str, weight: str) -> Face:
 
 @cache
 def _load_roboto(weight: str) -> Face:
-    return _create_face(skia.Typeface.MakeFromFile(font_roboto.font_files[f"Roboto{weight}"]))
+    # This font manager reads the file without scanning the system's fonts.
+    typeface = skia.FontMgr.New_Custom_Empty().makeFromFile(font_roboto.font_files[f"Roboto{weight}"])
+    return _create_face(typeface)
 
 
 @cache
