@@ -13,6 +13,8 @@ class Settings(BaseSettings):
     database_url: str = "postgresql:///chimeway"
     redis_url: str = "redis://localhost:6379"
     data_directory: Path = Path(__file__).parents[2] / "data"
+    # In a straight line.
+    max_route_distance_km: PositiveFloat = 200
     tile_cache_size_mb: int = 2048
     tile_render_process_count: int = 3
 
