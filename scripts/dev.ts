@@ -85,19 +85,18 @@ function createScratchEnvironment(): Record<string, string> {
 }
 
 function createServerEnvironment(): NodeJS.ProcessEnv {
-  const { CORS_ORIGINS, DATA_DIRECTORY, INIT_CWD } = process.env;
   const previewOrigins = ['localhost', LOOPBACK_ADDRESS].map(
     (host) => `http://${host}:${getPort('APP_PORT')}`,
   );
   return {
     ...process.env,
     ENVIRONMENT: 'development',
-    CORS_ORIGINS: CORS_ORIGINS ?? JSON.stringify(previewOrigins),
+    CORS_ORIGINS: process.env.CORS_ORIGINS ?? JSON.stringify(previewOrigins),
     SMTP_PORT: String(getPort('SMTP_PORT')),
     PYTHONUNBUFFERED: '1',
     DATA_DIRECTORY: path.resolve(
-      INIT_CWD ?? '.',
-      DATA_DIRECTORY ?? path.join(SERVER_DIRECTORY, 'data'),
+      process.env.INIT_CWD ?? '.',
+      process.env.DATA_DIRECTORY ?? path.join(SERVER_DIRECTORY, 'data'),
     ),
     ...(options.scratch && createScratchEnvironment()),
   };

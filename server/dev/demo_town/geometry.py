@@ -50,6 +50,11 @@ def create_curve(positions: Sequence[Position], step_m: float = 30) -> LineStrin
     return LineString(vertices)
 
 
+def offset_line(line: LineString, left_m: float) -> LineString:
+    [parallel_line] = list_lines(shapely.line_merge(line.offset_curve(left_m)))
+    return parallel_line
+
+
 def measure_box(polygon: Polygon) -> OrientedBox:
     corners = shapely.get_coordinates(shapely.oriented_envelope(polygon))
     short_side, long_side = sorted(np.diff(corners[:3], axis=0), key=lambda side: math.hypot(*side))

@@ -3,7 +3,7 @@
 from random import Random
 
 import numpy as np
-from shapely import Point, Polygon
+from shapely import MultiLineString, Point, Polygon
 
 from dev.demo_town.blocks import Block, Zone
 from dev.demo_town.geometry import (
@@ -94,9 +94,7 @@ def create_paths(site: Polygon, ponds: list[Polygon], tags: Tags, random: Random
 
 def create_large_buildings(site: Polygon, drives: list[Way], random: Random) -> list[Feature]:
     box, center = measure_box(site), site.centroid
-    free_area = site.buffer(-14)
-    for drive in drives:
-        free_area -= drive.line.buffer(8)
+    free_area = site.buffer(-14) - MultiLineString([drive.line for drive in drives]).buffer(8)
     cos, sin = np.cos(box.angle), np.sin(box.angle)
     buildings = []
     for along_m in np.arange(-box.length_m, box.length_m, 62):

@@ -3,7 +3,16 @@
 import shapely
 from shapely import LineString, Point, Polygon
 
-from dev.demo_town.geometry import Feature, Position, Tags, Way, create_curve, list_lines, list_polygons
+from dev.demo_town.geometry import (
+    Feature,
+    Position,
+    Tags,
+    Way,
+    create_curve,
+    list_lines,
+    list_polygons,
+    offset_line,
+)
 
 TOWN_NAME = "Bellford"
 FRAME = shapely.box(-5600, -4600, 5600, 4600)
@@ -98,7 +107,7 @@ def create_main_ways() -> list[Way]:
     ways = [
         Way(RING_ROAD, ring_tags),
         Way(OLD_TOWN_WALL, {"highway": "residential", "name": "Town Walls"}),
-        Way(RAILWAY.offset_curve(RAILWAY_PATH_OFFSET_M), {"highway": "unclassified", "name": "Station Road"}),
+        Way(offset_line(RAILWAY, RAILWAY_PATH_OFFSET_M), {"highway": "unclassified", "name": "Station Road"}),
     ]
     for inner_name, outer_name, tags, positions in RADIAL_ROADS:
         curve = create_curve(positions)
@@ -110,9 +119,9 @@ def create_main_ways() -> list[Way]:
             Way(line, tags | {"name": name}) for line in list_lines(create_curve(positions) - INNER_TOWN)
         ]
     cycleways: list[tuple[str, LineString]] = [
-        ("Riverside Way", RIVER.offset_curve(RIVER_PATH_OFFSET_M)),
-        ("Towpath", RIVER.offset_curve(-RIVER_PATH_OFFSET_M)),
-        ("Railway Path", RAILWAY.offset_curve(-RAILWAY_PATH_OFFSET_M)),
+        ("Riverside Way", offset_line(RIVER, RIVER_PATH_OFFSET_M)),
+        ("Towpath", offset_line(RIVER, -RIVER_PATH_OFFSET_M)),
+        ("Railway Path", offset_line(RAILWAY, -RAILWAY_PATH_OFFSET_M)),
         *((name, create_curve(positions)) for name, positions in GREENWAYS),
     ]
     ways += [
@@ -124,7 +133,7 @@ def create_main_ways() -> list[Way]:
 def create_districts(main_ways: list[Way]) -> list[Polygon]:
     """Return the areas that the main ways enclose."""
     boundaries = [FRAME.boundary, *(way.line for way in main_ways)]
-    edges = shapely.get_parts(shapely.union_all(boundaries, grid_size=0.01))
+    edges = list_lines(shapely.union_all(boundaries, grid_size=0.01))
     districts = list_polygons(shapely.polygonize(edges))
     return [district for district in districts if (district & CORRIDORS).area < district.area / 2]
 

@@ -4,9 +4,11 @@ import itertools
 
 import numpy as np
 import shapely
+from numpy.typing import NDArray
 from scipy.sparse import coo_array
 from scipy.sparse.csgraph import connected_components
 from shapely import LineString, Point, STRtree
+from shapely.geometry.polygon import orient
 
 from dev.demo_town.geometry import Feature, Way, list_lines
 from dev.demo_town.layout import RAILWAY, RING_ROAD, WATER
@@ -22,14 +24,14 @@ def add_roundabouts(ways: list[Way]) -> list[Way]:
         way for way in ways if way.tags["highway"] in MAIN_ROAD_CLASSES and way.tags["name"] != "Ring Road"
     ]
     centers = [shapely.shortest_line(RING_ROAD, road.line).centroid for road in radial_roads]
-    islands = [
-        shapely.orient_polygons(center.buffer(ROUNDABOUT_RADIUS_M, 5), exterior_cw=True) for center in centers
-    ]
+    islands = [center.buffer(ROUNDABOUT_RADIUS_M, 5) for center in centers]
     all_islands = shapely.union_all(islands)
     return [
         *(Way(line, way.tags) for way in ways for line in list_lines(way.line - all_islands)),
         *(
-            Way(LineString(island.exterior), {"highway": "primary", "junction": "roundabout"})
+            Way(
+                LineString(orient(island, sign=-1).exterior), {"highway": "primary", "junction": "roundabout"}
+            )
             for island in islands
         ),
     ]
@@ -56,7 +58,7 @@ def connect_ways(ways: list[Way]) -> list[Way]:
     first, second = tree.query(lines, predicate="crosses")
     crossings = shapely.intersection(lines[first[first < second]], lines[second[first < second]])
     ends = [shapely.get_point(lines, 0), shapely.get_point(lines, -1)]
-    candidates = shapely.points(shapely.get_coordinates(np.concatenate([*ends, crossings])))
+    candidates = list_vertices(np.concatenate([*ends, crossings]))
     candidate_index, neighbour_index = STRtree(candidates).query(candidates, "dwithin", TOUCH_TOLERANCE_M)
     junctions = np.delete(candidates, candidate_index[neighbour_index < candidate_index])
 
@@ -71,9 +73,13 @@ def connect_ways(ways: list[Way]) -> list[Way]:
     ]
 
 
+def list_vertices(geometries: NDArray[np.object_]) -> NDArray[np.object_]:
+    return np.asarray(shapely.points(shapely.get_coordinates(geometries)))
+
+
 def insert_vertices(line: LineString, junctions: list[Point]) -> LineString:
     """Return `line` through `junctions`, which replace the vertices next to them."""
-    vertices = shapely.points(shapely.get_coordinates(line.simplify(0.25)))
+    vertices = list_vertices(np.array([line.simplify(0.25)]))
     is_distant = shapely.distance(vertices, shapely.MultiPoint(junctions)) > 1
     points = np.concatenate([vertices[is_distant], junctions])
     coordinates = shapely.get_coordinates(points[np.argsort(shapely.line_locate_point(line, points))])

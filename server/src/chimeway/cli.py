@@ -16,6 +16,8 @@ from chimeway.schema_setup import DatabaseSetupError, prepare_database
 from chimeway.uvicorn_options import get_uvicorn_options
 
 GRACEFUL_SHUTDOWN_TIMEOUT_S = 10
+# uvicorn kills a worker that does not answer in time. A start on a busy machine exceeds its default of 5 s.
+WORKER_HEALTHCHECK_TIMEOUT_S = 30
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 app.add_typer(region_commands.app, name="region")
@@ -45,6 +47,7 @@ def run_server(
         reload=reload,
         reload_dirs=str(Path(__file__).parent) if reload else None,
         timeout_graceful_shutdown=GRACEFUL_SHUTDOWN_TIMEOUT_S,
+        timeout_worker_healthcheck=WORKER_HEALTHCHECK_TIMEOUT_S,
         **get_uvicorn_options(),
     )
 
