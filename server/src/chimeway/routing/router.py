@@ -1,13 +1,30 @@
-from fastapi import APIRouter
+"""POST /route and POST /route/match."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import APIRouter, FastAPI
+from fastapi.concurrency import run_in_threadpool
 
 from chimeway.routing.schemas import MatchRequest, RouteList, RouteRequest
+from chimeway.routing.service import find_routes
+from chimeway.routing.warm_up import warm_up_routing
 
-router = APIRouter(tags=["routing"])
+
+@asynccontextmanager
+async def run_lifespan(_: FastAPI) -> AsyncIterator[None]:
+    await run_in_threadpool(warm_up_routing)
+    yield
 
 
+router = APIRouter(tags=["routing"], lifespan=run_lifespan)
+
+
+# The handlers are coroutines because FastAPI gives a plain function's result a second thread hop.
 @router.post("/route")
-def plan_routes(request: RouteRequest) -> RouteList:
-    raise NotImplementedError
+async def plan_routes(request: RouteRequest) -> RouteList:
+    """Refusals (422): `outside_coverage`, `no_route` and `max_distance_exceeded`."""
+    return await run_in_threadpool(find_routes, request)
 
 
 @router.post("/route/match")

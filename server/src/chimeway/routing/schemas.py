@@ -19,7 +19,7 @@ Maneuver = Literal[
     "arrive",
 ]
 TravelMode = Literal["ride", "walk", "stairs", "ferry"]
-WayType = Literal["cycleway", "quietStreet", "cycleLane", "mainRoad", "footway", "ferry"]
+WayType = Literal["cycleway", "quietStreet", "cycleLane", "mainRoad", "footway", "ferry", "unknown"]
 
 
 class Origin(Coordinate):

@@ -1,0 +1,23 @@
+"""Array type aliases and index helpers."""
+
+import numpy as np
+from numpy.typing import NDArray
+
+BoolArray = NDArray[np.bool_]
+ByteArray = NDArray[np.uint8]
+Int32Array = NDArray[np.int32]
+Int64Array = NDArray[np.int64]
+Float32Array = NDArray[np.float32]
+Float64Array = NDArray[np.float64]
+IntegerArray = Int32Array | Int64Array
+
+
+def build_offsets(counts: IntegerArray) -> Int64Array:
+    """Return the offsets of consecutive rows with these element counts; row i is offsets[i]:offsets[i + 1]."""
+    return np.concatenate(([0], np.cumsum(counts, dtype=np.int64)))
+
+
+def expand_ranges(starts: IntegerArray, counts: IntegerArray) -> Int64Array:
+    """Return the concatenation of range(start, start + count) for each pair."""
+    offsets = build_offsets(counts)
+    return np.repeat(starts - offsets[:-1], counts) + np.arange(offsets[-1], dtype=np.int64)

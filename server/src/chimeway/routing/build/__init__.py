@@ -1,0 +1,1 @@
+"""The phases that turn an OSM extract into a routing graph."""

@@ -1,0 +1,162 @@
+"""Turns the decisions along a line into manoeuvres, merging those that a rider makes as one."""
+
+from bisect import bisect_left
+from dataclasses import dataclass
+from itertools import groupby, pairwise
+
+import numpy as np
+
+from chimeway.routing.geometry import measure_bearing, measure_offset, wrap_angle
+from chimeway.routing.graph import NO_ROUNDABOUT, Decision, Graph
+from chimeway.routing.path import Line, look_up_decisions
+from chimeway.routing.schemas import Maneuver
+
+BEARING_DISTANCE_M = 20
+# Decisions closer than this are made as one.
+MAX_MERGE_DISTANCE_M = 13
+# A fork this close to a turn is a slip lane of that turn.
+MAX_SLIP_LENGTH_M = 40
+MAX_CLUSTER_LENGTH_M = 60
+# A cluster that ends in the same direction, shifted sideways by less than this, is a straight crossing.
+MAX_CROSSING_OFFSET_M = 13
+MAX_STRAIGHT_ANGLE_DEG = 25
+MAX_SLIGHT_ANGLE_DEG = 50
+MIN_U_TURN_ANGLE_DEG = 155
+# Seen from a roundabout's centre, a cycleway joins and leaves this far from the road arm beside it.
+OUTER_EXIT_TOLERANCE_DEG = 30
+MIN_OUTER_SWEEP_DEG = 100
+
+
+@dataclass
+class Action:
+    """A manoeuvre between two positions in a path's arcs: it starts on entering the first and ends on the last."""
+
+    first_position: int
+    last_position: int
+    maneuver: Maneuver
+    roundabout_exit: int | None = None
+
+
+class ManeuverFinder:
+    def __init__(self, graph: Graph, line: Line) -> None:
+        self._graph = graph
+        self._line = line
+        self._arcs = line.path.arcs
+        self._decisions: list[int] = look_up_decisions(graph.forward, graph.turns, self._arcs).tolist()
+        self._distances_m: list[float] = line.distances_m.tolist()
+        self._arc_distances_m: list[float] = line.distances_m[line.arc_indexes].tolist()
+
+    def list_actions(self) -> list[Action]:
+        """Return the manoeuvres between departure and arrival, in order."""
+        modes = self._graph.arcs.travel_modes[self._arcs]
+        mode_changes = set((np.flatnonzero(modes[1:] != modes[:-1]) + 1).tolist())
+        actions = [
+            action
+            for action in self._find_roundabouts()
+            if mode_changes.isdisjoint(range(action.first_position + 1, action.last_position + 1))
+        ]
+        positions = {position for position, decision in enumerate(self._decisions) if decision} | mode_changes
+        for action in actions:
+            positions.difference_update(range(action.first_position, action.last_position + 1))
+        for cluster in self._cluster_positions(sorted(positions), mode_changes):
+            maneuver = self._describe_cluster(cluster)
+            if maneuver or cluster[0] in mode_changes:
+                actions.append(Action(cluster[0], cluster[-1], maneuver or "straight"))
+        return sorted(actions, key=lambda action: action.first_position)
+
+    def _cluster_positions(self, positions: list[int], mode_changes: set[int]) -> list[list[int]]:
+        distances_m = self._arc_distances_m
+        clusters: list[list[int]] = []
+        for position in positions:
+            if clusters and position not in mode_changes:
+                cluster = clusters[-1]
+                is_slip = self._decisions[position] != Decision.TURN or all(
+                    self._decisions[member] != Decision.TURN for member in cluster
+                )
+                max_gap_m = MAX_SLIP_LENGTH_M if is_slip else MAX_MERGE_DISTANCE_M
+                if (
+                    distances_m[position] - distances_m[cluster[-1]] <= max_gap_m
+                    and distances_m[position] - distances_m[cluster[0]] <= MAX_CLUSTER_LENGTH_M
+                ):
+                    cluster.append(position)
+                    continue
+            clusters.append([position])
+        return clusters
+
+    def _describe_cluster(self, cluster: list[int]) -> Maneuver | None:
+        start_m, end_m = self._arc_distances_m[cluster[0]], self._arc_distances_m[cluster[-1]]
+        before, start = self._interpolate(start_m - BEARING_DISTANCE_M), self._interpolate(start_m)
+        end, after = self._interpolate(end_m), self._interpolate(end_m + BEARING_DISTANCE_M)
+        angle = wrap_angle(measure_bearing(*end, *after) - measure_bearing(*before, *start))
+        if abs(angle) >= MIN_U_TURN_ANGLE_DEG:
+            return "uTurn"
+        if abs(angle) >= MAX_SLIGHT_ANGLE_DEG:
+            return "turnRight" if angle > 0 else "turnLeft"
+        decisions = [self._decisions[position] for position in cluster]
+        if decisions[0] in (Decision.KEEP_LEFT, Decision.KEEP_RIGHT):
+            return "slightRight" if decisions[0] == Decision.KEEP_RIGHT else "slightLeft"
+        if abs(angle) >= MAX_STRAIGHT_ANGLE_DEG:
+            return "slightRight" if angle > 0 else "slightLeft"
+        if decisions[0] == Decision.STRAIGHT:
+            return "straight"
+        offset_m = _measure_lateral_offset(before, start, after)
+        if abs(offset_m) < MAX_CROSSING_OFFSET_M:
+            return None
+        return "slightRight" if offset_m > 0 else "slightLeft"
+
+    def _interpolate(self, distance_m: float) -> tuple[float, float]:
+        distances_m, coordinates = self._distances_m, self._line.coordinates
+        index = min(max(bisect_left(distances_m, distance_m), 1), len(distances_m) - 1)
+        (lon1, lat1), (lon2, lat2) = coordinates[index - 1 : index + 1].tolist()
+        length_m = distances_m[index] - distances_m[index - 1]
+        fraction = min(1, max(0, (distance_m - distances_m[index - 1]) / length_m)) if length_m else 0
+        return lon1 + fraction * wrap_angle(lon2 - lon1), lat1 + fraction * (lat2 - lat1)
+
+    def _find_roundabouts(self) -> list[Action]:
+        edges = self._arcs // 2
+        roundabouts = self._graph.edges.roundabouts[edges]
+        if roundabouts.max() == NO_ROUNDABOUT:
+            return []
+        actions = []
+        end = 0
+        for roundabout, run in groupby(roundabouts.tolist()):
+            start, end = end, end + len(list(run))
+            if roundabout == NO_ROUNDABOUT or end == len(edges):
+                continue
+            ring_positions = start + np.flatnonzero(self._graph.roundabouts.is_ring_edge[edges[start:end]])
+            is_on_ring = len(ring_positions) > 0
+            first, last = (
+                (ring_positions.item(0), ring_positions.item(-1) + 1) if is_on_ring else (start, end)
+            )
+            if exit_number := self._count_exits(roundabout, first, last, is_on_ring):
+                actions.append(Action(start, end, "roundabout", exit_number))
+        return actions
+
+    def _count_exits(self, roundabout: int, first: int, last: int, is_on_ring: bool) -> int | None:
+        """Return the number of the exit taken, or None if the line only touches the cycleways around it."""
+        centers, exit_offsets, exit_bearings, _ = self._graph.roundabouts
+        indexes = self._line.arc_indexes
+        center_lon, center_lat = centers[roundabout].tolist()
+        points = self._line.coordinates[indexes[first] : indexes[last] + 1].tolist()
+        bearings = [measure_bearing(center_lon, center_lat, lon, lat) for lon, lat in points]
+        sweep_deg = sum(wrap_angle(second - first) for first, second in pairwise(bearings))
+        if not is_on_ring and abs(sweep_deg) < MIN_OUTER_SWEEP_DEG:
+            return None
+        tolerance_deg = 0.5 if is_on_ring else OUTER_EXIT_TOLERANCE_DEG
+        rotation = 1 if sweep_deg > 0 else -1
+        exits = exit_bearings[exit_offsets[roundabout] : exit_offsets[roundabout + 1]].tolist()
+        return 1 + sum(
+            tolerance_deg < (rotation * (bearing - bearings[0])) % 360 < abs(sweep_deg) - tolerance_deg
+            for bearing in exits
+        )
+
+
+def _measure_lateral_offset(
+    before: tuple[float, float], start: tuple[float, float], point: tuple[float, float]
+) -> float:
+    """Return the metres by which `point` lies to the right of the line from `before` through `start`."""
+    heading_east, heading_north = measure_offset(*before, *start)
+    east_m, north_m = measure_offset(*start, *point)
+    return float(
+        (east_m * heading_north - north_m * heading_east) / max(np.hypot(heading_east, heading_north), 1e-6)
+    )

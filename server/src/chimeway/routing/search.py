@@ -1,0 +1,176 @@
+"""A* over arcs, forward or backward, with a bucket queue."""
+
+from typing import NamedTuple
+
+import numpy as np
+from numba import njit
+
+from chimeway.routing.arrays import Int32Array
+from chimeway.routing.graph import LANDMARK_COUNT, Landmarks, TurnTable
+
+# Columns of `Tree.labels`. LINK chains the labels of a queue bucket, and is SETTLED once the cost is final.
+ARC, COST, PARENT, LINK = range(4)
+NO_LABEL = 0
+SETTLED = -1
+# One bucket per unit of cost above the first lower bound.
+BUCKET_COUNT = 2**22
+MAX_TERMINAL_COUNT = 1024
+INFINITE_COST = 2**31 - 1
+
+
+class Tree(NamedTuple):
+    """The result of a search. It is a sparse set, so reusing it needs no reset.
+
+    Labels start at index 1, and a parent precedes its children. A label's cost applies at its arc's head.
+    """
+
+    labels: Int32Array
+    label_indexes: Int32Array
+    end_index: Int32Array
+    """One element: the index after the last label."""
+
+
+class Terminals(NamedTuple):
+    """Arcs where a search starts or ends, and the cost between each arc's head and the trip's end."""
+
+    arcs: Int32Array
+    costs: Int32Array
+
+
+class Limits(NamedTuple):
+    """The search settles every arc up to `cost * (1 + stretch)`, within the given range of slack."""
+
+    max_cost: int
+    stretch: float = 0.0
+    min_slack: int = 0
+    max_slack: int = 0
+
+
+class Scratch(NamedTuple):
+    """All zeros between searches."""
+
+    buckets: Int32Array
+    arc_penalties: Int32Array
+
+
+def create_tree(table: TurnTable) -> Tree:
+    """The operating system backs only the pages that a search touches."""
+    labels = np.zeros((len(table.arcs) + MAX_TERMINAL_COUNT + 1, 4), np.int32)
+    return Tree(labels, np.zeros(len(table.offsets), np.int32), np.ones(1, np.int32))
+
+
+def create_scratch(table: TurnTable) -> Scratch:
+    return Scratch(np.zeros(BUCKET_COUNT, np.int32), np.zeros(len(table.offsets), np.int32))
+
+
+@njit(cache=True, nogil=True, inline="always")
+def find_label(labels: Int32Array, label_indexes: Int32Array, end_index: int, arc: int) -> int:
+    label: int = label_indexes[arc]
+    return label if label < end_index and labels[label, ARC] == arc else NO_LABEL
+
+
+@njit(cache=True, nogil=True)
+def search(
+    tree: Tree,
+    table: TurnTable,
+    landmarks: Landmarks,
+    guide: Tree | None,
+    scratch: Scratch,
+    sources: Terminals,
+    goals: Terminals,
+    limits: Limits,
+) -> tuple[int, int]:
+    """Grow `tree` from `sources`, and return the cheapest goal's label and total cost, or NO_LABEL.
+
+    Landmarks give the lower bounds, unless `guide` is the tree of the opposite search. Its costs are exact
+    bounds, the search stays on the arcs that it settled, and `scratch.arc_penalties` apply.
+    """
+    labels, label_indexes = tree.labels, tree.label_indexes
+    buckets, arc_penalties = scratch
+    offsets, adjacent_arcs, turn_costs = table
+    head_nodes, landmark_costs = landmarks
+    lows, highs = _bound_goal_landmarks(landmarks, goals)
+    goal_arcs, goal_costs = goals
+    if guide is not None:
+        guide_labels, guide_indexes, guide_end_index = guide.labels, guide.label_indexes, guide.end_index[0]
+
+    def estimate_remaining_cost(arc: int) -> int:
+        if guide is not None:
+            label = find_label(guide_labels, guide_indexes, guide_end_index, arc)
+            return int(guide_labels[label, COST]) if guide_labels[label, LINK] == SETTLED else INFINITE_COST
+        node, estimate = head_nodes[arc], 0
+        for landmark in range(LANDMARK_COUNT):
+            cost = landmark_costs[node, landmark]
+            estimate = max(estimate, cost - highs[landmark], lows[landmark] - cost)
+        return estimate
+
+    min_key = INFINITE_COST
+    for index in range(len(sources.arcs)):
+        min_key = min(min_key, sources.costs[index] + estimate_remaining_cost(sources.arcs[index]))
+    max_key = min(limits.max_cost, min_key + BUCKET_COUNT - 1)
+
+    def push(end_index: int, arc: int, cost: int, parent: int) -> int:
+        """Add a label if it improves on the arc's current one, and return the number added."""
+        current = find_label(labels, label_indexes, end_index, arc)
+        if current != NO_LABEL and labels[current, COST] <= cost:
+            return 0
+        key = cost + estimate_remaining_cost(arc)
+        if key > max_key:
+            return 0
+        labels[end_index, ARC], labels[end_index, COST], labels[end_index, PARENT] = arc, cost, parent
+        labels[end_index, LINK] = buckets[key - min_key]
+        buckets[key - min_key] = label_indexes[arc] = end_index
+        return 1
+
+    end_index = 1
+    for index in range(min(len(sources.arcs), MAX_TERMINAL_COUNT)):
+        end_index += push(end_index, sources.arcs[index], sources.costs[index], NO_LABEL)
+
+    best_label, best_cost = NO_LABEL, INFINITE_COST
+    bucket = popped_count = 0
+    while popped_count < end_index - 1:
+        label = buckets[bucket]
+        if label == NO_LABEL:
+            bucket += 1
+            continue
+        buckets[bucket] = labels[label, LINK]
+        popped_count += 1
+        arc, cost = labels[label, ARC], labels[label, COST]
+        if label_indexes[arc] != label or min_key + bucket > max_key:
+            continue
+        labels[label, LINK] = SETTLED
+        for index in range(len(goal_arcs)):
+            if arc == goal_arcs[index] and cost + goal_costs[index] < best_cost:
+                best_label, best_cost = label, cost + goal_costs[index]
+                slack = min(max(int(best_cost * limits.stretch), limits.min_slack), limits.max_slack)
+                max_key = min(max_key, best_cost + slack)
+        for turn in range(offsets[arc], offsets[arc + 1]):
+            next_arc, next_cost = adjacent_arcs[turn], cost + turn_costs[turn]
+            if guide is not None:
+                next_cost += arc_penalties[next_arc]
+            end_index += push(end_index, next_arc, next_cost, label)
+    tree.end_index[0] = end_index
+    return best_label, best_cost
+
+
+@njit(cache=True, nogil=True)
+def _bound_goal_landmarks(landmarks: Landmarks, goals: Terminals) -> tuple[Int32Array, Int32Array]:
+    """Return, per landmark, the limits that make the triangle inequality hold for every goal."""
+    lows = np.full(LANDMARK_COUNT, INFINITE_COST // 2, np.int32)
+    highs = np.full(LANDMARK_COUNT, -INFINITE_COST // 2, np.int32)
+    for index in range(len(goals.arcs)):
+        for landmark in range(LANDMARK_COUNT):
+            cost = landmarks.costs[landmarks.head_nodes[goals.arcs[index]], landmark]
+            lows[landmark] = min(lows[landmark], cost + goals.costs[index])
+            highs[landmark] = max(highs[landmark], cost - goals.costs[index])
+    return lows, highs
+
+
+@njit(cache=True, nogil=True)
+def trace_arcs(labels: Int32Array, label: int) -> Int32Array:
+    """Return the arcs from `label` to the root of its tree."""
+    arcs = []
+    while label != NO_LABEL:
+        arcs.append(labels[label, ARC])
+        label = labels[label, PARENT]
+    return np.array(arcs, np.int32)

@@ -1,0 +1,1 @@
+"""Rules that turn OSM tags into access, speed and cost."""

@@ -1,0 +1,54 @@
+"""Compiles the Numba functions, or loads them from their cache, ahead of the first request."""
+
+from array import array
+from functools import cache
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+import numpy as np
+
+from chimeway.hazards.nearby import NearbyHazards
+from chimeway.routing.build.reader import OsmNetwork
+from chimeway.routing.graph import load_graph, save_graph
+from chimeway.routing.hazards import HazardSource
+from chimeway.routing.importer import build_graph
+from chimeway.routing.planner import plan_paths
+from chimeway.routing.response import describe_paths
+from chimeway.routing.schemas import Origin, RouteRequest
+from chimeway.routing.snapping import snap_to_nearest
+from chimeway.routing.workspace import Workspace
+from chimeway.schemas import Coordinate
+
+
+@cache
+def warm_up_routing() -> None:
+    """Route on a tiny network. It is saved and mapped like a region, so that the array types are the same."""
+    request = RouteRequest(origin=Origin(lat=0, lon=0), destination=Coordinate(lat=0, lon=0.004))
+    with TemporaryDirectory() as directory:
+        save_graph(build_graph(_create_network()), Path(directory))
+        graph = load_graph(Path(directory))
+        origins = snap_to_nearest(graph, request.origin, None)
+        destinations = snap_to_nearest(graph, request.destination, None)
+        paths = plan_paths(Workspace(graph), request, origins, destinations, _create_hazard_source(1))
+        describe_paths(graph, paths, _create_hazard_source(0))
+
+
+def _create_network() -> OsmNetwork:
+    """Return a straight street, and a second one that bypasses its middle."""
+    points = {1: (0, 0), 2: (5000, 0), 3: (35_000, 0), 4: (40_000, 0), 5: (20_000, 9000)}
+    node_ids = [1, 2, 3, 4, 2, 5, 3]
+    return OsmNetwork(
+        way_ids=array("q", [1, 2]),
+        way_node_counts=array("i", [4, 3]),
+        way_tag_set_indexes=array("i", [0, 0]),
+        way_name_indexes=array("i", [0, 0]),
+        node_ids=array("q", node_ids),
+        node_points=array("i", [value for node_id in node_ids for value in points[node_id]]),
+        tag_set_indexes={(("highway", "residential"),): 0},
+    )
+
+
+def _create_hazard_source(report_count: int) -> HazardSource:
+    keys = np.zeros(report_count, np.int64)
+    hazards = NearbyHazards(np.zeros(report_count), np.full(report_count, 0.002), keys, keys)
+    return HazardSource(lambda *_: hazards)
