@@ -68,5 +68,9 @@ def create_hazard_table() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
     )
     op.create_index("hazard_report_account", "hazard_report", ["account_id", "created_at"])
-    op.create_index("hazard_report_time", "hazard_report", ["created_at", "id"])
-    op.execute("CREATE INDEX hazard_report_point ON hazard_report USING gist (ST_MakePoint(lon, lat))")
+    op.create_index("hazard_report_time", "hazard_report", ["created_at"])
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
+    op.execute(
+        "CREATE INDEX hazard_report_point ON hazard_report"
+        " USING gist (point(lon, lat), sequence_number, created_at)"
+    )

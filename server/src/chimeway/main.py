@@ -1,5 +1,6 @@
 """The HTTP application."""
 
+import gc
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -33,6 +34,8 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     get_token_secret()
     # Covers a start without `get_uvicorn_options`.
     logging.getLogger("uvicorn.access").disabled = True
+    # Otherwise each full garbage collection scans every imported module, and stalls a request.
+    gc.freeze()
     app.state.hazard_broadcaster = HazardBroadcaster()
     async with app.state.hazard_broadcaster.run_listener():
         yield

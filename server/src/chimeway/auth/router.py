@@ -23,8 +23,9 @@ async def request_code(body: CodeRequest, request: Request) -> CodeRequestReceip
     """Email a sign-in code. The response does not depend on whether the address has an account."""
     await run_in_threadpool(limit_code_request, body.email, get_client_key(request.scope))
     code = generate_code()
-    await run_in_threadpool(store_code, body.email, code)
+    # Sent first, so that a failed delivery does not invalidate a code that the rider already has.
     await send_code_email(body.email, code)
+    await run_in_threadpool(store_code, body.email, code)
     return CodeRequestReceipt(expires_in_s=CODE_LIFETIME.seconds)
 
 

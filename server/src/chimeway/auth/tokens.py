@@ -47,15 +47,19 @@ def compute_keyed_hash(value: str) -> str:
     return hmac.digest(get_token_secret().encode(), f"hash:{value}".encode(), "sha256").hex()
 
 
+def load_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_token_secret(), ALGORITHM)
+
+
 def create_token(account_id: UUID) -> str:
     expires_at = datetime.now(UTC) + timedelta(days=get_settings().token_lifetime_days)
-    return jwt.encode({"sub": str(account_id), "exp": expires_at}, get_token_secret(), ALGORITHM)
+    return jwt.encode({"sub": str(account_id), "exp": expires_at}, load_signing_key(), ALGORITHM)
 
 
 def decode_token(token: str) -> UUID:
     """Return the account id in `token`."""
     try:
-        claims = jwt.decode(token, get_token_secret(), [ALGORITHM], options={"require": ["exp", "sub"]})
+        claims = jwt.decode(token, load_signing_key(), [ALGORITHM], options={"require": ["exp", "sub"]})
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError from error
     return UUID(claims["sub"])

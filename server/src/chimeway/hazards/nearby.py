@@ -18,20 +18,30 @@ from numpy.typing import NDArray
 from chimeway.database import fetch_rows
 from chimeway.hazards.bounding_box import BoundingBox
 from chimeway.hazards.models import MAX_REPORT_AGE
+from chimeway.hazards.pages import SELECT_HAZARDS
 from chimeway.hazards.schemas import Hazard
 
 CELLS_PER_DEGREE = 10
+# Rounding can assign a point just below a cell's edge to that cell.
+ROUNDING_MARGIN_DEG = 1e-9
 MAX_CACHED_CELL_COUNT = 50_000
+# A cache that is more reports behind than this starts empty, which is cheaper than reading them all.
+MAX_CATCH_UP_COUNT = 20_000
 
 # A table holds one report per column, with these rows.
-LAT, LON, CREATED_AT_S, REPORTER_KEY, SEQUENCE_NUMBER = range(5)
-TABLE_QUERY = """
-    SELECT lat, lon, date_part('epoch', created_at), coalesce(uuid_hash(account_id), 0), sequence_number
-    FROM hazard_report
+FIELD_COUNT = 5
+LAT, LON, CREATED_AT_S, REPORTER_KEY, SEQUENCE_NUMBER = range(FIELD_COUNT)
+# Each cell arrives as one buffer of big-endian doubles, so that no Python object is created per report.
+TABLE_QUERY = f"""
+    SELECT floor(lon * {CELLS_PER_DEGREE})::int, floor(lat * {CELLS_PER_DEGREE})::int, string_agg(
+        float8send(lat) || float8send(lon) || float8send(date_part('epoch', created_at))
+        || float8send(coalesce(uuid_hash(account_id), 0)) || float8send(sequence_number), ''
+    )
+    FROM hazard_report WHERE {{condition}} GROUP BY 1, 2
 """
 Table = NDArray[np.float64]
 Cell = tuple[int, int]
-EMPTY_TABLE: Table = np.empty((5, 0))
+EMPTY_TABLE: Table = np.empty((FIELD_COUNT, 0))
 
 
 @dataclass(frozen=True)
@@ -52,8 +62,7 @@ class NearbyHazards:
         if not index_by_number:
             return {}
         rows = fetch_rows(
-            "SELECT sequence_number, id, lat, lon, category, note, created_at FROM hazard_report"
-            " WHERE sequence_number = ANY(%(numbers)s::bigint[])",
+            f"{SELECT_HAZARDS} WHERE sequence_number = ANY(%(numbers)s::bigint[])",
             {"numbers": list(index_by_number)},
         )
         return {index_by_number[row.sequence_number]: Hazard.model_validate(row._asdict()) for row in rows}
@@ -84,6 +93,7 @@ class CellCache:
 
     def __init__(self) -> None:
         self._tables: OrderedDict[Cell, Table] = OrderedDict()
+        self._first_number = 0
         self._last_number = 0
         self._lock = Lock()
 
@@ -92,8 +102,16 @@ class CellCache:
         min_x, min_y = _get_cell(box.south, box.west)
         max_x, max_y = _get_cell(box.north, box.east)
         cells = [(x, y) for x in range(min_x, max_x + 1) for y in range(min_y, max_y + 1)]
-        last_number = fetch_rows("SELECT coalesce(max(sequence_number), 0) FROM hazard_report")[0][0]
+        [(first_number, last_number)] = fetch_rows(
+            "SELECT min(sequence_number), max(sequence_number) FROM hazard_report"
+        )
+        if last_number is None:
+            return []
         with self._lock:
+            was_pruned = first_number > self._first_number
+            if was_pruned or last_number > self._last_number + MAX_CATCH_UP_COUNT:
+                self._tables.clear()
+                self._first_number = first_number
             if last_number > self._last_number:
                 self._load_new_reports(last_number)
             if missing_cells := [cell for cell in cells if cell not in self._tables]:
@@ -118,11 +136,11 @@ class CellCache:
     def _load_cells(self, cells: Sequence[Cell]) -> None:
         xs, ys = zip(*cells, strict=True)
         tables = _fetch_tables(
-            "ST_MakePoint(lon, lat) && ST_MakeEnvelope(%(west)s, %(south)s, %(east)s, %(north)s)"
+            "point(lon, lat) <@ box(point(%(west)s, %(south)s), point(%(east)s, %(north)s))"
             " AND sequence_number <= %(last)s",
             {
-                "west": min(xs) / CELLS_PER_DEGREE,
-                "south": min(ys) / CELLS_PER_DEGREE,
+                "west": min(xs) / CELLS_PER_DEGREE - ROUNDING_MARGIN_DEG,
+                "south": min(ys) / CELLS_PER_DEGREE - ROUNDING_MARGIN_DEG,
                 "east": (max(xs) + 1) / CELLS_PER_DEGREE,
                 "north": (max(ys) + 1) / CELLS_PER_DEGREE,
                 "last": self._last_number,
@@ -141,7 +159,7 @@ def _get_cell(lat: float, lon: float) -> Cell:
 
 
 def _fetch_tables(condition: str, parameters: dict[str, float]) -> dict[Cell, Table]:
-    rows_by_cell: dict[Cell, list[tuple[float, ...]]] = {}
-    for row in fetch_rows(f"{TABLE_QUERY} WHERE {condition}", parameters):
-        rows_by_cell.setdefault(_get_cell(row[LAT], row[LON]), []).append(tuple(row))
-    return {cell: np.array(rows, dtype=np.float64).T.copy() for cell, rows in rows_by_cell.items()}
+    return {
+        (x, y): np.frombuffer(buffer, ">f8").reshape(-1, FIELD_COUNT).T.astype(np.float64, order="C")
+        for x, y, buffer in fetch_rows(TABLE_QUERY.format(condition=condition), parameters)
+    }
