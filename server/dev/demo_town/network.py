@@ -10,7 +10,7 @@ from scipy.sparse.csgraph import connected_components
 from shapely import LineString, Point, STRtree
 from shapely.geometry.polygon import orient
 
-from dev.demo_town.geometry import Feature, Way, list_lines
+from dev.demo_town.geometry import Feature, Way, list_lines, list_polygons
 from dev.demo_town.layout import RAILWAY, RING_ROAD, WATER
 
 ROUNDABOUT_RADIUS_M = 24
@@ -24,7 +24,9 @@ def add_roundabouts(ways: list[Way]) -> list[Way]:
         way for way in ways if way.tags["highway"] in MAIN_ROAD_CLASSES and way.tags["name"] != "Ring Road"
     ]
     centers = [shapely.shortest_line(RING_ROAD, road.line).centroid for road in radial_roads]
-    islands = [center.buffer(ROUNDABOUT_RADIUS_M, 5) for center in centers]
+    islands = [
+        island for center in centers for island in list_polygons(center.buffer(ROUNDABOUT_RADIUS_M, 5))
+    ]
     all_islands = shapely.union_all(islands)
     return [
         *(Way(line, way.tags) for way in ways for line in list_lines(way.line - all_islands)),

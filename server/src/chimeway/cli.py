@@ -1,18 +1,16 @@
 """Operator commands."""
 
 import json
-import sys
 from pathlib import Path
 from typing import Annotated
 
 import typer
 import uvicorn
 
-from chimeway.auth.tokens import InvalidSecretError, get_token_secret
+from chimeway.auth.tokens import get_token_secret
 from chimeway.main import create_app
 from chimeway.regions import commands as region_commands
-from chimeway.regions.errors import RegionError
-from chimeway.schema_setup import DatabaseSetupError, prepare_database
+from chimeway.schema_setup import prepare_database
 from chimeway.uvicorn_options import get_uvicorn_options
 
 GRACEFUL_SHUTDOWN_TIMEOUT_S = 10
@@ -56,10 +54,3 @@ def run_server(
 def write_openapi(output_path: Path) -> None:
     """Write the OpenAPI document."""
     output_path.write_text(json.dumps(create_app().openapi(), indent=2) + "\n", encoding="utf-8")
-
-
-def main() -> None:
-    try:
-        app()
-    except (DatabaseSetupError, InvalidSecretError, RegionError) as error:
-        sys.exit(str(error))

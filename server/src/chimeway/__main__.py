@@ -1,0 +1,20 @@
+"""The entry point of the `chimeway` command."""
+
+import sys
+
+
+def main() -> None:
+    # Every spawned child process imports this module, so its top level must not load the whole server.
+    from chimeway.auth.tokens import InvalidSecretError
+    from chimeway.cli import app
+    from chimeway.regions.errors import RegionError
+    from chimeway.schema_setup import DatabaseSetupError
+
+    try:
+        app()
+    except (DatabaseSetupError, InvalidSecretError, RegionError) as error:
+        sys.exit(str(error))
+
+
+if __name__ == "__main__":
+    main()
