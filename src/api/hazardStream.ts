@@ -7,7 +7,9 @@ export interface HazardStreamListener {
 }
 
 export interface HazardStreamConnection {
+  /** Call it only after `onOpen`. */
   setBoundingBox(bbox: BoundingBox): void;
+  /** The listener receives nothing after this call. */
   close(): void;
 }
 
@@ -30,7 +32,10 @@ export function createHazardStream(apiUrl: string): HazardStream {
       };
       return {
         setBoundingBox: (bbox) => socket.send(JSON.stringify({ bbox })),
-        close: () => socket.close(),
+        close() {
+          socket.onopen = socket.onclose = socket.onmessage = null;
+          socket.close();
+        },
       };
     },
   };

@@ -12,6 +12,7 @@ export function createHttpClient(apiUrl: string): AxiosInstance {
 export interface ApiFailure {
   code: string;
   status?: number;
+  retryAfterS?: number;
 }
 
 export function toApiFailure(error: unknown): ApiFailure {
@@ -22,5 +23,6 @@ export function toApiFailure(error: unknown): ApiFailure {
   return {
     code: error.response.data?.code ?? 'unknown',
     status: error.response.status,
+    retryAfterS: Number(error.response.headers['retry-after']) || undefined,
   };
 }

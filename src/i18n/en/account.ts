@@ -1,1 +1,50 @@
-export const account = {} as const;
+export const account = {
+  signIn: {
+    title: 'Sign in',
+    emailHeading: 'Ride with the community',
+    emailMessage:
+      'Share the hazards you mark and back up your favourites. No password: we email you a code.',
+    emailLabel: 'Email address',
+    emailPlaceholder: 'you@example.com',
+    sendCode: 'Email me a code',
+    privacy: 'Other riders never see your address.',
+    codeHeading: 'Check your email',
+    codeMessage:
+      'Enter the 6-digit code that we sent to {{email}}. It works for {{minutes}} minutes.',
+    codeLabel: '6-digit code',
+    resend: 'Send a new code',
+    resendIn: 'Send a new code in {{seconds}} s',
+    resent: 'A new code is on its way',
+    changeEmail: 'Use another address',
+    success: 'Signed in as {{email}}',
+    offlineTitle: 'You’re offline',
+    offlineMessage: 'Connect to the internet to sign in.',
+  },
+  errors: {
+    invalidEmail: 'Enter a full email address, like you@example.com.',
+    incompleteCode: 'Enter all 6 digits.',
+    wrongCode: 'That code isn’t right. Check the latest email.',
+    expiredCode: 'That code has expired. Send a new one.',
+    tooManyAttempts: 'Too many wrong codes. Send a new one.',
+    rateLimited: 'Too many attempts. Try again in {{duration}}.',
+    emailFailed:
+      'We couldn’t send the email. Check the address, or try again shortly.',
+    unreachable: 'Can’t reach Chimeway. Check your connection and try again.',
+    unknown: 'Something went wrong. Try again in a moment.',
+  },
+  section: {
+    signIn: 'Sign in',
+    signInHint: 'Share hazards and back up your favourites',
+    expiredHint: 'You were signed out. Your data is safe on this phone.',
+    signedIn: 'Signed in',
+    signOut: 'Sign out',
+    signedOut: 'Signed out. Your data stays on this phone.',
+    delete: 'Delete account',
+    deleteTitle: 'Delete your account?',
+    deleteMessage:
+      'Your favourites and unsent reports are deleted for good. Hazards that you shared stay on the map, without your notes or any link to you.',
+    deleteConfirm: 'Delete my account',
+    deleted: 'Your account has been deleted',
+    deleteNeedsSignIn: 'Sign in again to delete your account.',
+  },
+} as const;

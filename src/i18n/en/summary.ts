@@ -1,1 +1,43 @@
-export const summary = {} as const;
+export const summary = {
+  arrived: 'You have arrived',
+  ended: 'Ride ended',
+  stats: {
+    distance: 'distance',
+    time: 'time',
+    speed: { km: 'km/h', mi: 'mph' },
+  },
+  marksTitle: 'What did you ring for?',
+  noMarksTitle: 'No hazards to review',
+  noMarksMessage:
+    'Ring your bell or tap Mark hazard during a ride to warn other riders.',
+  mark: {
+    unnamed: 'Marked spot',
+    source: {
+      bell: '{{time}} · marked with the bell',
+      button: '{{time}} · marked on the phone',
+    },
+    imprecise: 'Imprecise',
+    impreciseHint: 'GPS was weak, so this may be {{distance}} off.',
+    expiresIn_one: 'Expires within a day',
+    expiresIn_other: 'Expires in {{count}} days',
+    category: 'Category',
+    chooseCategory: 'Choose a category',
+    addNote: 'Add a note',
+    noteLabel: 'Note for other riders',
+    noteCounter: '{{length}}/{{maxLength}}',
+    discard: 'Discard',
+    discarded: 'Mark discarded',
+  },
+  submit_one: 'Submit {{count}} report',
+  submit_other: 'Submit {{count}} reports',
+  submitNone: 'Choose a category to submit',
+  reviewLater: 'Review later',
+  keptForLater: 'Your marks are waiting in Hazards',
+  result: {
+    sending: 'Thanks for warning other riders',
+    offline: 'Queued until you’re back online',
+    signedOut: 'Queued until you sign in',
+    dailyLimit: 'Daily limit of 30 reports reached. The rest stay queued.',
+    retrying: 'Queued. Chimeway will keep trying.',
+  },
+} as const;

@@ -1,3 +1,67 @@
-import type { AppThunk } from '../effects';
+import type { HazardStreamConnection } from '@/api/hazardStream';
+import type { BoundingBox } from '@/api/types';
+import { getBackoffDelayMs, MAX_BACKOFF_DELAY_MS } from '@/utils/backoff';
 
-export const startHazards = (): AppThunk<Promise<void>> => async () => {};
+import type { RootState } from '..';
+import { selectIsForeground, selectIsOnline } from '../app/appSlice';
+import { watchSelector, type AppThunk } from '../effects';
+import { hazardsApi } from './hazardsApi';
+import { hazardReceived, selectViewedBbox } from './hazardsSlice';
+
+/** The area to receive new reports for, or null while the stream must be closed. */
+function selectStreamBbox(state: RootState): BoundingBox | null {
+  if (!selectIsOnline(state) || !selectIsForeground(state)) return null;
+  return selectViewedBbox(state);
+}
+
+export const startHazards =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { hazardStream }) => {
+    let connection: HazardStreamConnection | null = null;
+    let openedAtMs: number | null = null;
+    let failureCount = 0;
+    let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+
+    function disconnect(): void {
+      clearTimeout(reconnectTimer);
+      connection?.close();
+      connection = null;
+      openedAtMs = null;
+    }
+
+    function handleOpen(): void {
+      openedAtMs = Date.now();
+      updateStream();
+      // The stream has no replay, so the reports that it missed are downloaded.
+      dispatch(hazardsApi.util.invalidateTags(['MapHazards']));
+    }
+
+    function handleClose(): void {
+      // A full server accepts and then closes, so only a lasting connection resets the backoff.
+      if (openedAtMs !== null && Date.now() - openedAtMs > MAX_BACKOFF_DELAY_MS)
+        failureCount = 0;
+      disconnect();
+      reconnectTimer = setTimeout(
+        updateStream,
+        getBackoffDelayMs(failureCount++),
+      );
+    }
+
+    function updateStream(): void {
+      const bbox = selectStreamBbox(getState());
+      if (!bbox) {
+        disconnect();
+      } else if (!connection) {
+        clearTimeout(reconnectTimer);
+        connection = hazardStream.connect({
+          onOpen: handleOpen,
+          onClose: handleClose,
+          onHazard: (hazard) => dispatch(hazardReceived(hazard)),
+        });
+      } else if (openedAtMs !== null) {
+        connection.setBoundingBox(bbox);
+      }
+    }
+
+    dispatch(watchSelector(selectStreamBbox, updateStream));
+  };

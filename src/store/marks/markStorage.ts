@@ -1,0 +1,77 @@
+import dayjs from 'dayjs';
+
+import {
+  listMarks,
+  pruneMarks,
+  saveMarks,
+  type HazardMark,
+} from '@/database/markRepository';
+import { claimUnownedRows, deleteOwnedRows } from '@/database/ownership';
+import { createMutex } from '@/utils/mutex';
+
+import type { RootState } from '..';
+import type { AppThunk } from '../effects';
+import { selectAccountId, selectLastUser } from '../session/sessionSlice';
+import { PENDING_MARK_LIFETIME_DAYS } from './markRules';
+import { marksLoaded, marksSaved, selectMarksById } from './marksSlice';
+
+const SUBMITTED_MARK_LIFETIME_DAYS = 180;
+
+/** The rider's edits and the outbox both read, decide and then write, so they take turns. */
+export const runMarkTask = createMutex();
+
+/** Stores the marks that `planMarks` derives from the current state, and resolves to them. */
+export const changeMarks =
+  (
+    planMarks: (state: RootState) => HazardMark[],
+  ): AppThunk<Promise<HazardMark[]>> =>
+  (dispatch, getState, { database }) =>
+    runMarkTask(async () => {
+      const marks = planMarks(getState());
+      if (marks.length === 0) return marks;
+      await saveMarks(database, marks);
+      dispatch(marksSaved(marks));
+      return marks;
+    });
+
+/** Resolves to whether the mark changed. `getChanges` returns null to leave it as it is. */
+export const changeMark =
+  (
+    markId: string,
+    getChanges: (
+      mark: HazardMark,
+      state: RootState,
+    ) => Partial<HazardMark> | null,
+  ): AppThunk<Promise<boolean>> =>
+  async (dispatch) => {
+    const marks = await dispatch(
+      changeMarks((state) => {
+        const mark = selectMarksById(state)[markId];
+        const changes = mark && getChanges(mark, state);
+        return mark && changes ? [{ ...mark, ...changes }] : [];
+      }),
+    );
+    return marks.length > 0;
+  };
+
+/** Drops expired marks and loads the visible ones. A signed-in account first claims those made signed out. */
+export const restoreMarks =
+  (): AppThunk<Promise<void>> =>
+  (dispatch, getState, { database }) =>
+    runMarkTask(async () => {
+      const getCutoffMs = (days: number) =>
+        dayjs().subtract(days, 'day').valueOf();
+      await pruneMarks(database, {
+        pendingBeforeMs: getCutoffMs(PENDING_MARK_LIFETIME_DAYS),
+        submittedBeforeMs: getCutoffMs(SUBMITTED_MARK_LIFETIME_DAYS),
+      });
+      const accountId = selectAccountId(getState());
+      if (accountId) await claimUnownedRows(database, 'hazard_mark', accountId);
+      const ownerId = selectLastUser(getState())?.id ?? null;
+      dispatch(marksLoaded(await listMarks(database, ownerId)));
+    });
+
+export const deleteAccountMarks =
+  (accountId: string): AppThunk<Promise<void>> =>
+  (_dispatch, _getState, { database }) =>
+    runMarkTask(() => deleteOwnedRows(database, 'hazard_mark', accountId));
