@@ -11,6 +11,7 @@ import { existsSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { networkInterfaces, tmpdir } from 'node:os';
 import path from 'node:path';
+import { PassThrough } from 'node:stream';
 import { parseArgs } from 'node:util';
 
 import { concurrently } from 'concurrently';
@@ -154,6 +155,14 @@ function createAppCommand(host: string) {
   };
 }
 
+/** Each process gets Ctrl-C from both the terminal and concurrently, and prints a traceback for the second. */
+function createOutputUntilInterrupt(): PassThrough {
+  const output = new PassThrough();
+  output.pipe(process.stdout);
+  process.once('SIGINT', () => output.unpipe().resume());
+  return output;
+}
+
 async function runDevelopmentStack(): Promise<void> {
   const host = options.phone ? findLanAddress() : LOOPBACK_ADDRESS;
   await checkPortIsFree('API_PORT', host);
@@ -176,6 +185,7 @@ async function runDevelopmentStack(): Promise<void> {
     [...listBackendCommands(host, serverEnvironment), ...appCommands],
     {
       prefixColors: ['auto'],
+      outputStream: createOutputUntilInterrupt(),
       padPrefix: true,
       killOthersOn: ['failure', 'success'],
       killTimeout: KILL_TIMEOUT_MS,

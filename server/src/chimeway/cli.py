@@ -8,7 +8,6 @@ import typer
 import uvicorn
 
 from chimeway.auth.tokens import get_token_secret
-from chimeway.main import create_app
 from chimeway.regions import commands as region_commands
 from chimeway.schema_setup import prepare_database
 from chimeway.uvicorn_options import get_uvicorn_options
@@ -53,4 +52,7 @@ def run_server(
 @app.command("openapi")
 def write_openapi(output_path: Path) -> None:
     """Write the OpenAPI document."""
+    # Imported here to keep the application out of the process that only supervises the workers.
+    from chimeway.main import create_app
+
     output_path.write_text(json.dumps(create_app().openapi(), indent=2) + "\n", encoding="utf-8")

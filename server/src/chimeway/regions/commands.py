@@ -10,7 +10,6 @@ from rich.table import Table
 
 from chimeway.regions.catalog import list_regions
 from chimeway.regions.extract import parse_source
-from chimeway.regions.importer import import_region
 from chimeway.regions.versions import (
     RETENTION_S,
     count_retired_versions,
@@ -28,6 +27,9 @@ def run_import(
     name: str, extracts: Annotated[list[str], typer.Argument(help="OpenStreetMap files or URLs.")]
 ) -> None:
     """Import or replace a region. Several extracts are merged."""
+    # Imported here because the stages' libraries take seconds to load, and no other command needs them.
+    from chimeway.regions.importer import import_region
+
     start_time = time.monotonic()
 
     def print_progress(message: str) -> None:
