@@ -11,6 +11,8 @@ const TRANSFORMED_PACKAGES = [
   '@gorhom',
   'supercluster',
   'kdbush',
+  '@exodus/bytes',
+  '@nodable/entities',
 ];
 
 module.exports = {

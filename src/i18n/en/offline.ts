@@ -1,1 +1,79 @@
-export const offline = {} as const;
+export const offline = {
+  sections: {
+    label: 'Saved lists',
+    favourites: 'Favourites',
+    routes: 'Offline routes',
+  },
+  save: 'Save offline',
+  savedOffline: 'Saved offline',
+  saved: 'Added to your offline routes',
+  alreadySaved: 'Already in your offline routes as “{{name}}”',
+  defaultName: 'To {{destination}}',
+  limit: {
+    title: 'No room for another route',
+    message:
+      'You can keep {{count}} offline routes. Delete one in Saved, then try again.',
+  },
+  empty: {
+    title: 'No offline routes yet',
+    message:
+      'Plan a ride and tap Save offline to ride it without mobile data, or import a GPX file.',
+    plan: 'Plan a ride',
+  },
+  summary: '{{count}} of {{maxCount}} routes · {{size}} on this phone',
+  ride: 'Ride',
+  start: 'Start',
+  openFailed: 'This route couldn’t be opened. Try again.',
+  loading: 'Opening the route…',
+  notFound: {
+    title: 'This route couldn’t be opened',
+    message: 'Go back and try again.',
+  },
+  stats: { distance: 'distance', time: 'time', size: 'on this phone' },
+  cycleShare: '{{percent}}% cycle-friendly',
+  hazards_one: '{{count}} reported hazard',
+  hazards_other: '{{count}} reported hazards',
+  steps: 'Steps',
+  derivedSteps:
+    'These turns follow the shape of the line, so they have no street names.',
+  renameTitle: 'Rename route',
+  nameLabel: 'Name',
+  nameRequired: 'Enter a name.',
+  deleteTitle: 'Delete “{{name}}”?',
+  deleteMessage:
+    'The route and its offline map will be removed from this phone.',
+  confirmDelete: 'Delete route',
+  deleted: 'Route deleted',
+  download: {
+    progressLabel: 'Map download',
+    progress: '{{percent}}% · {{size}}',
+    states: {
+      downloading: 'Downloading map',
+      waitingForNetwork: 'Waiting for a connection',
+      interrupted: 'Download interrupted',
+      diskFull: 'Your phone is full',
+      cancelled: 'Map incomplete',
+      complete: 'Ready offline',
+      partlyCovered: 'Map covers part of the route',
+      uncovered: 'No map for this area',
+    },
+    hints: {
+      waitingForNetwork: 'The rest of the map downloads when you’re online.',
+      interrupted: 'Chimeway will keep trying.',
+      diskFull: 'Free up space or delete a route to finish the map.',
+      cancelled: 'Parts of the map will be blank offline.',
+      partlyCovered: 'The line and turns still guide you all the way.',
+      uncovered: 'The line and turns still guide you.',
+    },
+    cancel: 'Cancel download',
+    resume: 'Resume',
+    retry: 'Retry',
+    recheck: 'Check again',
+  },
+  storage: {
+    title: 'Storage used',
+    routeCount_zero: 'No offline routes',
+    routeCount_one: '{{count}} offline route with its map',
+    routeCount_other: '{{count}} offline routes with their maps',
+  },
+} as const;

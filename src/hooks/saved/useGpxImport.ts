@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/feedback/toast';
+import { GpxError } from '@/gpx/gpxError';
+import {
+  MAX_GPX_BYTES,
+  MAX_TRACK_LENGTH_M,
+  MIN_TRACK_LENGTH_M,
+} from '@/gpx/readTrack';
+import { useDistanceFormat } from '@/hooks/common/useDistanceFormat';
+import { MAX_SAVED_ROUTE_COUNT } from '@/offline/savedRoute';
+import { useServices } from '@/services/ServicesContext';
+import { useAppDispatch } from '@/store/hooks';
+import { importGpx, type ImportResult } from '@/store/savedRoutes/importGpx';
+import { formatByteCount } from '@/utils/format';
+
+export type ImportStatus =
+  | { kind: 'idle' }
+  | { kind: 'importing'; fileName: string }
+  | { kind: 'failed' | 'notice'; title: string; message: string };
+
+export interface GpxImport {
+  status: ImportStatus;
+  startImport(): Promise<void>;
+  dismissStatus(): void;
+}
+
+const IDLE: ImportStatus = { kind: 'idle' };
+
+export function useGpxImport(): GpxImport {
+  const { t } = useTranslation();
+  const { documents } = useServices();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const formatDistance = useDistanceFormat();
+  const [status, setStatus] = useState(IDLE);
+
+  function describeError(error: unknown, fileName: string): string {
+    if (!(error instanceof GpxError)) return t('gpx.errors.unexpected');
+    const { sizeBytes = 0, lengthM = 0, pointNumber } = error.details;
+    return t(`gpx.errors.${error.code}`, {
+      fileName,
+      pointNumber,
+      size: formatByteCount(sizeBytes),
+      maxSize: formatByteCount(MAX_GPX_BYTES),
+      length: formatDistance(lengthM),
+      minLength: formatDistance(MIN_TRACK_LENGTH_M),
+      maxLength: formatDistance(MAX_TRACK_LENGTH_M),
+    });
+  }
+
+  function reportResult(result: ImportResult): void {
+    if (result.outcome === 'limitReached') {
+      setStatus({
+        kind: 'failed',
+        title: t('offline.limit.title'),
+        message: t('offline.limit.message', { count: MAX_SAVED_ROUTE_COUNT }),
+      });
+      return;
+    }
+    const { outcome, savedRoute, stepSource, tourCount } = result;
+    const notes = [
+      tourCount > 1 && t('gpx.longestOfSeveral', { count: tourCount }),
+      stepSource === 'unreachable' && t('gpx.serverUnreachable'),
+    ].filter(Boolean);
+    const title =
+      outcome === 'saved'
+        ? t('gpx.imported')
+        : t('offline.alreadySaved', { name: savedRoute.name });
+    if (notes.length > 0) {
+      setStatus({ kind: 'notice', title, message: notes.join(' ') });
+      return;
+    }
+    setStatus(IDLE);
+    showToast({ message: title });
+    // The rider may have moved on, or started a ride, during a slow import.
+    if (navigation.isFocused()) {
+      navigation.navigate('SavedRoute', { savedRouteId: savedRoute.id });
+    }
+  }
+
+  async function startImport(): Promise<void> {
+    let fileName = '';
+    try {
+      const document = await documents.pickDocument();
+      if (!document) return;
+      fileName = document.name;
+      setStatus({ kind: 'importing', fileName });
+      reportResult(await dispatch(importGpx(document)));
+    } catch (error) {
+      setStatus({
+        kind: 'failed',
+        title: t('gpx.failedTitle'),
+        message: describeError(error, fileName),
+      });
+    }
+  }
+
+  return { status, startImport, dismissStatus: () => setStatus(IDLE) };
+}

@@ -1,0 +1,123 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Step } from '@/api/types';
+import { LocationBanner } from '@/components/location/LocationBanner';
+import { StepList } from '@/components/route/StepList';
+import { IconButton } from '@/components/ui/IconButton';
+import { filterRouteHazards } from '@/guidance/routeScore';
+import {
+  getDownloadFraction,
+  type RouteDetails,
+  type SavedRoute,
+} from '@/offline/savedRoute';
+import { radius, shadows, spacing, useStyles, type Palette } from '@/theme';
+
+import { RouteActionBar } from './RouteActionBar';
+import { RouteOverviewMap } from './RouteOverviewMap';
+import { RouteSummary } from './RouteSummary';
+
+/** A long tour has over a thousand steps, so the list mounts them a page at a time. */
+const STEP_PAGE_SIZE = 12;
+
+function paginateSteps(steps: Step[]): Step[][] {
+  return Array.from(
+    { length: Math.ceil(steps.length / STEP_PAGE_SIZE) },
+    (_, index) =>
+      steps.slice(index * STEP_PAGE_SIZE, (index + 1) * STEP_PAGE_SIZE),
+  );
+}
+
+interface SavedRouteViewProps {
+  savedRoute: SavedRoute;
+  details: RouteDetails;
+  onBack(): void;
+}
+
+export function SavedRouteView({
+  savedRoute,
+  details,
+  onBack,
+}: SavedRouteViewProps) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const { route } = details;
+  const [hazards] = useState(() => filterRouteHazards(route, Date.now()));
+  const stepPages = useMemo(() => paginateSteps(route.steps), [route]);
+  return (
+    <View style={styles.screen}>
+      <View style={styles.map}>
+        <RouteOverviewMap
+          details={details}
+          hazards={hazards}
+          isMapStored={
+            getDownloadFraction(savedRoute) === 1 &&
+            savedRoute.uncoveredTileCount === 0
+          }
+          coveredHeight={radius.xl}
+        />
+        <View style={[styles.backButton, { top: insets.top + spacing.sm }]}>
+          <IconButton
+            variant='floating'
+            icon='arrow-left'
+            label={t('common.back')}
+            onPress={onBack}
+          />
+        </View>
+      </View>
+      <View style={styles.sheet}>
+        <FlatList
+          data={stepPages}
+          renderItem={renderStepPage}
+          initialNumToRender={1}
+          windowSize={7}
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={
+            <RouteSummary
+              savedRoute={savedRoute}
+              route={route}
+              hazardCount={hazards.length}
+            />
+          }
+        />
+        <View
+          style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+        >
+          <LocationBanner />
+          <RouteActionBar savedRoute={savedRoute} layout='footer' />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const renderStepPage = ({ item }: { item: Step[] }) => (
+  <StepList steps={item} />
+);
+
+const createStyles = (colors: Palette) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.surface },
+    map: { height: '46%' },
+    backButton: { position: 'absolute', left: spacing.lg },
+    sheet: {
+      flex: 1,
+      marginTop: -radius.xl,
+      paddingTop: spacing.lg,
+      borderTopLeftRadius: radius.xl,
+      borderTopRightRadius: radius.xl,
+      backgroundColor: colors.surface,
+      ...shadows.sheet,
+    },
+    content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+    footer: {
+      gap: spacing.sm,
+      paddingHorizontal: spacing.lg,
+      paddingTop: spacing.md,
+      borderTopWidth: 1,
+      borderTopColor: colors.border,
+    },
+  });
