@@ -4,27 +4,34 @@ import numpy as np
 import shapely
 from shapely.ops import nearest_points
 
-from chimeway.tiles.grid import Bounds
+from chimeway.tiles.grid import Bounds, FloatArray
 from chimeway.tiles.polygons import GeometryArray
 
 SIDE_OFFSET_M = 0.05
 FRAME_OVERSHOOT_M = 1
+MAX_ISLAND_GAP_RATIO = 0.2
+"""An open coastline is an island only if its ends are closer than this share of its length."""
+MAX_FLOODED_SHARE = 0.25
 
 
-def build_sea(coastlines: GeometryArray, coverage: Bounds) -> list[shapely.Polygon]:
-    """Cut `coverage` along `coastlines`, and return the faces that lie mostly on their water side."""
+def build_sea(coastlines: GeometryArray, coverage: Bounds, land_points: FloatArray) -> list[shapely.Polygon]:
+    """Cut `coverage` along `coastlines`, and return the faces that lie mostly on their water side.
+
+    A face with more than MAX_FLOODED_SHARE of `land_points` is land, whatever a broken coastline says.
+    """
     frame = shapely.box(*coverage)
     merged = shapely.line_merge(shapely.MultiLineString(list(coastlines)), directed=True)
     chains = [chain for chain in shapely.get_parts(merged) if chain.intersects(frame)]
     if not chains:
         return []
     edges = shapely.union_all([frame.exterior, *chains, *_close_gaps(chains, coverage)])
-    water_points, land_points = _sample_sides(chains)
+    right_points, left_points = _sample_sides(shapely.get_parts(shapely.clip_by_rect(merged, *coverage)))
     return [
         face
         for face in shapely.get_parts(shapely.polygonize([edges]))
         if frame.contains(face.representative_point())
-        and shapely.contains_xy(face, water_points).sum() > shapely.contains_xy(face, land_points).sum()
+        and _count_points(face, right_points) > _count_points(face, left_points)
+        and _count_points(face, land_points) <= MAX_FLOODED_SHARE * len(land_points)
     ]
 
 
@@ -32,23 +39,34 @@ def _close_gaps(chains: list[shapely.LineString], coverage: Bounds) -> list[shap
     """Join each loose end to the nearest loose start, or to the edge of `coverage` where that is nearer."""
     frame = shapely.box(*coverage)
     outer_ring = shapely.box(*coverage.expand(FRAME_OVERSHOOT_M)).exterior
-    starts = [shapely.Point(chain.coords[0]) for chain in chains if not chain.is_closed]
-    ends = [shapely.Point(chain.coords[-1]) for chain in chains if not chain.is_closed]
+    open_chains = [chain for chain in chains if not chain.is_closed]
+    starts = [shapely.Point(chain.coords[0]) for chain in open_chains]
+    ends = [shapely.Point(chain.coords[-1]) for chain in open_chains]
     gaps = []
-    for points, counterparts in ((ends, starts), (starts, ends)):
-        targets = shapely.GeometryCollection([outer_ring, *counterparts])
-        gaps += [
-            shapely.LineString(nearest_points(point, targets)) for point in points if frame.covers(point)
-        ]
+    for index, chain in enumerate(open_chains):
+        is_island = starts[index].distance(ends[index]) < MAX_ISLAND_GAP_RATIO * chain.length
+        for point, counterparts in ((ends[index], starts), (starts[index], ends)):
+            targets = counterparts if is_island else counterparts[:index] + counterparts[index + 1 :]
+            if frame.covers(point):
+                nearest_pair = nearest_points(point, shapely.GeometryCollection([outer_ring, *targets]))
+                gaps.append(shapely.LineString(nearest_pair))
     return gaps
 
 
-def _sample_sides(chains: list[shapely.LineString]) -> tuple[np.ndarray, np.ndarray]:
+def _sample_sides(chains: GeometryArray) -> tuple[FloatArray, FloatArray]:
     """Return one point just right and one just left of the middle of each segment."""
-    coordinates, chain_indices = shapely.get_coordinates(np.array(chains, dtype=object), return_index=True)
+    coordinates, chain_indices = shapely.get_coordinates(chains, return_index=True)
     is_segment = np.diff(chain_indices) == 0
     steps = np.diff(coordinates, axis=0)[is_segment]
     middles = coordinates[:-1][is_segment] + steps / 2
     angles = np.arctan2(steps[:, 1], steps[:, 0])
     right_offsets = SIDE_OFFSET_M * np.column_stack([np.sin(angles), -np.cos(angles)])
     return middles + right_offsets, middles - right_offsets
+
+
+def _count_points(face: shapely.Polygon, points: FloatArray) -> int:
+    west, south, east, north = face.bounds
+    xs, ys = points.T
+    # Most faces are small islands, so the bounds test discards nearly every point.
+    near_points = points[(xs >= west) & (xs <= east) & (ys >= south) & (ys <= north)]
+    return int(shapely.contains_xy(face, near_points).sum())

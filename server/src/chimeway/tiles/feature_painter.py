@@ -11,6 +11,8 @@ from chimeway.tiles.polygons import GeometryArray
 from chimeway.tiles.queries import LayerGeometries
 from chimeway.tiles.style import Fill, Stroke, interpolate_width
 
+DECK_OVERSHOOT_PT = 0.5
+
 
 class FeaturePainter:
     def __init__(
@@ -32,39 +34,63 @@ class FeaturePainter:
         if self._zoom >= style.BUILDING_OUTLINE_MIN_ZOOM:
             self._draw("building", 0, create_stroke_paint(self._colors["building_outline"], 0.5))
         for level in levels:
-            self._paint_network(level)
+            if level < 0:
+                self._paint_tunnels(level)
+            elif level == 0:
+                self._paint_roads(level)
+            else:
+                self._paint_bridges(level)
 
-    def _paint_network(self, level: int) -> None:
-        if level < 0:
-            self._canvas.saveLayerAlpha(None, round(255 * style.TUNNEL_OPACITY))
-        strokes = [
-            stroke
-            for stroke in style.NETWORK
-            if stroke.min_zoom <= self._zoom <= stroke.max_zoom and (stroke.layer, level) in self._paths
-        ]
-        if level > 0:
-            self._paint_bridges(strokes, level)
-        else:
-            for stroke in strokes:
-                if stroke.casing_color:
-                    paint = self._create_casing_paint(stroke, stroke.casing_color, style.CASING_WIDTHS)
-                    self._draw(stroke.layer, level, paint)
+    def _paint_tunnels(self, level: int) -> None:
+        self._canvas.saveLayerAlpha(None, round(255 * style.TUNNEL_OPACITY))
+        self._paint_roads(level)
+        self._canvas.restore()
+
+    def _paint_roads(self, level: int) -> None:
+        strokes = self._list_strokes(level)
+        for stroke in strokes:
+            if stroke.casing_color:
+                paint = self._create_casing_paint(stroke, stroke.casing_color, style.CASING_WIDTHS)
+                self._draw(stroke.layer, level, paint)
         for stroke in strokes:
             self._paint_line(stroke, level)
-        if level < 0:
-            self._canvas.restore()
 
-    def _paint_bridges(self, strokes: list[Stroke], level: int) -> None:
-        """Paint parapets, then decks. Square ends keep both off the road that leads onto the bridge."""
+    def _paint_bridges(self, level: int) -> None:
+        """Paint parapets, decks and lines. Flat ends keep them off the roads that cross at the abutments."""
+        strokes = self._list_strokes(level)
         for stroke in strokes:
             paint = self._create_casing_paint(stroke, "bridge_casing", style.BRIDGE_CASING_WIDTHS)
             paint.setStrokeCap(skia.Paint.kButt_Cap)
             self._draw(stroke.layer, level, paint)
         for stroke in strokes:
-            if not stroke.casing_color:
-                paint = self._create_casing_paint(stroke, "plaza", style.CASING_WIDTHS)
-                paint.setStrokeCap(skia.Paint.kButt_Cap)
-                self._draw(stroke.layer, level, paint)
+            if not stroke.casing_color and not stroke.is_road_marking:
+                self._paint_deck(
+                    stroke, level, "plaza", 2 * interpolate_width(style.CASING_WIDTHS, self._zoom)
+                )
+        for stroke in strokes:
+            if stroke.casing_color:
+                self._paint_deck(stroke, level, stroke.color, 0)
+            else:
+                self._paint_line(stroke, level)
+
+    def _paint_deck(self, stroke: Stroke, level: int, color: str, extra_width_pt: float) -> None:
+        """Paint a flat-ended line that overshoots slightly, to cover the parapet's anti-aliased end."""
+        width_pt = interpolate_width(stroke.widths, self._zoom) + extra_width_pt
+        core_paint = create_stroke_paint(self._colors[color], width_pt - 2 * DECK_OVERSHOOT_PT)
+        core_paint.setStrokeCap(skia.Paint.kButt_Cap)
+        paint = create_stroke_paint(self._colors[color], 2 * DECK_OVERSHOOT_PT)
+        for path in self._paths[stroke.layer, level]:
+            outline = skia.Path()
+            core_paint.getFillPath(path, outline)
+            self._canvas.drawPath(path, core_paint)
+            self._canvas.drawPath(outline, paint)
+
+    def _list_strokes(self, level: int) -> list[Stroke]:
+        return [
+            stroke
+            for stroke in style.NETWORK
+            if stroke.min_zoom <= self._zoom <= stroke.max_zoom and (stroke.layer, level) in self._paths
+        ]
 
     def _paint_area(self, fill: Fill) -> None:
         if self._zoom <= fill.max_zoom:
@@ -74,7 +100,7 @@ class FeaturePainter:
         paint = create_stroke_paint(self._colors[stroke.color], interpolate_width(stroke.widths, self._zoom))
         if stroke.dashes_pt:
             paint.setPathEffect(skia.DashPathEffect.Make(stroke.dashes_pt, 0))
-        if stroke.dashes_pt or stroke.layer.endswith("_cycle_lane"):
+        if stroke.dashes_pt or stroke.is_road_marking:
             paint.setStrokeCap(skia.Paint.kButt_Cap)
         self._draw(stroke.layer, level, paint)
 

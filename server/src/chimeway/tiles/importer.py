@@ -69,8 +69,10 @@ def _iterate_feature_rows(reader: ExtractReader, coverage: Bounds) -> Iterator[F
     features = reader.read_features()
     while batch := list(islice(features, BATCH_SIZE)):
         yield from _convert_features(batch)
-    coastlines = load_geometries(reader.coastlines, [False] * len(reader.coastlines))
-    for face in build_sea(coastlines, coverage):
+    coastlines = load_geometries(reader.coastlines)
+    street_wkbs = [name.wkb for name in reader.names if name.label_class == "street"]
+    streets = load_geometries(street_wkbs)
+    for face in build_sea(coastlines, coverage, shapely.get_coordinates(shapely.centroid(streets))):
         for part in split_polygon(face):
             yield SEA.name, 0, SEA.min_zoom, True, shapely.orient_polygons(part).wkb
 

@@ -17,7 +17,7 @@ MAX_GAP_RATIO = 0.6
 """Gaps are closed only while they add less than this share of the outline's length."""
 
 
-def load_geometries(wkbs: Sequence[bytes], is_area: Sequence[bool]) -> GeometryArray:
+def load_geometries(wkbs: Sequence[bytes], is_area: Sequence[bool] | bool = False) -> GeometryArray:
     """Parse and project lon/lat `wkbs`, and convert each outline with `is_area` to a polygon."""
     geometries: GeometryArray = shapely.transform(
         shapely.from_wkb(np.array(wkbs, dtype=object)), project_coordinates

@@ -9,7 +9,7 @@ from chimeway.tiles.grid import MAX_ZOOM
 STYLE_VERSION = 3
 """Part of each tile's cache key and ETag. Increment it when a change alters the rendered image."""
 
-BRIDGE_MIN_ZOOM = 14
+BRIDGE_MIN_ZOOM = 15
 BUILDING_OUTLINE_MIN_ZOOM = 17
 TUNNEL_OPACITY = 0.4
 
@@ -30,6 +30,8 @@ class Stroke(NamedTuple):
     dashes_pt: tuple[float, float] | None = None
     min_zoom: int = 0
     max_zoom: int = MAX_ZOOM
+    is_road_marking: bool = False
+    """The line repeats a road of another layer, so it has flat ends and no bridge deck of its own."""
 
 
 def interpolate_width(widths: Widths, zoom: int) -> float:
@@ -38,7 +40,7 @@ def interpolate_width(widths: Widths, zoom: int) -> float:
 
 
 CASING_WIDTHS = {11: 0.3, 14: 0.5, 17: 0.75}
-BRIDGE_CASING_WIDTHS = {14: 0.6, 17: 1.25}
+BRIDGE_CASING_WIDTHS = {15: 0.7, 17: 1.25}
 STREET_WIDTHS = {12: 0.6, 13: 1.2, 14: 2.4, 15: 4.4, 16: 7, 17: 11, 19: 28}
 TERTIARY_WIDTHS = {11: 0.8, 13: 2.2, 14: 3.6, 15: 5.6, 16: 8.5, 17: 13, 19: 34}
 SECONDARY_WIDTHS = {10: 0.8, 12: 1.8, 14: 4, 15: 6, 16: 9, 17: 14, 19: 38}
@@ -85,10 +87,10 @@ NETWORK = (
     Stroke("footway", "footway", {15: 0.6, 17: 1, 19: 1.6}, dashes_pt=(2.5, 2)),
     Stroke("steps", "footway", {16: 2.2, 19: 7}, dashes_pt=(1, 1.2)),
     Stroke("track", "footway", {13: 0.4, 17: 1.4, 19: 2.4}, dashes_pt=(5, 2)),
-    Stroke("street_cycle_lane", "cycle_lane", _widen(STREET_WIDTHS)),
-    Stroke("tertiary_cycle_lane", "cycle_lane", _widen(TERTIARY_WIDTHS)),
-    Stroke("secondary_cycle_lane", "cycle_lane", _widen(SECONDARY_WIDTHS)),
-    Stroke("primary_cycle_lane", "cycle_lane", _widen(PRIMARY_WIDTHS)),
+    Stroke("street_cycle_lane", "cycle_lane", _widen(STREET_WIDTHS), is_road_marking=True),
+    Stroke("tertiary_cycle_lane", "cycle_lane", _widen(TERTIARY_WIDTHS), is_road_marking=True),
+    Stroke("secondary_cycle_lane", "cycle_lane", _widen(SECONDARY_WIDTHS), is_road_marking=True),
+    Stroke("primary_cycle_lane", "cycle_lane", _widen(PRIMARY_WIDTHS), is_road_marking=True),
     Stroke("driveway", "street", {17: 3, 19: 9}, "street_casing"),
     Stroke("service", "street", {14: 1, 15: 1.8, 16: 3.2, 17: 5.5, 19: 15}, "street_casing"),
     Stroke("pedestrian", "plaza", {14: 1.6, 15: 3, 17: 8, 19: 20}, "street_casing"),
@@ -105,7 +107,9 @@ NETWORK = (
     Stroke("rail", "rail", {16: 3, 19: 7}, dashes_pt=(0.8, 9), min_zoom=16),
     Stroke("shared_path", "distant_cycleway", {15: 1, 17: 1.7, 19: 3}, dashes_pt=(3.5, 2)),
     Stroke("cycle_street", "distant_cycleway", CYCLEWAY_WIDTHS, max_zoom=14),
-    Stroke("cycle_street", "cycle_lane", {15: 2.8, 16: 4.6, 17: 7.5, 19: 21}, min_zoom=15),
+    Stroke(
+        "cycle_street", "cycle_lane", {15: 2.8, 16: 4.6, 17: 7.5, 19: 21}, min_zoom=15, is_road_marking=True
+    ),
     Stroke("cycleway", "distant_cycleway", CYCLEWAY_WIDTHS, max_zoom=14),
     Stroke("cycleway", "cycleway", CYCLEWAY_WIDTHS, min_zoom=15),
 )
