@@ -63,11 +63,11 @@ def create_inbox_app(inbox: Inbox) -> FastAPI:
     return app
 
 
-def run_mail_catcher(smtp_port: int = 1025, http_port: int = 8025) -> None:
+def run_mail_catcher(smtp_port: int = 1025, http_port: int = 8025, http_host: str = HOST) -> None:
     inbox = Inbox()
     controller = start_smtp_server(inbox, smtp_port)
     try:
-        uvicorn.run(create_inbox_app(inbox), host=HOST, port=http_port, log_level="warning")
+        uvicorn.run(create_inbox_app(inbox), host=http_host, port=http_port, log_level="warning")
     finally:
         controller.stop()
 

@@ -35,6 +35,7 @@ def test_database(tmp_path_factory):
     os.environ["ENVIRONMENT"] = "development"
     os.environ["DATABASE_URL"] = make_url(server_url).set(database=database_name).render_as_string(False)
     os.environ["DATA_DIRECTORY"] = str(tmp_path_factory.mktemp("data"))
+    os.environ["TILE_RENDER_PROCESS_COUNT"] = "1"
     # A busy machine must not turn a slow test into a timeout.
     for name in ("REQUEST_TIMEOUT_S", "DATABASE_TIMEOUT_S", "SMTP_TIMEOUT_S", "REDIS_TIMEOUT_S"):
         os.environ[name] = "120"

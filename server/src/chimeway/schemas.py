@@ -3,7 +3,7 @@
 from datetime import UTC, datetime
 from typing import Annotated
 
-from pydantic import AwareDatetime, BaseModel, ConfigDict, Field
+from pydantic import AwareDatetime, BaseModel, ConfigDict, Field, Strict
 from pydantic.alias_generators import to_camel
 
 Latitude = Annotated[float, Field(ge=-90, le=90, allow_inf_nan=False)]
@@ -23,8 +23,9 @@ class ApiModel(BaseModel):
 
 
 class Coordinate(ApiModel):
-    lat: Latitude
-    lon: Longitude
+    # Strict, because lax validation reads `true` as 1.0.
+    lat: Annotated[Latitude, Strict()]
+    lon: Annotated[Longitude, Strict()]
 
 
 class ErrorBody(ApiModel):

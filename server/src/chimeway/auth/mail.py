@@ -54,7 +54,7 @@ async def send_code_email(email: str, code: str) -> None:
                 recipients=[recipient],
                 hostname=settings.smtp_host,
                 port=settings.smtp_port,
-                username=settings.smtp_username,
+                username=settings.smtp_username or None,
                 password=settings.smtp_password.get_secret_value() if settings.smtp_password else None,
                 use_tls=security == "tls",
                 start_tls=security == "starttls",
