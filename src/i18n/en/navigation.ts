@@ -1,1 +1,82 @@
-export const navigation = {} as const;
+export const navigation = {
+  notification: {
+    title: 'Chimeway is guiding you',
+    body: 'Riding to {{name}}',
+  },
+  now: 'Now',
+  then: 'Then',
+  thenDistance: 'in {{distance}}',
+  thenLabel: 'Then {{instruction}} in {{distance}}',
+  exitNumber: 'Exit {{exit}}',
+  exitAndStreet: 'Exit {{exit}} · {{street}}',
+  status: {
+    rerouting: { title: 'Rerouting…', message: 'Keep riding' },
+    offline: {
+      title: 'Offline – follow the compass',
+      message: '{{distance}} to {{name}}',
+    },
+    rerouteFailed: {
+      title: 'No new route yet – follow the compass',
+      message: '{{distance}} to {{name}}',
+    },
+    joining: {
+      title: 'Head to the route',
+      message: '{{distance}} to {{name}}',
+    },
+    wrongWay: { title: 'Turn around', message: 'The route is behind you' },
+    waitingForGps: {
+      title: 'Waiting for GPS',
+      message: 'Guidance continues when the signal is back',
+    },
+    arrived: { title: 'You have arrived', message: '{{name}}' },
+  },
+  notices: {
+    bellLost: 'Bell disconnected – reconnecting…',
+    bellLostSpeaking: 'Your phone speaks the directions',
+    bellLostMuted: 'Voice is off, so watch the screen',
+    locationFailed: 'Location is unavailable',
+    locationFailedMessage: 'Turn on location to get directions',
+    saveFailed: 'This ride can’t be saved',
+    saveFailedMessage: 'Guidance still works. Free up some space later',
+    hazardAhead: '{{category}} in {{distance}}',
+    travelModeAhead: {
+      walk: 'Walk your bike in {{distance}}',
+      stairs: 'Steps in {{distance}}',
+      ferry: 'Ferry in {{distance}}',
+    },
+    travelModeNow: {
+      walk: 'Walk your bike for {{distance}}',
+      stairs: 'Carry your bike for {{distance}}',
+      ferry: 'On the ferry for {{distance}}',
+    },
+    marks: {
+      recorded: 'Hazard marked',
+      noFix: 'Not marked – waiting for GPS',
+      failed: 'The hazard couldn’t be saved',
+    },
+  },
+  compass: {
+    degrees: '{{degrees}}°',
+    label: 'Compass: {{degrees}} degrees',
+  },
+  stats: { time: 'left', distance: 'to go', arrival: 'arrival' },
+  markHazard: 'Mark hazard',
+  endRide: 'End Ride',
+  mute: 'Mute voice',
+  unmute: 'Turn voice on',
+  recentre: 'Re-centre',
+  confirmEnd: {
+    title: 'End this ride?',
+    message: 'Your hazard marks are kept.',
+    confirm: 'End and see summary',
+    cancel: 'Keep riding',
+  },
+  resume: {
+    title: 'Ride to {{name}}',
+    interrupted: 'Your ride was interrupted',
+    running: 'Your ride is still going',
+    resume: 'Resume ride',
+    open: 'Back to ride',
+    end: 'End ride',
+  },
+} as const;

@@ -1,0 +1,61 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Step } from '@/api/types';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { capitalize, describeStep } from '@/guidance/phrases';
+import { useDistanceFormat } from '@/hooks/common/useDistanceFormat';
+import { radius, sizes, spacing, useStyles, type Palette } from '@/theme';
+
+import { ManeuverIcon, TRAVEL_MODE_ICONS } from './ManeuverIcon';
+
+export const StepList = memo(function StepList({ steps }: { steps: Step[] }) {
+  const styles = useStyles(createStyles);
+  const formatDistance = useDistanceFormat();
+  return (
+    <View role='list'>
+      {steps.map((step, index) => (
+        <View key={index} accessible role='listitem' style={styles.row}>
+          <View style={styles.icon}>
+            <ManeuverIcon step={step} size={24} color='primary' />
+          </View>
+          <AppText style={styles.instruction}>
+            {capitalize(
+              describeStep(step, steps[index - 1]?.travelMode ?? 'ride'),
+            )}
+          </AppText>
+          {step.maneuver !== 'arrive' && step.travelMode !== 'ride' && (
+            <Icon
+              name={TRAVEL_MODE_ICONS[step.travelMode]}
+              size={20}
+              color='warning'
+            />
+          )}
+          {step.maneuver !== 'arrive' && (
+            <AppText variant='caption' color='textMuted' isNumeric>
+              {formatDistance(step.distanceM)}
+            </AppText>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const createStyles = (colors: Palette) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      minHeight: sizes.button,
+      paddingVertical: spacing.sm,
+    },
+    icon: {
+      padding: spacing.sm,
+      borderRadius: radius.pill,
+      backgroundColor: colors.primarySoft,
+    },
+    instruction: { flex: 1 },
+  });

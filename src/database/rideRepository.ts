@@ -1,0 +1,114 @@
+import type { NamedLocation, Route } from '@/api/types';
+import type { RideProgress } from '@/guidance/guidance';
+
+import type { Database } from './database';
+
+export type RideState = 'riding' | 'rerouting' | 'arrived' | 'ended';
+
+/** The part of a ride that changes from fix to fix. */
+export interface RideCheckpoint extends RideProgress {
+  id: string;
+  state: RideState;
+  updatedAtMs: number;
+  endedAtMs: number | null;
+}
+
+export interface RideRecord extends RideCheckpoint {
+  destination: NamedLocation;
+  /** The latest route, or null for a ride by compass. */
+  route: Route | null;
+  savedRouteId: string | null;
+  startedAtMs: number;
+}
+
+interface RideRow extends Omit<RideRecord, 'destination' | 'route'> {
+  destinationJson: string;
+  routeJson: string;
+}
+
+const SELECT_RIDES = `
+  SELECT id, state, saved_route_id AS savedRouteId, started_at_ms AS startedAtMs,
+    updated_at_ms AS updatedAtMs, ended_at_ms AS endedAtMs, offset_m AS offsetM,
+    approach_length_m AS approachLengthM, ridden_distance_m AS riddenDistanceM,
+    reroute_count AS rerouteCount, destination_json AS destinationJson, route_json AS routeJson
+  FROM ride`;
+
+function parseRow({ destinationJson, routeJson, ...row }: RideRow): RideRecord {
+  return {
+    ...row,
+    destination: JSON.parse(destinationJson),
+    route: JSON.parse(routeJson),
+  };
+}
+
+const getCheckpointValues = (checkpoint: RideCheckpoint) => [
+  checkpoint.state,
+  checkpoint.updatedAtMs,
+  checkpoint.endedAtMs,
+  checkpoint.offsetM,
+  checkpoint.approachLengthM,
+  checkpoint.riddenDistanceM,
+  checkpoint.rerouteCount,
+  checkpoint.id,
+];
+
+export async function findRide(
+  database: Database,
+  rideId: string,
+): Promise<RideRecord | null> {
+  const [row] = await database.selectRows<RideRow>(
+    `${SELECT_RIDES} WHERE id = ?`,
+    [rideId],
+  );
+  return row ? parseRow(row) : null;
+}
+
+/** Returns the latest ride if it never ended. */
+export async function findUnfinishedRide(
+  database: Database,
+): Promise<RideRecord | null> {
+  const [row] = await database.selectRows<RideRow>(
+    `${SELECT_RIDES} ORDER BY started_at_ms DESC, rowid DESC LIMIT 1`,
+  );
+  return row?.endedAtMs === null ? parseRow(row) : null;
+}
+
+export async function writeRide(
+  database: Database,
+  ride: RideRecord,
+): Promise<void> {
+  await database.runStatement(
+    `INSERT OR REPLACE INTO ride (state, updated_at_ms, ended_at_ms, offset_m, approach_length_m,
+      ridden_distance_m, reroute_count, id, saved_route_id, started_at_ms, destination_json, route_json)
+    VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [
+      ...getCheckpointValues(ride),
+      ride.savedRouteId,
+      ride.startedAtMs,
+      JSON.stringify(ride.destination),
+      JSON.stringify(ride.route),
+    ],
+  );
+}
+
+/** Cheaper than `writeRide`, because it does not serialize the route. */
+export async function writeRideCheckpoint(
+  database: Database,
+  checkpoint: RideCheckpoint,
+): Promise<void> {
+  await database.runStatement(
+    `UPDATE ride SET state = ?, updated_at_ms = ?, ended_at_ms = ?, offset_m = ?, approach_length_m = ?,
+      ridden_distance_m = ?, reroute_count = ?
+    WHERE id = ?`,
+    getCheckpointValues(checkpoint),
+  );
+}
+
+export async function deleteRidesBefore(
+  database: Database,
+  cutoffMs: number,
+): Promise<void> {
+  await database.runStatement('DELETE FROM ride WHERE updated_at_ms < ?', [
+    cutoffMs,
+  ]);
+}

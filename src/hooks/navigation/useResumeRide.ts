@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/feedback/toast';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { resumeRide } from '@/store/ride/rideActions';
+import {
+  selectActiveRide,
+  selectInterruptedRide,
+} from '@/store/ride/rideSlice';
+import { endInterruptedRide } from '@/store/ride/rideStorage';
+
+import { useRideNavigation } from './useRideNavigation';
+
+export function useResumeRide() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { openNavigation, openSummary } = useRideNavigation();
+  const interrupted = useAppSelector(selectInterruptedRide);
+  const runningDestination = useAppSelector(
+    (state) => selectActiveRide(state)?.guidance.destination,
+  );
+
+  function resume(): void {
+    void dispatch(resumeRide());
+    openNavigation();
+  }
+
+  async function end(): Promise<void> {
+    if (!interrupted) return;
+    try {
+      await dispatch(endInterruptedRide());
+      openSummary(interrupted.id);
+    } catch {
+      showToast({ icon: 'alert-circle', message: t('common.saveFailed') });
+    }
+  }
+
+  return {
+    destination: runningDestination ?? interrupted?.destination ?? null,
+    isInterrupted: interrupted !== null,
+    resume,
+    end,
+  };
+}
