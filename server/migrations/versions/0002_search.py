@@ -3,7 +3,7 @@
 import sqlalchemy as sa
 from alembic import op
 from geoalchemy2 import Geometry
-from sqlalchemy.dialects.postgresql import TSVECTOR
+from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
 
 revision = "0002"
 down_revision = "0001"
@@ -49,6 +49,8 @@ def upgrade() -> None:
         "search_term",
         sa.Column("version_id", sa.Integer, primary_key=True),
         sa.Column("term", sa.String, primary_key=True),
+        sa.Column("typo_keys", ARRAY(sa.Text), nullable=False),
+        sa.Index("ix_search_term_typo_keys", "typo_keys", postgresql_using="gin"),
         sa.Index(
             "ix_search_term_trigrams", "term", postgresql_using="gin", postgresql_ops={"term": "gin_trgm_ops"}
         ),

@@ -8,6 +8,7 @@ from chimeway.database import fetch_rows
 from chimeway.geocoding.geometry import METRES_PER_DEGREE
 from chimeway.geocoding.house_numbers import get_base_number
 from chimeway.geocoding.query import Query
+from chimeway.geocoding.text import is_unspaced
 from chimeway.geocoding.tsquery import (
     build_filter_tsquery,
     build_name_prefix_tsquery,
@@ -16,6 +17,7 @@ from chimeway.geocoding.tsquery import (
 from chimeway.schemas import Coordinate
 
 CANDIDATE_LIMIT = 40
+MAX_SHORT_QUERY_LENGTH = 2
 # The score falls by DISTANCE_WEIGHT * ln(1 + distance / DISTANCE_SCALE_M).
 DISTANCE_WEIGHT = 0.6
 DISTANCE_SCALE_M = 700
@@ -61,12 +63,28 @@ CANDIDATES_SQL = """
 
 
 def fetch_candidates(version_ids: Sequence[int], query: Query, bias: Coordinate | None) -> list[Candidate]:
+    # Two letters start a word in a fifth of a city's names, but far fewer names start with them.
+    if (
+        len(query.words) == 1
+        and len(query.words[0]) <= MAX_SHORT_QUERY_LENGTH
+        and not is_unspaced(query.words[0])
+    ):
+        lone_word_filter = f"{build_name_prefix_tsquery(query)} | {build_whole_name_tsquery(query)}"
+        candidates = _run_query(version_ids, query, lone_word_filter, bias)
+        if len(candidates) == CANDIDATE_LIMIT:
+            return candidates
+    return _run_query(version_ids, query, build_filter_tsquery(query), bias)
+
+
+def _run_query(
+    version_ids: Sequence[int], query: Query, filter_tsquery: str, bias: Coordinate | None
+) -> list[Candidate]:
     center = bias or Coordinate(lat=0, lon=0)
     rows = fetch_rows(
         CANDIDATES_SQL,
         {
             "version_ids": version_ids,
-            "filter": build_filter_tsquery(query),
+            "filter": filter_tsquery,
             "whole_name": build_whole_name_tsquery(query),
             "name_prefix": build_name_prefix_tsquery(query),
             "base_numbers": list({get_base_number(number.key) for number in query.house_numbers}),

@@ -11,7 +11,7 @@ NUMBER = r"[-+]?\d{1,3}(?:\.\d+)?"
 DECIMAL_PAIRS = [
     re.compile(pattern)
     for pattern in (
-        rf"^[(\[]?({NUMBER})°? ?[,;] ?({NUMBER})°?[)\]]?$",
+        rf"^(?!\d+,\d+$)[(\[]?({NUMBER})°? ?[,;] ?({NUMBER})°?[)\]]?$",
         rf"^[(\[]?({DECIMAL})°?[ /]+({DECIMAL})°?[)\]]?$",
         rf"^[(\[]?({COMMA_DECIMAL})[,;]? ({COMMA_DECIMAL})[)\]]?$",
         rf"^(?:geo:|https?://.*?[@=/])({DECIMAL})(?:,|/|%2C|&m?lon=)({DECIMAL})",

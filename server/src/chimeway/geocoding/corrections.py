@@ -1,46 +1,106 @@
-"""Finds the vocabulary terms that a mistyped or partial word can stand for."""
+"""Finds the vocabulary terms that a mistyped word, or the middle of a word, can stand for."""
 
 from collections.abc import Sequence
 
+from rapidfuzz.distance import OSA
+
 from chimeway.database import fetch_rows
-from chimeway.geocoding.query import Query, Span
+from chimeway.geocoding.abbreviations import STREET_TYPE_WORDS, list_expansions
+from chimeway.geocoding.lexemes import TYPO_PREFIX_LENGTH, list_typo_keys
+from chimeway.geocoding.query import LAST_PREFIX_COST, Query, Span
+from chimeway.geocoding.text import is_unspaced
 
-MIN_CORRECTED_LENGTH = 4
-MIN_PREFIX_LENGTH = 6
-CORRECTION_LIMIT = 12
+TYPO_COST = 2.0
+SUBSTRING_COST = 2.5
+# ß, œ and æ are one keystroke each, but two normalized letters.
+LIGATURES = ("ss", "oe", "ae")
 
-TERMS_SQL = """
+MIN_CORRECTED_LENGTH = 3
+MIN_SUBSTRING_LENGTH = 4
+# A shorter word has too many neighbours to be corrected without the word beside it.
+MIN_DISTINCTIVE_LENGTH = 5
+MAX_CORRECTED_SPAN_COUNT = 8
+TERM_LIMIT = 25
+
+# IS TRUE keeps the planner from scanning the trigram index once per pattern.
+TYPO_SQL = """
     SELECT term FROM search_term
-    WHERE version_id = ANY(%(version_ids)s) AND term LIKE ANY(%(patterns)s)
+    WHERE version_id = ANY(%(version_ids)s) AND typo_keys && %(typo_keys)s::text[]
+        AND NOT starts_with(term, %(word)s) AND (term LIKE ANY(%(patterns)s)) IS TRUE
+    ORDER BY length(term) LIMIT %(limit)s
+"""
+SUBSTRING_SQL = """
+    SELECT term FROM search_term
+    WHERE version_id = ANY(%(version_ids)s) AND term LIKE %(pattern)s
     ORDER BY length(term) LIMIT %(limit)s
 """
 
 
-def add_corrections(version_ids: Sequence[int], query: Query) -> None:
-    for span in query.spans:
-        if _is_correctable(query, span):
-            parameters = {
-                "version_ids": version_ids,
-                "patterns": _list_patterns(span.text),
-                "limit": CORRECTION_LIMIT,
-            }
-            for (term,) in fetch_rows(TERMS_SQL, parameters):
-                span.add_correction(term)
+def add_corrections(version_ids: Sequence[int], query: Query) -> bool:
+    """Extend the spans of `query` with further terms, and return whether any was found."""
+    spans = [span for span in query.spans if _is_correctable(query, span)][:MAX_CORRECTED_SPAN_COUNT]
+    corrections = [
+        (span, term, cost)
+        for span in spans
+        for term, cost in _fetch_typo_costs(version_ids, span.text).items()
+    ]
+    if len(query.words) == 1 and len(query.words[0]) >= MIN_SUBSTRING_LENGTH:
+        (span,) = query.spans
+        parameters = {"version_ids": version_ids, "pattern": f"_%{span.text}%", "limit": TERM_LIMIT}
+        corrections += [(span, term, SUBSTRING_COST) for (term,) in fetch_rows(SUBSTRING_SQL, parameters)]
+    for span, term, cost in corrections:
+        if span.compute_cost(term) is None:
+            span.term_costs[term] = cost
+    return bool(corrections)
 
 
 def _is_correctable(query: Query, span: Span) -> bool:
     words = query.words[span.start : span.end]
     if len(span.text) < MIN_CORRECTED_LENGTH or any(word.isdigit() for word in words):
         return False
-    return len(words) == 1 or (len(words) == 2 and min(map(len, words)) < MIN_CORRECTED_LENGTH)
+    if len(words) == 1:
+        is_too_short = len(query.words) == 1 and len(span.text) == MIN_CORRECTED_LENGTH
+        return span.text not in STREET_TYPE_WORDS and (is_unspaced(span.text) or not is_too_short)
+    return len(words) == 2 and (
+        min(map(len, words)) < MIN_DISTINCTIVE_LENGTH or words[1] in STREET_TYPE_WORDS
+    )
 
 
-def _list_patterns(word: str) -> list[str]:
-    """Return LIKE patterns for one edit of `word`, which holds only letters and so no wildcard."""
+def _fetch_typo_costs(version_ids: Sequence[int], word: str) -> dict[str, float]:
+    """Return the terms one edit away from `word` or, for a long word, that start one edit away from it."""
     splits = [(word[:index], word[index:]) for index in range(len(word))]
+    # A deletion, a substitution, an insertion and a transposition. Words hold no LIKE wildcard.
     edits = {
         edit
         for head, tail in splits
         for edit in (head + tail[1:], f"{head}_{tail[1:]}", f"{head}_{tail}", head + tail[1::-1] + tail[2:])
     }
-    return [f"%{word}%", *(f"{edit}%" if len(word) >= MIN_PREFIX_LENGTH else edit for edit in edits)]
+    ligature_edits = _list_ligature_edits(word)
+    parameters = {
+        "version_ids": version_ids,
+        "word": word,
+        "typo_keys": list({*list_typo_keys(word), *(list_typo_keys(edit)[0] for edit in ligature_edits)}),
+        "patterns": [
+            f"{edit}%" if len(word) >= TYPO_PREFIX_LENGTH else edit for edit in edits | ligature_edits
+        ],
+        "limit": TERM_LIMIT,
+    }
+    spellings = {word, *list_expansions(word)}
+    costs = {}
+    for (term,) in fetch_rows(TYPO_SQL, parameters):
+        is_complete = term in ligature_edits or any(
+            OSA.distance(spelling, term) == 1 for spelling in spellings
+        )
+        costs[term] = TYPO_COST if is_complete else TYPO_COST + LAST_PREFIX_COST
+    return costs
+
+
+def _list_ligature_edits(word: str) -> set[str]:
+    """Return the words of which `word` omits, replaces or transposes a ligature."""
+    edits = set()
+    for index in range(1, len(word) + 1):
+        head, tail = word[:index], word[index:]
+        edits |= {head + ligature + rest for ligature in LIGATURES for rest in (tail, tail[1:])}
+        if tail[:2] in LIGATURES:
+            edits |= {head[:-1] + tail[:2] + head[-1] + tail[2:], head + tail[2:3] + tail[:2] + tail[3:]}
+    return edits

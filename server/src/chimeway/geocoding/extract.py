@@ -10,10 +10,12 @@ from osmium.osm import TagList
 from shapely.geometry.base import BaseGeometry
 
 from chimeway.geocoding.categories import CATEGORIES, UNNAMED_AMENITIES, find_category_key
-from chimeway.geocoding.osm_objects import LonLat, ObjectReader
+from chimeway.geocoding.osm_objects import LonLat, ObjectReader, copy_tags
 from chimeway.geocoding.text import clean_label, split_words
 
-NAME_KEY = re.compile(r"((alt|short|official|old|loc|int)_)?name(:[a-z]{2,3}([-_][A-Za-z]+)?)?|brand|iata")
+NAME_KEY = re.compile(
+    r"((alt|short|official|old|loc|int)_)?name(:[a-z]{2,3}([-_][A-Za-z]+)?)?|brand|cuisine|iata"
+)
 VALUE_SEPARATOR = re.compile("[;,]")
 NON_STREET_HIGHWAYS = frozenset({"platform", "bus_stop", "proposed", "elevator", "corridor", "raceway"})
 MAIN_HIGHWAYS = frozenset({"primary", "secondary", "tertiary", "pedestrian"})
@@ -45,7 +47,6 @@ class NamedObject:
     importance: float
     geometry: BaseGeometry
     address: Address
-    cuisine: str
 
 
 @dataclass(slots=True)
@@ -76,13 +77,17 @@ def read_extract(path: Path, bbox: tuple[float, float, float, float]) -> Extract
         if "addr:housenumber" in tags:
             _add_addresses(extract, tags, _compute_center(points))
         if "name" in tags or tags.get("amenity") in UNNAMED_AMENITIES:
-            _add_named_object(extract, dict(tags), _build_geometry(points, is_line="highway" in tags))
+            geometry = _build_geometry(points, is_line="highway" in tags)
+            is_area = isinstance(geometry, shapely.Polygon)
+            point = _find_label_point(geometry) if is_area else points[len(points) // 2]
+            _add_named_object(extract, copy_tags(tags), geometry, point)
     for area_tags, geometry in reader.read_areas():
-        _add_addresses(extract, area_tags, _find_label_point(geometry))
+        point = _find_label_point(geometry)
+        _add_addresses(extract, area_tags, point)
         if area_tags.get("boundary") == "administrative":
             _add_boundary(extract, area_tags, geometry)
         else:
-            _add_named_object(extract, area_tags, geometry)
+            _add_named_object(extract, area_tags, geometry, point)
     return extract
 
 
@@ -136,7 +141,9 @@ def _add_boundary(extract: Extract, tags: Mapping[str, str], geometry: BaseGeome
         extract.boundaries.append(Boundary(clean_label(tags["name"]), int(admin_level), geometry))
 
 
-def _add_named_object(extract: Extract, tags: Mapping[str, str], geometry: BaseGeometry) -> None:
+def _add_named_object(
+    extract: Extract, tags: Mapping[str, str], geometry: BaseGeometry, point: LonLat
+) -> None:
     is_street = (
         "highway" in tags
         and tags["highway"] not in NON_STREET_HIGHWAYS
@@ -147,7 +154,6 @@ def _add_named_object(extract: Extract, tags: Mapping[str, str], geometry: BaseG
         return
     category = CATEGORIES[category_key]
     name = clean_label(tags.get("name", "")) or category.default_name
-    point = _find_label_point(geometry)
     if not split_words(name) or not extract.contains_point(*point):
         return
     other_names = [
@@ -156,20 +162,20 @@ def _add_named_object(extract: Extract, tags: Mapping[str, str], geometry: BaseG
         if NAME_KEY.fullmatch(key)
         for other_name in value.split(";")
     ]
-    if is_street:
-        bonus = MAIN_STREET_BONUS * (tags["highway"] in MAIN_HIGHWAYS)
-    else:
-        translation_bonus = TRANSLATION_BONUS * sum(key.startswith("name:") for key in tags)
-        bonus = WIKIDATA_BONUS * ("wikidata" in tags or "wikipedia" in tags) + min(
-            translation_bonus, MAX_TRANSLATION_BONUS
-        )
     (extract.streets if is_street else extract.places).append(
         NamedObject(
             names=list(dict.fromkeys([name, *other_names])),
             category_key=category_key,
-            importance=category.importance + bonus,
+            importance=category.importance + _compute_importance_bonus(tags, is_street),
             geometry=geometry,
             address=_read_address(tags, point),
-            cuisine=tags.get("cuisine", ""),
         )
     )
+
+
+def _compute_importance_bonus(tags: Mapping[str, str], is_street: bool) -> float:
+    if is_street:
+        return MAIN_STREET_BONUS * (tags["highway"] in MAIN_HIGHWAYS)
+    translation_bonus = TRANSLATION_BONUS * sum(key.startswith("name:") for key in tags)
+    is_documented = "wikidata" in tags or "wikipedia" in tags
+    return WIKIDATA_BONUS * is_documented + min(translation_bonus, MAX_TRANSLATION_BONUS)

@@ -19,9 +19,10 @@ METRES_PER_DEGREE = math.radians(EARTH_RADIUS_M)
 def to_cartesian(lon_lats: FloatArray) -> FloatArray:
     """Convert (lon, lat) rows to Earth-centred metres, in which short distances hold at any latitude."""
     lon, lat = np.radians(lon_lats.reshape(-1, 2)).T
-    return EARTH_RADIUS_M * np.column_stack(
+    unit_vectors: FloatArray = np.column_stack(
         [np.cos(lat) * np.cos(lon), np.cos(lat) * np.sin(lon), np.sin(lat)]
     )
+    return EARTH_RADIUS_M * unit_vectors
 
 
 def assign_group_ids(keys: Iterable[Hashable]) -> IndexArray:

@@ -9,22 +9,22 @@ from psycopg import sql
 from sqlmodel import SQLModel
 
 from chimeway.database import Connection, open_connection
+from chimeway.geocoding.abbreviations import STREET_TYPE_WORDS
 from chimeway.geocoding.extract import Address, read_extract
-from chimeway.geocoding.features import (
-    Feature,
-    build_place_features,
-    build_postcode_features,
-    build_street_features,
-)
+from chimeway.geocoding.features.areas import build_area_features
+from chimeway.geocoding.features.feature import Feature
+from chimeway.geocoding.features.places import build_place_features
+from chimeway.geocoding.features.streets import build_street_features
 from chimeway.geocoding.geometry import assign_group_ids, cluster_points, find_central_indexes
 from chimeway.geocoding.house_numbers import parse_house_key
 from chimeway.geocoding.lexemes import (
     CATEGORY_MARKER,
     CONTEXT_MARKER,
-    HAS_ADDRESSES_LEXEME,
+    DISPLAYED_NAME_MARKER,
     WHOLE_NAME_MARKER,
     format_tsvector,
     list_name_terms,
+    list_typo_keys,
 )
 from chimeway.geocoding.localities import assign_localities, get_lon_lats
 from chimeway.geocoding.models import SearchAddress, SearchFeature, SearchShape, SearchTerm
@@ -43,7 +43,7 @@ def build_search_rows(build: RegionBuild) -> None:
     named_addresses = [named_object.address for named_object in extract.streets + extract.places]
     assign_localities(extract, extract.addresses + named_addresses)
     streets = build_street_features(extract)
-    features = streets + build_postcode_features(extract, streets) + build_place_features(extract)
+    features = streets + build_place_features(extract) + build_area_features(extract, streets)
 
     build.report_progress(f"Indexing {len(features)} names and {len(extract.addresses)} addresses")
     rows_by_model: dict[type[SQLModel], Iterable[Row]] = {
@@ -74,16 +74,24 @@ def _list_terms(spellings: Iterable[Words]) -> set[str]:
     return {term for words in spellings for term, _, _ in list_name_terms(words)}
 
 
+def _list_joined_names(words: Words) -> list[str]:
+    """Join `words` with and without a leading street type, which riders often leave out."""
+    has_street_type = len(words) > 1 and words[0] in STREET_TYPE_WORDS
+    return ["".join(words), *(["".join(words[1:])] if has_street_type else [])]
+
+
 def _build_feature_rows(features: Sequence[Feature]) -> Iterator[Row]:
     for feature_id, feature in enumerate(features):
         names = _list_spellings(feature.names)
+        if feature.category_key == "postcode":
+            names = [("".join(names[0]),)]
         context = sorted({word for words in _list_spellings(feature.context) for word in words})
         lexemes = [
             *_list_terms(names),
-            *(WHOLE_NAME_MARKER + "".join(words) for words in names),
+            *(WHOLE_NAME_MARKER + name for words in names for name in _list_joined_names(words)),
+            *(DISPLAYED_NAME_MARKER + name for name in _list_joined_names(names[0])),
             *(CONTEXT_MARKER + word for word in context),
             CATEGORY_MARKER + feature.category_key,
-            *([HAS_ADDRESSES_LEXEME] if feature.street_id is not None else []),
         ]
         yield (
             feature_id,
@@ -130,8 +138,12 @@ def _build_shape_rows(features: Sequence[Feature]) -> Iterator[Row]:
 
 
 def _build_term_rows(features: Sequence[Feature]) -> Iterator[Row]:
-    names = _list_spellings(
-        name for feature in features if feature.category_key != "postcode" for name in feature.names
-    )
-    for term in sorted(_list_terms(names)):
-        yield (term,)
+    """Yield the words of all names, and the joined words of street names."""
+    street_names = [
+        name for feature in features if feature.category_key == "street" for name in feature.names
+    ]
+    all_names = [name for feature in features for name in feature.names]
+    terms = _list_terms(_list_spellings(street_names)).union(*_list_spellings(all_names))
+    for term in sorted(terms):
+        if not term.isdigit():
+            yield term, list_typo_keys(term)

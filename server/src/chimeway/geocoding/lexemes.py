@@ -5,12 +5,13 @@ from functools import lru_cache
 
 from chimeway.geocoding.text import Words, is_unspaced
 
-WHOLE_NAME_MARKER = "^"
+WHOLE_NAME_MARKER = "="
+DISPLAYED_NAME_MARKER = "^"
 CONTEXT_MARKER = "@"
 CATEGORY_MARKER = "#"
-HAS_ADDRESSES_LEXEME = "+addresses"
 
 MAX_JOINED_WORD_COUNT = 2
+TYPO_PREFIX_LENGTH = 6
 
 
 @lru_cache(maxsize=16384)
@@ -33,6 +34,13 @@ def list_name_terms(words: Words) -> Sequence[tuple[str, int, int]]:
         for offset in range(1, len(word))
     ]
     return terms + suffixes
+
+
+def list_typo_keys(word: str) -> list[str]:
+    """Return the one-letter deletions of the prefix of `word`. Words one edit apart share such a key."""
+    prefix = word[:TYPO_PREFIX_LENGTH]
+    deletions = [prefix[:index] + prefix[index + 1 :] for index in range(len(prefix))]
+    return deletions if len(prefix) == TYPO_PREFIX_LENGTH else [prefix, *deletions]
 
 
 def format_tsvector(lexemes: Iterable[str]) -> str:

@@ -10,8 +10,8 @@ from chimeway.geocoding.extract import Address, Boundary, Extract, NamedObject
 from chimeway.geocoding.geometry import FloatArray, find_nearest_values, to_cartesian
 
 # The distance up to which a place node of each category lends its name.
-TOWN_RADII_M = {"city": 20_000, "town": 5_000, "village": 3_000, "hamlet": 500}
-DISTRICT_RADII_M = {"suburb": 2_000, "neighbourhood": 600}
+TOWN_RADII_M = {"city": 10_000, "town": 4_000, "village": 2_500, "hamlet": 500}
+DISTRICT_RADII_M = {"suburb": 1_000, "neighbourhood": 300}
 NEIGHBOUR_RADIUS_M = 250
 MAX_TOWN_DISTANCE_M = 20_000
 MUNICIPALITY_ADMIN_LEVEL = 8
@@ -23,7 +23,9 @@ def get_lon_lats(addresses: Sequence[Address]) -> FloatArray:
 
 def assign_localities(extract: Extract, addresses: Sequence[Address]) -> None:
     """Set each empty `town` and `district` from the first source that knows it."""
-    town_names = {place.names[0] for place in extract.places if place.category_key in TOWN_RADII_M}
+    town_names = {
+        name for place in extract.places if place.category_key in TOWN_RADII_M for name in place.names
+    }
     local_boundaries = [
         boundary for boundary in extract.boundaries if boundary.admin_level >= MUNICIPALITY_ADMIN_LEVEL
     ]
@@ -44,11 +46,12 @@ def assign_localities(extract: Extract, addresses: Sequence[Address]) -> None:
     ):
         address.town = next(filter(None, towns), "")
 
+    district_boundaries = [boundary for boundary in local_boundaries if boundary.name not in town_names]
     untagged = [address for address in addresses if not address.district]
     lon_lats = get_lon_lats(untagged)
     for address, boundary_name, place_name in zip(
         untagged,
-        find_boundary_names(local_boundaries, lon_lats),
+        find_boundary_names(district_boundaries, lon_lats),
         _find_place_names(extract.places, DISTRICT_RADII_M, lon_lats),
         strict=True,
     ):

@@ -1,10 +1,12 @@
 """Computes the cost of reading a query as one feature. A lower cost is a better match."""
 
 import math
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 
+from chimeway.geocoding.abbreviations import STREET_TYPE_WORDS
+from chimeway.geocoding.house_numbers import HouseNumber
 from chimeway.geocoding.lexemes import list_name_terms
-from chimeway.geocoding.query import HouseNumber, Query, Span
+from chimeway.geocoding.query import Query, Span
 from chimeway.geocoding.text import Words
 
 CONTEXT_COST = 0.4
@@ -13,11 +15,14 @@ CATEGORY_COST = 0.2
 OMISSION_COST = 1.2
 REORDER_COST = 0.2
 SKIPPED_START_COST = 0.2
+# The rider cannot see why another name than the displayed one matched, so it has to match better.
+OTHER_NAME_COST = 0.3
+OTHER_NAME_FACTOR = 1.7
 
 
 def compute_match_cost(
     query: Query,
-    names: Iterable[Words],
+    names: Sequence[Words],
     context: Sequence[str],
     category_key: str,
     house_number: HouseNumber | None = None,
@@ -32,7 +37,10 @@ def compute_match_cost(
         for span in spans
         if category_key in span.category_costs
     ]
-    return min(_match_name(query, spans, name, context_costs, category_costs, house_number) for name in names)
+    displayed_cost, *other_costs = (
+        _match_name(query, spans, name, context_costs, category_costs, house_number) for name in names
+    )
+    return min(displayed_cost, OTHER_NAME_COST + OTHER_NAME_FACTOR * min(other_costs, default=math.inf))
 
 
 def _match_context(span: Span, context: Sequence[str]) -> float:
@@ -50,7 +58,7 @@ def _match_name(
 ) -> float:
     """Find the cheapest way to cover the query's words with spans, using each name word at most once."""
     category_bit = 1 << len(name)
-    # For each start index: the end index, the cost and the mask of each step. A substring covers no whole word.
+    # For each start index: each step's end index, cost, and mask of the name words that it covers.
     steps: list[list[tuple[int, float, int]]] = [[] for _ in query.words]
     substring_bit = category_bit << 1
     for term, start, end in list_name_terms(name):
@@ -86,4 +94,5 @@ def _match_name(
 
 def _compute_omission_cost(name: Words, mask: int) -> float:
     omitted_length = sum(len(word) for index, word in enumerate(name) if not mask >> index & 1)
-    return OMISSION_COST * omitted_length / sum(map(len, name)) + SKIPPED_START_COST * (not mask & 1)
+    is_start_skipped = not mask & 1 and name[0] not in STREET_TYPE_WORDS
+    return OMISSION_COST * omitted_length / sum(map(len, name)) + SKIPPED_START_COST * is_start_skipped

@@ -1,8 +1,8 @@
 """The search tables. Each has one partition per region version."""
 
 from geoalchemy2 import Geometry
-from sqlalchemy import Column, Index
-from sqlalchemy.dialects.postgresql import TSVECTOR
+from sqlalchemy import Column, Index, Text
+from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
 from sqlmodel import Field, SQLModel
 
 PARTITIONING = {"postgresql_partition_by": "LIST (version_id)"}
@@ -70,8 +70,10 @@ class SearchTerm(SQLModel, table=True):
         Index(
             "ix_search_term_trigrams", "term", postgresql_using="gin", postgresql_ops={"term": "gin_trgm_ops"}
         ),
+        Index("ix_search_term_typo_keys", "typo_keys", postgresql_using="gin"),
         PARTITIONING,
     )
 
     version_id: int = Field(primary_key=True)
     term: str = Field(primary_key=True)
+    typo_keys: list[str] = Field(sa_column=Column(ARRAY(Text), nullable=False))

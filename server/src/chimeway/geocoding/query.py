@@ -1,25 +1,25 @@
 """Parses a query into spans of words, each with the index terms that it can stand for."""
 
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from functools import lru_cache
+from itertools import islice
 
-from rapidfuzz.distance import OSA
-
-from chimeway.geocoding.abbreviations import list_equivalents
+from chimeway.geocoding.abbreviations import list_contractions, list_expansions
 from chimeway.geocoding.categories import CATEGORIES
-from chimeway.geocoding.house_numbers import build_house_key, find_house_number_ranges
-from chimeway.geocoding.text import Words, is_unspaced
+from chimeway.geocoding.house_numbers import HouseNumber, find_house_numbers
+from chimeway.geocoding.text import Words
 
 MAX_SPAN_WORD_COUNT = 3
 MIN_CATEGORY_PREFIX_LENGTH = 4
+MIN_LONE_WORD_LENGTH = 3
+MAX_HOUSE_NUMBER_COUNT = 12
 
 # Match costs, in the score points of `ranking`.
 ABBREVIATION_COST = 0.1
+CONTRACTION_COST = 0.8
 LAST_PREFIX_COST = 0.9
 INNER_PREFIX_COST = 1.5
 COMPLETED_WORD_DISCOUNT = 0.4
-TYPO_COST = 2.0
-SUBSTRING_COST = 2.5
 
 
 @dataclass
@@ -47,57 +47,35 @@ class Span:
             return base_cost - COMPLETED_WORD_DISCOUNT * len(self.text) / len(term)
         return cost
 
-    def add_correction(self, term: str) -> None:
-        """Accept `term`, which contains this span, or starts with it after one edit."""
-        if term.startswith(self.text):
-            return
-        edit_count = OSA.distance(self.text, term, score_cutoff=1)
-        if edit_count == 1:
-            cost = TYPO_COST
-        elif any(
-            OSA.distance(equivalent, term, score_cutoff=1) == 1 for equivalent in list_equivalents(self.text)
-        ):
-            cost = TYPO_COST + ABBREVIATION_COST
-        else:
-            cost = SUBSTRING_COST if self.text in term else TYPO_COST + LAST_PREFIX_COST
-        self.term_costs.setdefault(term, cost)
-
-
-@dataclass(frozen=True)
-class HouseNumber:
-    start: int
-    end: int
-    key: str
-
 
 @dataclass
 class Query:
     words: Words
-    spans: list[Span] = field(default_factory=list)
-    house_numbers: list[HouseNumber] = field(default_factory=list)
+    spans: list[Span]
+    house_numbers: list[HouseNumber]
 
 
 def parse_query(words: Words) -> Query:
-    query = Query(words)
-    for start in range(len(words)):
-        for end in range(start + 1, min(start + MAX_SPAN_WORD_COUNT, len(words)) + 1):
-            text = "".join(words[start:end])
-            head = "".join(words[start : end - 1])
-            equivalents = list_equivalents(text) | {head + word for word in list_equivalents(words[end - 1])}
-            is_last = end == len(words)
-            term_costs = dict.fromkeys(equivalents, ABBREVIATION_COST) | {text: 0.0}
-            query.spans.append(Span(start, end, text, is_last, term_costs, _match_categories(text, is_last)))
-    query.house_numbers = [
-        HouseNumber(start, end, build_house_key(words[start:end]))
-        for start, end in find_house_number_ranges(words)
-        if end - start < len(words)
+    spans = [
+        _build_span(words, start, end)
+        for start in range(len(words))
+        for end in range(start + 1, min(start + MAX_SPAN_WORD_COUNT, len(words)) + 1)
     ]
-    return query
+    return Query(words, spans, list(islice(find_house_numbers(words), MAX_HOUSE_NUMBER_COUNT)))
 
 
-def is_selective(span: Span) -> bool:
-    """Return whether `span` is long enough to be looked up as a prefix."""
-    return len(span.text) > 1 or is_unspaced(span.text)
+def _build_span(words: Words, start: int, end: int) -> Span:
+    head, last_word = "".join(words[start : end - 1]), words[end - 1]
+    text = head + last_word
+    is_last = end == len(words)
+    term_costs: dict[str, float] = {}
+    # Alone, `st` is the start of a name rather than an abbreviation, and `centraal` is not `cs`.
+    if len(words) > 1:
+        term_costs |= dict.fromkeys(list_contractions(text), CONTRACTION_COST)
+    if len(words) > 1 or len(text) >= MIN_LONE_WORD_LENGTH:
+        expansions = list_expansions(text) | {head + word for word in list_expansions(last_word)}
+        term_costs |= dict.fromkeys(expansions, ABBREVIATION_COST)
+    return Span(start, end, text, is_last, term_costs | {text: 0.0}, _match_categories(text, is_last))
 
 
 @lru_cache(maxsize=4096)

@@ -7,9 +7,9 @@ from dataclasses import dataclass
 from chimeway.geocoding.candidates import DISTANCE_SCALE_M, DISTANCE_WEIGHT, Candidate
 from chimeway.geocoding.categories import CATEGORIES
 from chimeway.geocoding.geometry import compute_distance_m
-from chimeway.geocoding.house_numbers import get_base_number
+from chimeway.geocoding.house_numbers import ADDRESSED_CATEGORY_KEYS, HouseNumber, get_base_number
 from chimeway.geocoding.matching import compute_match_cost
-from chimeway.geocoding.query import HouseNumber, Query
+from chimeway.geocoding.query import Query
 from chimeway.geocoding.schemas import FeatureType
 from chimeway.geocoding.text import split_words
 from chimeway.schemas import Coordinate
@@ -19,7 +19,9 @@ ADDRESS_IMPORTANCE = 2.5
 OTHER_SUFFIX_COST = 2.2
 MISSING_HOUSE_NUMBER_COST = 2.5
 OTHER_LOCALITY_COST = 0.5
-MAX_DUPLICATE_DISTANCE_M = 100
+SPLIT_SUFFIX_COST = 1.0
+MAX_DUPLICATE_DISTANCE_M = 120
+MAX_STATION_EXTENT_M = 300
 
 
 @dataclass(frozen=True)
@@ -50,7 +52,7 @@ def compute_distance_cost(match: Match, bias: Coordinate | None) -> float:
 
 
 def select_best_matches(matches: Iterable[Match], bias: Coordinate | None) -> list[Match]:
-    """Return the highest-scoring matches, without the duplicates that overlapping regions produce."""
+    """Return the highest-scoring matches, without duplicates."""
     best_matches: list[Match] = []
     for match in sorted(
         matches, key=lambda match: match.cost + compute_distance_cost(match, bias) - match.importance
@@ -62,22 +64,31 @@ def select_best_matches(matches: Iterable[Match], bias: Coordinate | None) -> li
     return best_matches
 
 
-def _is_duplicate(match: Match, other: Match) -> bool:
+def _is_duplicate(match: Match, better_match: Match) -> bool:
+    """Detect repeats from overlapping regions, and one place that is mapped as several objects."""
+    distance_m = compute_distance_m(match.lat, match.lon, better_match.lat, better_match.lon)
+    if match.feature_type == better_match.feature_type == "station":
+        words, other_words = set(split_words(match.name)), set(split_words(better_match.name))
+        return distance_m < MAX_STATION_EXTENT_M and (words <= other_words or other_words <= words)
     return (
-        match.name == other.name
-        and match.feature_type == other.feature_type
-        and compute_distance_m(match.lat, match.lon, other.lat, other.lon) < MAX_DUPLICATE_DISTANCE_M
+        match.name == better_match.name
+        and match.feature_type in (better_match.feature_type, "place")
+        and distance_m < MAX_DUPLICATE_DISTANCE_M
     )
 
 
 def _match_candidate(query: Query, candidate: Candidate) -> Iterator[Match]:
     names = [tuple(line.split()) for line in candidate.search_names.splitlines()]
     context = candidate.context.split()
-    feature_cost = compute_match_cost(query, names, context, candidate.category)
-    for house_number in query.house_numbers if candidate.category in ("street", "postcode") else ():
+    name_cost = feature_cost = compute_match_cost(query, names, context, candidate.category)
+    for house_number in query.house_numbers if candidate.category in ADDRESSED_CATEGORY_KEYS else ():
         street_cost = compute_match_cost(query, names, context, candidate.category, house_number)
+        # In `1e Daalsedijk`, the letter belongs to the number before it.
+        next_word = "".join(query.words[house_number.end : house_number.end + 1])
+        street_cost += SPLIT_SUFFIX_COST * (len(next_word) == 1 and next_word.isalpha())
         feature_cost = min(feature_cost, street_cost + MISSING_HOUSE_NUMBER_COST)
-        if street_cost < math.inf:
+        # The 17 of `Straße des 17. Juni` reads better as a part of the name.
+        if street_cost < name_cost:
             yield from _match_addresses(query, candidate, house_number, street_cost)
     feature_type = CATEGORIES[candidate.category].feature_type
     yield Match(*candidate[:4], feature_type, candidate.importance, feature_cost)
@@ -91,6 +102,8 @@ def _match_addresses(
         if get_base_number(house_key) != get_base_number(house_number.key):
             continue
         cost = street_cost + OTHER_SUFFIX_COST * (house_key != house_number.key)
+        if street.category == "postcode" and street.name not in address:
+            cost += OTHER_SUFFIX_COST
         # A street can span several postcodes and towns, which repeat its house numbers.
         other_localities = street_context.difference(split_words(address), split_words(name))
         cost += OTHER_LOCALITY_COST * len(other_localities.intersection(query.words))

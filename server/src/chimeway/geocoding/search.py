@@ -1,12 +1,13 @@
 """Forward search: tries the query as typed, then with corrections, then without its least useful words."""
 
+import re
 from collections.abc import Sequence
 
 from chimeway.geocoding.abbreviations import STREET_TYPE_WORDS
 from chimeway.geocoding.candidates import fetch_candidates
 from chimeway.geocoding.coordinates import parse_coordinates
-from chimeway.geocoding.corrections import add_corrections
-from chimeway.geocoding.query import TYPO_COST, parse_query
+from chimeway.geocoding.corrections import TYPO_COST, add_corrections
+from chimeway.geocoding.query import parse_query
 from chimeway.geocoding.ranking import Match, compute_distance_cost, list_matches, select_best_matches
 from chimeway.geocoding.reverse import find_nearest_location
 from chimeway.geocoding.schemas import SearchResult
@@ -15,6 +16,7 @@ from chimeway.regions.catalog import list_regions
 from chimeway.schemas import Coordinate
 
 MAX_WORD_COUNT = 16
+CHINESE_AREA_PREFIX = re.compile(r"^\s*(\w{2,}?[省市区县])+")
 # About 50 km. A match beyond it does not rule out a typing mistake in a nearer name.
 MAX_LOCAL_DISTANCE_COST = 2.6
 
@@ -61,13 +63,15 @@ def _find_matches(version_ids: Sequence[int], words: Words, bias: Coordinate | N
         for match in matches
     ):
         return matches
-    add_corrections(version_ids, query)
+    if not add_corrections(version_ids, query):
+        return matches
     return matches + list_matches(query, fetch_candidates(version_ids, query, bias))
 
 
 def _shorten_query(text: str, words: Words) -> Words:
-    """Drop the part after the last comma (often a country), else words like `street`, else the last word."""
+    """Drop a leading Chinese locality, the part after the last comma, street types, or the last word."""
     shortened_queries = (
+        split_words(CHINESE_AREA_PREFIX.sub("", text))[:MAX_WORD_COUNT],
         split_words(text.rpartition(",")[0])[:MAX_WORD_COUNT],
         tuple(word for word in words if word not in STREET_TYPE_WORDS),
     )

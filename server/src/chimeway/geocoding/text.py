@@ -41,10 +41,12 @@ def split_words(text: str) -> Words:
     return tuple(word[:MAX_WORD_LENGTH] for word in WORD.findall(folded))
 
 
-def list_name_spellings(name: str) -> list[Words]:
+@lru_cache(maxsize=16384)
+def list_name_spellings(name: str) -> tuple[Words, Words]:
     """Return the words of `name` with umlauts as plain vowels (muller), then as digraphs (mueller)."""
     digraph_name = unicodedata.normalize("NFC", name).lower().translate(UMLAUT_DIGRAPHS)
-    return [split_words(name), split_words(digraph_name)]
+    words = split_words(name)
+    return words, words if name.isascii() else split_words(digraph_name)
 
 
 def is_unspaced(word: str) -> bool:

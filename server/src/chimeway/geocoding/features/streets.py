@@ -1,0 +1,71 @@
+"""Builds one feature per street."""
+
+from collections.abc import Sequence
+
+import numpy as np
+import shapely
+
+from chimeway.geocoding.categories import CATEGORIES
+from chimeway.geocoding.extract import Address, Extract
+from chimeway.geocoding.features.feature import (
+    Feature,
+    collect_context,
+    find_most_common,
+    list_members,
+    sample_geometries,
+)
+from chimeway.geocoding.geometry import (
+    assign_group_ids,
+    cluster_points,
+    find_central_indexes,
+)
+from chimeway.geocoding.localities import get_lon_lats
+from chimeway.geocoding.text import join_address, split_words
+
+MAX_STREET_GAP_M = 600
+
+
+def build_street_features(extract: Extract) -> list[Feature]:
+    """Merge the nearby ways and addresses of one street name. A street's `street_id` is its list index."""
+    way_lon_lats, way_indexes = sample_geometries(extract.streets)
+    group_ids = assign_group_ids(
+        "".join(split_words(name))
+        for name in [way.names[0] for way in extract.streets]
+        + [address.street for address in extract.addresses]
+    )
+    way_count = len(extract.streets)
+    member_indexes = np.concatenate([way_indexes, way_count + np.arange(len(extract.addresses))])
+    lon_lats = np.concatenate([way_lon_lats, get_lon_lats(extract.addresses)])
+    labels = cluster_points(lon_lats, group_ids[member_indexes], MAX_STREET_GAP_M)
+    # The street's point lies on one of its ways, if it has any.
+    is_eligible = (member_indexes < way_count) | ~np.isin(labels, labels[: len(way_indexes)])
+    centers = lon_lats[is_eligible][find_central_indexes(lon_lats[is_eligible], labels[is_eligible])]
+
+    features: list[Feature] = []
+    for (lon, lat), members in zip(centers.tolist(), list_members(labels, member_indexes), strict=True):
+        ways = [extract.streets[index] for index in members if index < way_count]
+        address_indexes = [index - way_count for index in members if index >= way_count]
+        addresses = [extract.addresses[index] for index in address_indexes]
+        located = [way.address for way in ways] + addresses
+        name = find_most_common([way.names[0] for way in ways] or [address.street for address in addresses])
+        features.append(
+            Feature(
+                names=[name, *(other_name for way in ways for other_name in way.names)],
+                category_key="street",
+                importance=max((way.importance for way in ways), default=CATEGORIES["street"].importance),
+                lon=lon,
+                lat=lat,
+                address=_describe_area(located, name),
+                context=collect_context(located),
+                geometry=shapely.GeometryCollection([way.geometry for way in ways]) if ways else None,
+                street_id=len(features) if addresses else None,
+                address_indexes=address_indexes,
+            )
+        )
+    return features
+
+
+def _describe_area(addresses: Sequence[Address], name: str) -> str:
+    town = find_most_common(address.town for address in addresses)
+    district = find_most_common(address.district for address in addresses if address.town == town)
+    return join_address(district, town, excluded_name=name)
