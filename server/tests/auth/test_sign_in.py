@@ -114,7 +114,16 @@ def test_response_is_equal_for_known_and_unknown_addresses(path, client, email):
     assert (known.status_code, known.content) == (unknown.status_code, unknown.content)
 
 
-@pytest.mark.parametrize("email", ["", "rider", "a@example.com\r\nBcc: b@example.com", "a\0@example.com"])
+@pytest.mark.parametrize(
+    "email",
+    [
+        "",
+        "rider",
+        "a@example.com\r\nBcc: b@example.com",
+        "a\0@example.com",
+        "=?utf-8?q?a=0D=0Ab?=@example.com",
+    ],
+)
 def test_invalid_address_is_refused_without_an_email(email, client, inbox):
     assert client.post("/auth/request", json={"email": email}).status_code == 422
     assert not inbox.messages

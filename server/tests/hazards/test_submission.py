@@ -54,7 +54,8 @@ def test_note_of_140_characters_is_stored_verbatim(submit_report):
 
 
 @pytest.mark.parametrize(
-    "fields", [{"note": "x" * 141}, {"note": "a\0"}, {"category": "ice"}, {"lon": 181}, {"lat": True}, {"id": "1"}]
+    "fields",
+    [{"note": "x" * 141}, {"note": "a\0"}, {"category": "ice"}, {"lon": 181}, {"lat": True}, {"id": "1"}],
 )
 def test_invalid_report_is_refused(fields, submit_report):
     assert submit_report(**fields).json()["code"] == "invalid_request"

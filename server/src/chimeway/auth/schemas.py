@@ -9,13 +9,20 @@ from pydantic import AfterValidator, EmailStr, Field
 from chimeway.schemas import ApiModel
 
 
+def normalize_email(email: str) -> str:
+    # A mail header would decode "=?...?=" (RFC 2047) into arbitrary characters.
+    if "=?" in email:
+        raise ValueError('an email address must not contain "=?"')
+    return email.lower()
+
+
 def normalize_code(code: str) -> str:
     """Remove the spaces, hyphens and invisible characters of a pasted code; convert any digits to ASCII."""
     return "".join(str(unicodedata.digit(character, character)) for character in code if character.isalnum())
 
 
 class CodeRequest(ApiModel):
-    email: Annotated[EmailStr, AfterValidator(str.lower)]
+    email: Annotated[EmailStr, AfterValidator(normalize_email)]
 
 
 class CodeRequestReceipt(ApiModel):
