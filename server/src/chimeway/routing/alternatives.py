@@ -42,7 +42,7 @@ NEARBY_WEIGHT = 0.15
 MAIN_ROAD_WEIGHT = 4.0
 
 MAIN_ROAD = WAY_TYPES.index("mainRoad")
-# Values of `Workspace.edge_marks`. A nearby edge, such as the other side of the street, is no real alternative.
+# Values of `Workspace.edge_marks`. A nearby edge is often just the other side of the same street.
 NEARBY_MARK, SHARED_MARK = 1, 2
 LENGTH, SHARED_LENGTH, EXTRA_COST = range(3)
 

@@ -13,7 +13,7 @@ IntegerArray = Int32Array | Int64Array
 
 
 def build_offsets(counts: IntegerArray) -> Int64Array:
-    """Return the offsets of consecutive rows with these element counts; row i is offsets[i]:offsets[i + 1]."""
+    """Return the offsets of rows with these element counts; row i is offsets[i]:offsets[i + 1]."""
     return np.concatenate(([0], np.cumsum(counts, dtype=np.int64)))
 
 

@@ -60,6 +60,8 @@ class Edges(NamedTuple):
 
 class Arcs(NamedTuple):
     costs: Int32Array
+    match_costs: Int32Array
+    """For following a given track: the length, with only a mild preference for calm ways."""
     durations_s: Float32Array
     way_types: ByteArray
     travel_modes: ByteArray
@@ -76,6 +78,8 @@ class TurnTable(NamedTuple):
 class Turns(NamedTuple):
     decisions: ByteArray
     """The `Decision` of each entry of the forward table."""
+    match_costs: Int32Array
+    """The match cost of the arc that each entry of the forward table leads to."""
     base_arcs: Int32Array
     """For each arc, the arc that it copies, or itself."""
 

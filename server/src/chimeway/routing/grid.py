@@ -83,7 +83,7 @@ def project_onto_nearby_edges(
                 if distance_m <= radius_m and edge not in visited_edges:
                     visited_edges.add(edge)
                     projections.append((float(edge), distance_m, fraction, bearing_deg))
-    return np.array(projections).reshape(-1, 4)
+    return np.array(projections) if projections else np.empty((0, 4))
 
 
 @njit(cache=True, nogil=True)

@@ -130,4 +130,4 @@ def _list_entering_arcs(grid: Grid, shapes: Shapes, lons: Float64Array, lats: Fl
                     > HAZARD_RADIUS_M
                 ):
                     rows.append((float(report), float(2 * edge + is_backward), abs(is_backward - fraction)))
-    return np.array(rows).reshape(-1, 3)
+    return np.array(rows) if rows else np.empty((0, 3))

@@ -61,7 +61,11 @@ def build_graph(network: OsmNetwork) -> Graph:
         arcs=arcs,
         forward=forward,
         backward=backward,
-        turns=Turns(decisions=turns.decisions[forward_order], base_arcs=base_arcs),
+        turns=Turns(
+            decisions=turns.decisions[forward_order],
+            match_costs=arcs.match_costs[base_arcs[forward.arcs]],
+            base_arcs=base_arcs,
+        ),
         landmarks=Landmarks(head_nodes=topology.head_nodes[base_arcs], costs=landmark_costs),
         roundabouts=roundabouts,
         names=_build_names(network),

@@ -29,7 +29,7 @@ MIN_OUTER_SWEEP_DEG = 100
 
 @dataclass
 class Action:
-    """A manoeuvre between two positions in a path's arcs: it starts on entering the first and ends on the last."""
+    """A manoeuvre that starts on entering one of a path's arcs, and is complete on entering another."""
 
     first_position: int
     last_position: int

@@ -7,7 +7,7 @@ from fastapi import APIRouter, FastAPI
 from fastapi.concurrency import run_in_threadpool
 
 from chimeway.routing.schemas import MatchRequest, RouteList, RouteRequest
-from chimeway.routing.service import find_routes
+from chimeway.routing.service import find_matching_route, find_routes
 from chimeway.routing.warm_up import warm_up_routing
 
 
@@ -28,5 +28,6 @@ async def plan_routes(request: RouteRequest) -> RouteList:
 
 
 @router.post("/route/match")
-def match_track(request: MatchRequest) -> RouteList:
-    raise NotImplementedError
+async def match_track(request: MatchRequest) -> RouteList:
+    """Return one route along a track. Refusals (422): the same as for POST /route."""
+    return await run_in_threadpool(find_matching_route, request)

@@ -7,6 +7,8 @@ from pydantic import Field
 from chimeway.hazards.schemas import Hazard
 from chimeway.schemas import ApiModel, Coordinate, Latitude, Longitude
 
+MAX_TRACK_POINT_COUNT = 50_000
+
 Maneuver = Literal[
     "depart",
     "turnLeft",
@@ -37,8 +39,14 @@ class LineString(ApiModel):
     coordinates: list[tuple[Longitude, Latitude]]
 
 
+class Track(LineString):
+    coordinates: Annotated[
+        list[tuple[Longitude, Latitude]], Field(min_length=2, max_length=MAX_TRACK_POINT_COUNT)
+    ]
+
+
 class MatchRequest(ApiModel):
-    geometry: LineString
+    geometry: Track
 
 
 class Step(Coordinate):

@@ -5,17 +5,19 @@ import numpy as np
 from chimeway.errors import ApiError
 from chimeway.hazards.nearby import find_nearby_hazards
 from chimeway.routing.coverage import Box, list_covering_regions, measure_box
-from chimeway.routing.geometry import measure_distance
+from chimeway.routing.geometry import measure_distance, measure_distances_along
 from chimeway.routing.hazards import HazardSource
+from chimeway.routing.matching.matcher import match_path
 from chimeway.routing.planner import plan_paths
 from chimeway.routing.response import describe_paths
-from chimeway.routing.schemas import RouteList, RouteRequest
+from chimeway.routing.schemas import MatchRequest, RouteList, RouteRequest
 from chimeway.routing.snapping import snap_to_nearest
 from chimeway.routing.workspace import get_network
 from chimeway.settings import get_settings
 
 # Among overlapping regions whose ways are about equally near, the newest import wins.
 SNAP_DISTANCE_STEP_M = 100
+MAX_TRACK_LENGTH_KM = 1000
 
 
 def find_routes(request: RouteRequest) -> RouteList:
@@ -42,6 +44,24 @@ def find_routes(request: RouteRequest) -> RouteList:
         if paths:
             return describe_paths(network.graph, paths, hazard_source)
     raise ApiError(422, "no_route", "No way open to bicycles connects origin and destination.")
+
+
+def find_matching_route(request: MatchRequest) -> RouteList:
+    coordinates = np.array(request.geometry.coordinates, np.float64)
+    regions = list_covering_regions(measure_box(coordinates))
+    if not regions:
+        raise ApiError(422, "outside_coverage", "No imported region contains the whole geometry.")
+    length_km = measure_distances_along(coordinates)[-1] / 1000
+    if length_km > MAX_TRACK_LENGTH_KM:
+        message = f"geometry is {length_km:.0f} km long; the limit is {MAX_TRACK_LENGTH_KM} km."
+        raise ApiError(422, "max_distance_exceeded", message)
+    for region in regions:
+        network = get_network(region)
+        with network.acquire_workspace() as workspace:
+            path = match_path(workspace, coordinates)
+        if path:
+            return describe_paths(network.graph, [path], HazardSource(find_nearby_hazards))
+    raise ApiError(422, "no_route", "No connected ways open to bicycles follow the whole geometry.")
 
 
 def _check_distance(request: RouteRequest) -> None:

@@ -49,7 +49,7 @@ def snap_to_nearest(graph: Graph, point: Coordinate, heading_deg: float | None) 
 def snap_point(graph: Graph, point: Coordinate, heading_deg: float | None, radius_m: float) -> list[Snap]:
     """Return one snap for each component within `radius_m`, nearest first."""
     rated_projections = sorted(
-        (projection.distance_m + _get_handicap_m(graph, projection, heading_deg), projection)
+        (projection.distance_m + get_handicap_m(graph, projection, heading_deg), projection)
         for projection in find_nearby_edges(graph.grid, graph.shapes, point.lon, point.lat, radius_m)
     )
     snaps: dict[int, Snap] = {}
@@ -80,7 +80,7 @@ def list_arc_positions(
     return positions
 
 
-def _get_handicap_m(graph: Graph, projection: Projection, heading_deg: float | None) -> float:
+def get_handicap_m(graph: Graph, projection: Projection, heading_deg: float | None) -> float:
     edge, modes = projection.edge, graph.arcs.travel_modes
     is_walked = modes.item(2 * edge) != RIDE_MODE and modes.item(2 * edge + 1) != RIDE_MODE
     handicap_m = WALK_HANDICAP_M * is_walked + PRIVATE_HANDICAP_M * bool(graph.edges.is_private.item(edge))

@@ -12,6 +12,7 @@ from chimeway.routing.build.reader import OsmNetwork
 from chimeway.routing.graph import load_graph, save_graph
 from chimeway.routing.hazards import HazardSource
 from chimeway.routing.importer import build_graph
+from chimeway.routing.matching.matcher import match_path
 from chimeway.routing.planner import plan_paths
 from chimeway.routing.response import describe_paths
 from chimeway.routing.schemas import Origin, RouteRequest
@@ -31,6 +32,7 @@ def warm_up_routing() -> None:
         destinations = snap_to_nearest(graph, request.destination, None)
         paths = plan_paths(Workspace(graph), request, origins, destinations, _create_hazard_source(1))
         describe_paths(graph, paths, _create_hazard_source(0))
+        match_path(Workspace(graph), np.array([(0.0, 0.0), (0.004, 0.0)]))
 
 
 def _create_network() -> OsmNetwork:

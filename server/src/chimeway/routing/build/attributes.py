@@ -15,6 +15,8 @@ from chimeway.routing.tags.access import DIRECTIONS
 from chimeway.routing.tags.profile import CRUISING_SPEED_KMH, WALK, WayProfile, build_way_profile
 
 CYCLE_ROUTE_COST_FACTOR = 0.93
+# The part of an arc's cost beyond its length that counts when matching a track.
+MATCH_COST_WEIGHT = 0.07
 Scalar = TypeVar("Scalar", bound=np.generic)
 
 
@@ -80,6 +82,9 @@ def _build_arcs(
     costs = np.clip(np.rint(costs + topology.edge_obstacle_costs.repeat(2)), 1, 10_000_000)
     return Arcs(
         costs=np.where(is_open[arc_passages], costs, CLOSED_COST).astype(np.int32),
+        match_costs=np.ceil(
+            np.clip(lengths_m + MATCH_COST_WEIGHT * (costs - lengths_m), lengths_m, 2 * lengths_m)
+        ).astype(np.int32),
         durations_s=(durations_s + topology.edge_delays_s.repeat(2)).astype(np.float32),
         way_types=way_types[arc_passages],
         travel_modes=modes[arc_passages],

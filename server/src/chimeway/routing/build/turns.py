@@ -132,11 +132,13 @@ def _get_transition_cost(from_arc: int, to_arc: int, attributes: EdgeAttributes,
     cost = 0
     if attributes.is_destination_only[to_arc // 2] and not attributes.is_destination_only[from_arc // 2]:
         cost += DESTINATION_ONLY_COST
-    if to_mode == from_mode or to_mode == RIDE_MODE:
+    if to_mode == from_mode:
         return cost
     if to_mode == FERRY_MODE:
         return cost + FERRY_BOARDING_COST
-    return cost + (STAIRS_COST if to_mode == STAIRS_MODE else DISMOUNT_COST)
+    if to_mode == STAIRS_MODE:
+        return cost + STAIRS_COST
+    return cost if to_mode == RIDE_MODE else cost + DISMOUNT_COST
 
 
 @njit(cache=True, nogil=True)

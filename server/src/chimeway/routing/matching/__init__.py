@@ -1,0 +1,1 @@
+"""Matches a recorded or planned track to the network."""
