@@ -22,7 +22,9 @@ export type BellEvent =
 
 /** The radio link to one bell. It carries encoded frames and knows nothing of their content. */
 export interface BellLink {
-  /** Switches the link on, which shows the system's permission prompt the first time. */
+  /** Shows Android's permission prompt. */
+  requestPermission(): Promise<void>;
+  /** Switches the link on, which shows the iOS permission prompt the first time. */
   activate(): Promise<BluetoothState>;
   scan(onDiscover: (bell: DiscoveredBell) => void): Unsubscribe;
   connect(bellId: string): Promise<BellInfo>;

@@ -1,6 +1,17 @@
 export type ColorScheme = 'light' | 'dark';
 
+/** The bell is a physical object, drawn alike in both schemes. */
+const bellColors = {
+  bellBody: '#0F141B',
+  bellDomeLight: '#FFFFFF',
+  bellDomeShade: '#9AA5B4',
+  bellLedOff: '#3C4552',
+  bellLight: '#5CA0FF',
+  bellLightSuccess: '#3FD98F',
+};
+
 const light = {
+  ...bellColors,
   primary: '#1463E6',
   onPrimary: '#FFFFFF',
   primarySoft: '#EDF3FE',
@@ -24,6 +35,10 @@ const light = {
   borderStrong: '#C3C9D2',
   scrim: 'rgba(15, 20, 28, 0.5)',
   mapLand: '#F4F3EF',
+  mapGreen: '#D5EBCB',
+  mapWater: '#AFD6F0',
+  mapBuilding: '#E6E3DC',
+  mapStreet: '#FFFFFF',
   routeMuted: '#9DBDF2',
   routeCasing: '#FFFFFF',
   markerRing: '#FFFFFF',
@@ -39,6 +54,7 @@ export type Palette = typeof light;
 export type ColorName = keyof Palette;
 
 const dark: Palette = {
+  ...bellColors,
   primary: '#6FA8FF',
   onPrimary: '#0E2447',
   primarySoft: '#1D2F4D',
@@ -62,6 +78,10 @@ const dark: Palette = {
   borderStrong: '#596373',
   scrim: 'rgba(0, 0, 0, 0.65)',
   mapLand: '#1B2027',
+  mapGreen: '#1C2F29',
+  mapWater: '#14304A',
+  mapBuilding: '#252B34',
+  mapStreet: '#39414C',
   routeMuted: '#3F5F92',
   routeCasing: '#0E2447',
   markerRing: '#FFFFFF',

@@ -12,6 +12,12 @@ export const toCoordinate = ([lon, lat]: Position): Coordinate => ({
   lon,
 });
 
+/** Drops every other field, for a request body or a cache key. */
+export const pickCoordinate = ({ lat, lon }: Coordinate): Coordinate => ({
+  lat,
+  lon,
+});
+
 export function measureDistanceM(from: Coordinate, to: Coordinate): number {
   return distance(toPosition(from), toPosition(to), { units: 'meters' });
 }

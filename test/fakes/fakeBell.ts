@@ -29,6 +29,8 @@ export class FakeBell implements BellLink {
 
   subscribe = this.events.subscribe;
 
+  async requestPermission(): Promise<void> {}
+
   async activate(): Promise<BluetoothState> {
     return this.bluetooth;
   }

@@ -53,6 +53,10 @@ export class FakeLocation implements LocationService {
     this.isRideUpdating = false;
   }
 
+  setPermission(permission: LocationPermission): void {
+    this.permission = permission;
+  }
+
   emitFix(fields: Coordinate & Partial<Fix>): void {
     const fix = {
       accuracyM: 5,

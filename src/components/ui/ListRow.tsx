@@ -43,7 +43,11 @@ export function ListRow({
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant='caption' color='textMuted' numberOfLines={3}>
+          <AppText
+            variant='caption'
+            color='textMuted'
+            numberOfLines={onPress ? 3 : undefined}
+          >
             {subtitle}
           </AppText>
         ) : null}

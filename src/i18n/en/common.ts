@@ -1,4 +1,5 @@
 export const common = {
+  appName: 'Chimeway',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',

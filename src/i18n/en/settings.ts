@@ -1,1 +1,53 @@
-export const settings = {} as const;
+export const settings = {
+  riding: 'Riding',
+  voice: { title: 'Voice prompts', message: 'Your phone speaks each turn' },
+  units: { title: 'Units', km: 'Kilometres', mi: 'Miles' },
+  theme: {
+    title: 'Appearance',
+    system: 'Automatic',
+    light: 'Light',
+    dark: 'Dark',
+  },
+  location: {
+    title: 'Location',
+    background: 'Allowed all the time',
+    foreground: 'Allowed while using the app',
+    off: 'Off. Tap to allow it.',
+  },
+  phone: 'On this phone',
+  about: {
+    title: 'About Chimeway',
+    summary: 'Privacy and licences',
+    tagline: 'Calmer routes, eyes on the road.',
+    version: 'Version {{version}}',
+    privacyTitle: 'Your privacy',
+    privacy: {
+      rides: {
+        title: 'Rides stay on your phone',
+        message:
+          'Our server sees a search or a route’s ends only to answer, and doesn’t keep them.',
+      },
+      reports: {
+        title: 'Reports are anonymous',
+        message:
+          'Other riders see the hazard and your note, never who reported it.',
+      },
+    },
+    licencesTitle: 'Licences',
+    mapData: {
+      title: 'Map data',
+      message:
+        '© OpenStreetMap contributors, under the Open Database License: openstreetmap.org/copyright',
+    },
+    icons: {
+      title: 'Icons',
+      message:
+        'Material Design Icons by Pictogrammers, under the Apache License 2.0',
+    },
+    software: {
+      title: 'Open-source software',
+      message:
+        'React Native, Expo, React Navigation, Redux, Turf, i18next and others under the MIT License; react-native-ble-plx under the Apache License 2.0',
+    },
+  },
+} as const;

@@ -1,5 +1,112 @@
-import { Screen } from '@/components/ui/Screen';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/feedback/Banner';
+import { Button } from '@/components/ui/Button';
+import { useOnboarding } from '@/hooks/onboarding/useOnboarding';
+
+import { BellPage } from './BellPage';
+import { IllustratedText } from './IllustratedText';
+import {
+  LocationDrawing,
+  LockedPhoneDrawing,
+  RouteDrawing,
+} from './illustrations';
+import { OnboardingPage } from './OnboardingPage';
 
 export function OnboardingScreen() {
-  return <Screen />;
+  const { t } = useTranslation();
+  const {
+    page,
+    permission,
+    setPage,
+    requestLocation,
+    requestBackgroundLocation,
+    finish,
+  } = useOnboarding();
+  const skipButton = (
+    <Button
+      variant='text'
+      label={t('onboarding.notNow')}
+      onPress={() => setPage('bell')}
+    />
+  );
+
+  switch (page) {
+    case 'welcome':
+      return (
+        <OnboardingPage
+          name={page}
+          actions={
+            <Button
+              label={t('onboarding.welcome.action')}
+              onPress={() => setPage('location')}
+            />
+          }
+        >
+          <IllustratedText
+            title={t('onboarding.welcome.title')}
+            message={t('onboarding.welcome.message')}
+          >
+            <RouteDrawing />
+          </IllustratedText>
+        </OnboardingPage>
+      );
+    case 'location':
+      return (
+        <OnboardingPage
+          name={page}
+          actions={
+            <>
+              <Button
+                label={t(
+                  permission === 'blocked'
+                    ? 'common.openSettings'
+                    : 'onboarding.location.action',
+                )}
+                onPress={requestLocation}
+              />
+              {skipButton}
+            </>
+          }
+        >
+          <IllustratedText
+            title={t('onboarding.location.title')}
+            message={t('onboarding.location.message')}
+          >
+            <LocationDrawing />
+          </IllustratedText>
+          {permission !== 'undetermined' && (
+            <Banner
+              icon='map-marker-off-outline'
+              title={t('planning.locationOff.title')}
+              message={t('onboarding.location.denied')}
+            />
+          )}
+        </OnboardingPage>
+      );
+    case 'background':
+      return (
+        <OnboardingPage
+          name={page}
+          actions={
+            <>
+              <Button
+                label={t('onboarding.background.action')}
+                onPress={requestBackgroundLocation}
+              />
+              {skipButton}
+            </>
+          }
+        >
+          <IllustratedText
+            title={t('onboarding.background.title')}
+            message={t('onboarding.background.message')}
+          >
+            <LockedPhoneDrawing />
+          </IllustratedText>
+        </OnboardingPage>
+      );
+    case 'bell':
+      return <BellPage onFinish={finish} />;
+  }
 }

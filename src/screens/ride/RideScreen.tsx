@@ -1,5 +1,115 @@
-import { Screen } from '@/components/ui/Screen';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Hazard } from '@/api/types';
+import { HazardDetailsDialog } from '@/components/hazards/HazardDetailsDialog';
+import { PendingMarksBanner } from '@/components/hazards/PendingMarksBanner';
+import { ViewportHazards } from '@/components/hazards/ViewportHazards';
+import { AppMap } from '@/components/map/AppMap';
+import { CurrentPosition } from '@/components/map/CurrentPosition';
+import { DestinationMarker } from '@/components/map/DestinationMarker';
+import { ResumeRideBanner } from '@/components/ride/ResumeRideBanner';
+import { IconButton } from '@/components/ui/IconButton';
+import { useOpenRouteOptions } from '@/hooks/common/useOpenRouteOptions';
+import { useDroppedPin } from '@/hooks/ride/useDroppedPin';
+import { useRideMap } from '@/hooks/ride/useRideMap';
+import { sizes, spacing } from '@/theme';
+
+import { FavouriteShortcuts } from './FavouriteShortcuts';
+import { MapNotice } from './MapNotice';
+import { PinCard } from './PinCard';
+import { SearchPill } from './SearchPill';
 
 export function RideScreen() {
-  return <Screen />;
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const openRouteOptions = useOpenRouteOptions();
+  const { mapRef, ...map } = useRideMap();
+  const { pin, isFindingAddress, dropPin, removePin } = useDroppedPin();
+  const [selectedHazard, setSelectedHazard] = useState<Hazard | null>(null);
+
+  return (
+    <View style={styles.screen}>
+      <AppMap
+        ref={mapRef}
+        initialCamera={map.initialCamera}
+        padding={{ top: insets.top + sizes.button, bottom: 0 }}
+        onViewportChange={map.handleViewportChange}
+        onPan={map.stopFollowing}
+        onPress={removePin}
+        onLongPress={(coordinate) => {
+          dropPin(coordinate);
+          map.showCamera({ center: coordinate });
+        }}
+      >
+        {map.viewport && (
+          <ViewportHazards
+            viewport={map.viewport}
+            onSelect={setSelectedHazard}
+            onZoomTo={map.showCamera}
+          />
+        )}
+        <CurrentPosition />
+        {pin && <DestinationMarker coordinate={pin} />}
+      </AppMap>
+
+      <View style={[styles.top, { paddingTop: insets.top + spacing.sm }]}>
+        <SearchPill />
+        <FavouriteShortcuts onSelect={openRouteOptions} />
+        <View style={styles.notice}>
+          <MapNotice
+            isLocating={map.isLocating}
+            isOutsideCoverage={map.isOutsideCoverage}
+          />
+        </View>
+      </View>
+
+      <View style={styles.bottom}>
+        <View style={styles.locate}>
+          <IconButton
+            variant='floating'
+            size={sizes.button}
+            color='primary'
+            icon={map.isCentered ? 'crosshairs-gps' : 'crosshairs'}
+            label={t('planning.map.locate')}
+            onPress={map.showPosition}
+          />
+        </View>
+        {pin ? (
+          <PinCard
+            pin={pin}
+            isFindingAddress={isFindingAddress}
+            onShowRoutes={() => openRouteOptions(pin)}
+            onClose={removePin}
+          />
+        ) : (
+          <>
+            <ResumeRideBanner />
+            <PendingMarksBanner />
+          </>
+        )}
+      </View>
+      {selectedHazard && (
+        <HazardDetailsDialog
+          hazard={selectedHazard}
+          onClose={() => setSelectedHazard(null)}
+        />
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, justifyContent: 'space-between' },
+  top: { gap: spacing.xs, pointerEvents: 'box-none' },
+  notice: { marginHorizontal: spacing.lg, marginTop: spacing.xs },
+  bottom: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xl,
+    pointerEvents: 'box-none',
+  },
+  locate: { alignSelf: 'flex-end' },
+});

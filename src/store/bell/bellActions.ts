@@ -22,6 +22,13 @@ export const activateBluetooth =
     return state;
   };
 
+export const requestBluetoothAccess =
+  (): AppThunk<Promise<BluetoothState>> =>
+  async (dispatch, _getState, { bell }) => {
+    await bell.requestPermission();
+    return dispatch(activateBluetooth());
+  };
+
 /** Resolves to whether the bell connected. */
 export const pairBell =
   ({ id, name }: DiscoveredBell): AppThunk<Promise<boolean>> =>

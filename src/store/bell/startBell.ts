@@ -3,6 +3,7 @@ import { createFrameQueue } from '@/bell/frameQueue';
 import { definePreference } from '@/database/preferenceRepository';
 
 import type { RootState } from '..';
+import { selectIsForeground } from '../app/appSlice';
 import { addAppListener, watchSelector, type AppThunk } from '../effects';
 import { activateBluetooth, reconnectBellIfDue } from './bellActions';
 import {
@@ -13,6 +14,7 @@ import {
   bellUpdated,
   bluetoothStateChanged,
   selectBellDevice,
+  selectBluetoothState,
   selectIsBellConnected,
   type BellDevice,
 } from './bellSlice';
@@ -28,6 +30,12 @@ const forwardLinkEvents =
   (): AppThunk =>
   (dispatch, _getState, { bell }) => {
     let lastDingSequence: number | null = null;
+    // A bell that restarts counts from the beginning again.
+    dispatch(
+      watchSelector(selectIsBellConnected, () => {
+        lastDingSequence = null;
+      }),
+    );
     bell.subscribe((event) => {
       switch (event.type) {
         case 'bluetoothState':
@@ -37,7 +45,6 @@ const forwardLinkEvents =
           dispatch(bellUpdated({ batteryPct: event.batteryPct }));
           break;
         case 'disconnected':
-          lastDingSequence = null;
           dispatch(bellUpdated({ lastSeenMs: Date.now() }));
           dispatch(bellDisconnected());
           break;
@@ -95,7 +102,15 @@ const forwardFrames =
     );
   };
 
-const keepBellConnected = (): AppThunk => (dispatch) => {
+const keepBellConnected = (): AppThunk => (dispatch, getState) => {
+  // Android sends no event when the rider grants the permission in the system settings.
+  dispatch(
+    watchSelector(selectIsForeground, async (isForeground) => {
+      if (isForeground && selectBluetoothState(getState()) === 'unauthorized')
+        await dispatch(activateBluetooth());
+    }),
+  );
+
   let timer: ReturnType<typeof setInterval> | undefined;
   dispatch(
     watchSelector(selectNeedsReconnect, (needsReconnect) => {

@@ -1,3 +1,19 @@
-import type { AppThunk } from '../effects';
+import { definePreference } from '@/database/preferenceRepository';
 
-export const startPlanning = (): AppThunk<Promise<void>> => async () => {};
+import { watchSelector, type AppThunk } from '../effects';
+import { planningRestored, type PlanningState } from './planningSlice';
+
+const storedPlanning = definePreference<PlanningState>('planning');
+
+export const startPlanning =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { database }) => {
+    const stored = await storedPlanning.read(database);
+    if (stored) dispatch(planningRestored(stored));
+    dispatch(
+      watchSelector(
+        (state) => state.planning,
+        (planning) => storedPlanning.write(database, planning),
+      ),
+    );
+  };

@@ -1,0 +1,6 @@
+import { registerRootComponent } from 'expo';
+
+import { launchApp } from '@/launchApp';
+import { createNativeServices } from '@/services/native';
+
+registerRootComponent(launchApp(createNativeServices()));

@@ -1,0 +1,61 @@
+import { useEffect, useState } from 'react';
+import { BackHandler } from 'react-native';
+
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import {
+  requestBackgroundLocationAccess,
+  requestLocationAccess,
+} from '@/store/location/locationActions';
+import {
+  selectIsLocationAllowed,
+  selectLocationPermission,
+} from '@/store/location/locationSlice';
+import { settingsChanged } from '@/store/settings/settingsSlice';
+
+export const ONBOARDING_PAGES = [
+  'welcome',
+  'location',
+  'background',
+  'bell',
+] as const;
+
+export type OnboardingPageName = (typeof ONBOARDING_PAGES)[number];
+
+export function useOnboarding() {
+  const dispatch = useAppDispatch();
+  const permission = useAppSelector(selectLocationPermission);
+  const isLocationAllowed = useAppSelector(selectIsLocationAllowed);
+  const [requestedPage, setPage] = useState<OnboardingPageName>('welcome');
+
+  // A page whose permission is already granted is skipped, also when it was granted in the system settings.
+  function getPage(): OnboardingPageName {
+    if (requestedPage !== 'location' || !isLocationAllowed)
+      return requestedPage;
+    return permission === 'background' ? 'bell' : 'background';
+  }
+
+  useEffect(() => {
+    if (requestedPage === 'welcome') return;
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        setPage('welcome');
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [requestedPage]);
+
+  return {
+    page: getPage(),
+    permission,
+    setPage,
+    requestLocation: () => dispatch(requestLocationAccess()),
+    async requestBackgroundLocation(): Promise<void> {
+      await dispatch(requestBackgroundLocationAccess());
+      setPage('bell');
+    },
+    finish: () =>
+      void dispatch(settingsChanged({ hasCompletedOnboarding: true })),
+  };
+}

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { NamedLocation, Route } from '@/api/types';
+import { LowBatteryBanner } from '@/components/bell/LowBatteryBanner';
+import { LocationBanner } from '@/components/location/LocationBanner';
+import { DownloadStatus } from '@/components/offline/DownloadStatus';
+import { SaveOfflineButton } from '@/components/offline/SaveOfflineButton';
+import { FavouriteButton } from '@/components/places/FavouriteButton';
+import { Button } from '@/components/ui/Button';
+import { useStartRide } from '@/hooks/navigation/useStartRide';
+import { useAppSelector } from '@/store/hooks';
+import { selectIsLocationAllowed } from '@/store/location/locationSlice';
+import { spacing } from '@/theme';
+
+interface TripActionsProps {
+  origin: NamedLocation | null;
+  destination: NamedLocation;
+  route: Route | undefined;
+  offersCompassRide: boolean;
+}
+
+export function TripActions({
+  origin,
+  destination,
+  route,
+  offersCompassRide,
+}: TripActionsProps) {
+  const { t } = useTranslation();
+  const startRide = useStartRide();
+  const isLocationAllowed = useAppSelector(selectIsLocationAllowed);
+  return (
+    <>
+      {isLocationAllowed ? <LowBatteryBanner /> : <LocationBanner />}
+      {route && <DownloadStatus route={route} />}
+      <View style={styles.row}>
+        <FavouriteButton location={destination} />
+        {route && origin && (
+          <SaveOfflineButton
+            route={route}
+            origin={origin}
+            destination={destination}
+          />
+        )}
+        <Button
+          icon={offersCompassRide ? 'compass-outline' : 'navigation'}
+          label={t(
+            offersCompassRide
+              ? 'planning.routes.compassRide'
+              : 'planning.routes.start',
+          )}
+          isDisabled={!isLocationAllowed || (!route && !offersCompassRide)}
+          onPress={() => startRide({ destination, route: route ?? null })}
+          style={styles.start}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  start: { flex: 1 },
+});

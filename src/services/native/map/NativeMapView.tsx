@@ -1,0 +1,117 @@
+import { useImperativeHandle, useRef, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import MapView, { UrlTile, type Region } from 'react-native-maps';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import type { MapViewProps, TileSource } from '@/services/map';
+
+import { fromLatLng, toNativeCamera, toViewport } from './nativeCamera';
+
+const TILE_SIZE_PX = 512;
+const MAX_SERVER_ZOOM = 19;
+
+function getTileProps(tiles: TileSource) {
+  // Server tiles get no cache path: iOS would store error bodies as tiles, and Android waits 500 ms per miss.
+  return tiles.kind === 'server'
+    ? { urlTemplate: tiles.urlTemplate, maximumZ: MAX_SERVER_ZOOM }
+    : {
+        urlTemplate: `file://${tiles.directory}/{z}/{x}/{y}`,
+        tileCachePath: tiles.directory,
+        offlineMode: true,
+        maximumNativeZ: tiles.maxZoom,
+      };
+}
+
+export function NativeMapView({
+  ref,
+  initialCamera,
+  tiles,
+  scheme,
+  showsBaseMap,
+  padding,
+  isInteractive,
+  onReady,
+  onViewportChange,
+  onPress,
+  onLongPress,
+  onPan,
+  children,
+}: MapViewProps) {
+  const mapRef = useRef<MapView>(null);
+  const cameraRef = useRef(initialCamera);
+  const [viewHeight, setViewHeight] = useState(useSafeAreaFrame().height);
+  const [isReady, setIsReady] = useState(false);
+  const [initialNativeCamera] = useState(() =>
+    toNativeCamera(initialCamera, viewHeight),
+  );
+  const tileProps = getTileProps(tiles);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      moveCamera(change, durationMs) {
+        cameraRef.current = { ...cameraRef.current, ...change };
+        const camera = toNativeCamera(cameraRef.current, viewHeight);
+        if (durationMs > 0)
+          mapRef.current?.animateCamera(camera, { duration: durationMs });
+        else mapRef.current?.setCamera(camera);
+      },
+    }),
+    [viewHeight],
+  );
+
+  async function reportViewport(region: Region): Promise<void> {
+    // The call rejects when the map unmounts meanwhile.
+    const camera = await mapRef.current?.getCamera().catch(() => undefined);
+    if (!camera) return;
+    const viewport = toViewport(region, camera, viewHeight);
+    cameraRef.current = {
+      center: viewport.center,
+      zoom: viewport.zoom,
+      headingDeg: camera.heading,
+    };
+    onViewportChange(viewport);
+  }
+
+  function handleReady(): void {
+    setIsReady(true);
+    onReady();
+  }
+
+  return (
+    <MapView
+      ref={mapRef}
+      style={StyleSheet.absoluteFill}
+      pointerEvents={isInteractive ? 'auto' : 'none'}
+      initialCamera={initialNativeCamera}
+      mapType={Platform.OS === 'android' && !showsBaseMap ? 'none' : 'standard'}
+      // Android's map does not exist until it is ready, and padding it earlier throws.
+      mapPadding={isReady ? { ...padding, left: 0, right: 0 } : undefined}
+      userInterfaceStyle={scheme}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      showsCompass={false}
+      showsBuildings={false}
+      moveOnMarkerPress={false}
+      onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
+      onMapReady={handleReady}
+      onRegionChangeComplete={reportViewport}
+      onPanDrag={onPan}
+      onPress={({ nativeEvent }) =>
+        nativeEvent.action !== 'marker-press' && onPress?.()
+      }
+      onLongPress={({ nativeEvent }) =>
+        onLongPress?.(fromLatLng(nativeEvent.coordinate))
+      }
+    >
+      <UrlTile
+        key={tileProps.urlTemplate}
+        {...tileProps}
+        tileSize={TILE_SIZE_PX}
+        shouldReplaceMapContent={!showsBaseMap}
+        zIndex={0}
+      />
+      {children}
+    </MapView>
+  );
+}
