@@ -6,8 +6,8 @@ import { normalizeRouteName } from '@/offline/savedRoute';
 /** At four bytes a character, the name stays within the 255 bytes that file systems allow. */
 const MAX_FILE_NAME_LENGTH = 60;
 
-/** The characters that XML 1.0 forbids even when escaped, besides the controls that a route name never has. */
-const NON_XML_CHARACTERS = /[\p{Cs}\uFFFE\uFFFF]/gu;
+/** The characters that XML 1.0 forbids even when escaped, and that `normalizeRouteName` keeps. */
+const NON_XML_CHARACTERS = /[\uFFFE\uFFFF]/gu;
 
 /** Returns GPX 1.1 with one track, which other tools follow exactly, whereas they replan a route. */
 export function buildGpx(routeName: string, positions: Position[]): string {

@@ -1,131 +1,114 @@
 import type { Maneuver, Position, Route, Step } from '@/api/types';
-import { measureBearingDeg, toCoordinate } from '@/utils/geo';
-
-import { measureOffsetsM } from './trackGeometry';
+import {
+  getRouteLine,
+  locateOffset,
+  measureLineBearingDeg,
+  measureTurnDeg,
+  type RouteLine,
+} from '@/guidance/routeLine';
+import { classifyTurn } from '@/guidance/spliceRoute';
 
 const CYCLING_SPEED_MPS = 4.5;
 /** Headings are measured over this distance, which averages out GPS noise and gradual bends. */
-const HEADING_SPAN_M = 30;
-/** Of several corners within this distance, only the sharpest is a turn. */
-const MIN_TURN_SPACING_M = 35;
-const MIN_SLIGHT_TURN_DEG = 35;
-const MIN_TURN_DEG = 55;
-const MIN_U_TURN_DEG = 150;
+const HEADING_SPAN_M = 40;
+/** Of several corners to the same side within this distance, only the sharpest is a turn. */
+const MIN_TURN_SPACING_M = 45;
+/** A line cannot tell a bend from a fork, so gentler changes of heading get no step. */
+const MIN_TURN_DEG = 35;
 
 interface Vertex {
-  index: number;
-  position: Position;
+  geometryIndex: number;
   offsetM: number;
 }
 
 interface Corner extends Vertex {
-  /** Positive to the right, in [-180, 180). */
-  angleDeg: number;
+  turnDeg: number;
 }
 
-/** Returns the point HEADING_SPAN_M along the line from `origin`, or null when the line ends first. */
-function findSpanEnd(
-  vertices: Vertex[],
-  origin: Vertex,
-  direction: 1 | -1,
-): Position | null {
-  const targetM = origin.offsetM + direction * HEADING_SPAN_M;
-  let near = origin;
-  let far = vertices[near.index + direction];
-  while (far && direction * (targetM - far.offsetM) > 0) {
-    near = far;
-    far = vertices[near.index + direction];
-  }
-  if (!far) return null;
-  const fraction = (targetM - near.offsetM) / (far.offsetM - near.offsetM);
-  const [nearLon, nearLat] = near.position;
-  const [farLon, farLat] = far.position;
-  return [
-    nearLon + wrapDegrees(farLon - nearLon) * fraction,
-    nearLat + (farLat - nearLat) * fraction,
-  ];
+/** Leaves out both ends of the line, where a recording wanders about. */
+function findCorners(line: RouteLine): Corner[] {
+  return line.segments.flatMap(({ startOffsetM: offsetM }, geometryIndex) => {
+    const fromM = offsetM - HEADING_SPAN_M;
+    const toM = offsetM + HEADING_SPAN_M;
+    if (fromM < 0 || toM > line.lengthM) return [];
+    const turnDeg = measureTurnDeg(
+      measureLineBearingDeg(line, { fromM, toM: offsetM }),
+      measureLineBearingDeg(line, { fromM: offsetM, toM }),
+    );
+    return Math.abs(turnDeg) < MIN_TURN_DEG
+      ? []
+      : [{ geometryIndex, offsetM, turnDeg }];
+  });
 }
 
-const wrapDegrees = (degrees: number): number => ((degrees + 540) % 360) - 180;
-
-function measureTurnDeg(vertices: Vertex[], vertex: Vertex): number {
-  const before = findSpanEnd(vertices, vertex, -1);
-  const after = findSpanEnd(vertices, vertex, 1);
-  if (!before || !after) return 0;
-  const point = toCoordinate(vertex.position);
-  return wrapDegrees(
-    measureBearingDeg(point, toCoordinate(after)) -
-      measureBearingDeg(toCoordinate(before), point),
+function isSameTurn(first: Corner, second: Corner): boolean {
+  // The side of a U-turn is arbitrary.
+  const hasUTurn = [first, second].some(
+    ({ turnDeg }) => classifyTurn(turnDeg) === 'uTurn',
+  );
+  return (
+    second.offsetM - first.offsetM < MIN_TURN_SPACING_M &&
+    (hasUTurn || Math.sign(first.turnDeg) === Math.sign(second.turnDeg))
   );
 }
 
-function findTurns(vertices: Vertex[]): Corner[] {
+function mergeCorners(corners: Corner[]): Corner[] {
   const turns: Corner[] = [];
-  for (const vertex of vertices) {
-    const corner = { ...vertex, angleDeg: measureTurnDeg(vertices, vertex) };
-    if (Math.abs(corner.angleDeg) < MIN_SLIGHT_TURN_DEG) continue;
+  for (const corner of corners) {
     const previous = turns.at(-1);
-    const isSameTurn =
-      previous &&
-      corner.offsetM - previous.offsetM < MIN_TURN_SPACING_M &&
-      Math.sign(corner.angleDeg) === Math.sign(previous.angleDeg);
-    if (!isSameTurn) {
+    if (!previous || !isSameTurn(previous, corner)) {
       turns.push(corner);
-    } else if (Math.abs(corner.angleDeg) > Math.abs(previous.angleDeg)) {
+    } else if (Math.abs(corner.turnDeg) > Math.abs(previous.turnDeg)) {
       turns[turns.length - 1] = corner;
     }
   }
   return turns;
 }
 
-function classifyTurn(angleDeg: number): Maneuver {
-  const isRight = angleDeg > 0;
-  if (Math.abs(angleDeg) >= MIN_U_TURN_DEG) return 'uTurn';
-  if (Math.abs(angleDeg) >= MIN_TURN_DEG) {
-    return isRight ? 'turnRight' : 'turnLeft';
-  }
-  return isRight ? 'slightRight' : 'slightLeft';
+function buildSteps(line: RouteLine): Step[] {
+  const vertices: (Vertex & { maneuver: Maneuver })[] = [
+    { maneuver: 'depart', geometryIndex: 0, offsetM: 0 },
+    ...mergeCorners(findCorners(line)).map((turn) => ({
+      ...turn,
+      maneuver: classifyTurn(turn.turnDeg),
+    })),
+    {
+      maneuver: 'arrive',
+      geometryIndex: line.segments.length - 1,
+      offsetM: line.lengthM,
+    },
+  ];
+  return vertices.map(({ maneuver, geometryIndex, offsetM }, index) => {
+    const endOffsetM = vertices[index + 1]?.offsetM ?? offsetM;
+    return {
+      ...locateOffset(line, offsetM),
+      maneuver,
+      geometryIndex,
+      distanceM: Math.round(endOffsetM) - Math.round(offsetM),
+      roundaboutExit: null,
+      streetName: '',
+      wayType: 'unknown',
+      travelMode: 'ride',
+    };
+  });
 }
 
 /** Builds a route from a line's shape alone, so it has no street names and no `sections`. */
 export function deriveRoute(positions: Position[]): Route {
-  const offsetsM = measureOffsetsM(positions);
-  const vertices = positions.map((position, index) => ({
-    index,
-    position,
-    offsetM: offsetsM[index] ?? 0,
-  }));
-  const maneuvers: [Vertex, Maneuver][] = [
-    ...vertices
-      .slice(0, 1)
-      .map((start): [Vertex, Maneuver] => [start, 'depart']),
-    ...findTurns(vertices).map((turn): [Vertex, Maneuver] => [
-      turn,
-      classifyTurn(turn.angleDeg),
-    ]),
-    ...vertices.slice(-1).map((end): [Vertex, Maneuver] => [end, 'arrive']),
-  ];
-  const steps = maneuvers.map(([vertex, maneuver], index): Step => {
-    const [next] = maneuvers[index + 1] ?? [vertex];
-    return {
-      ...toCoordinate(vertex.position),
-      maneuver,
-      roundaboutExit: null,
-      distanceM: Math.round(next.offsetM) - Math.round(vertex.offsetM),
-      streetName: '',
-      wayType: 'quietStreet',
-      travelMode: 'ride',
-      geometryIndex: vertex.index,
-    };
-  });
-  const lengthM = offsetsM.at(-1) ?? 0;
-  return {
-    distanceM: Math.round(lengthM),
-    durationS: Math.round(lengthM / CYCLING_SPEED_MPS),
+  const shape: Route = {
+    distanceM: 0,
+    durationS: 0,
     cycleSharePct: 0,
     geometry: { type: 'LineString', coordinates: positions },
-    steps,
+    steps: [],
     sections: [],
     hazards: [],
+  };
+  const line = getRouteLine(shape);
+  return {
+    ...shape,
+    distanceM: Math.round(line.lengthM),
+    durationS: Math.round(line.lengthM / CYCLING_SPEED_MPS),
+    steps: buildSteps(line),
   };
 }

@@ -24,7 +24,9 @@ export interface GpxDocument {
   lines: GpxLine[];
 }
 
-const HEADER_LENGTH = 4096;
+const HEADER_LENGTH = 16_384;
+/** Times and sensor data are most of a recorded track, and only a point's attributes are needed. */
+const SKIPPED_CONTENT = ['gpx.trk.trkseg.trkpt'];
 
 function decodeXml(bytes: Uint8Array): string {
   const header = legacyHookDecode(bytes.subarray(0, HEADER_LENGTH));
@@ -39,7 +41,7 @@ function decodeXml(bytes: Uint8Array): string {
 function parseXml(text: string): XmlNode {
   try {
     // The parser alone accepts a truncated file, which would import half a route.
-    SyntaxValidator.validate(text.trim());
+    SyntaxValidator.validate(text.trim(), { skipTags: SKIPPED_CONTENT });
     return new XMLParser({
       ignoreAttributes: false,
       removeNSPrefix: true,
@@ -47,8 +49,7 @@ function parseXml(text: string): XmlNode {
       jPath: false,
       entityDecoder: new EntityDecoder({ limit: { maxExpandedLength: 1e5 } }),
       isArray: (_name, _path, _isLeaf, isAttribute) => !isAttribute,
-      // Times and sensor data are most of a recorded track, and are not needed.
-      stopNodes: ['gpx.trk.trkseg.trkpt'],
+      stopNodes: SKIPPED_CONTENT,
     }).parse(text);
   } catch {
     throw new GpxError('damaged');

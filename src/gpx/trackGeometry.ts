@@ -10,17 +10,12 @@ const CHUNK_SIZE = 500;
 export const measureGapM = (from: Position, to: Position): number =>
   measureDistanceM(toCoordinate(from), toCoordinate(to));
 
-/** Returns the distance along the line from its start to each position. */
-export function measureOffsetsM(positions: Position[]): number[] {
-  let offsetM = 0;
-  return positions.map(
-    (position, index) =>
-      (offsetM += measureGapM(positions[index - 1] ?? position, position)),
-  );
-}
-
 export const measureLengthM = (positions: Position[]): number =>
-  measureOffsetsM(positions).at(-1) ?? 0;
+  positions.reduce(
+    (lengthM, position, index) =>
+      lengthM + measureGapM(positions[index - 1] ?? position, position),
+    0,
+  );
 
 /** Drops the positions that are within `toleranceM` of the remaining line. Both ends stay. */
 export function simplifyLine(

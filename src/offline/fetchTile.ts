@@ -1,12 +1,12 @@
-import { isAxiosError, type AxiosInstance } from 'axios';
+import type { AxiosInstance } from 'axios';
 
+import { toApiFailure } from '@/api/httpClient';
 import type { ColorScheme } from '@/theme';
+import { getBackoffDelayMs, MAX_BACKOFF_DELAY_MS } from '@/utils/backoff';
 
 import type { Tile } from './tilePaths';
 
 const MAX_ATTEMPT_COUNT = 4;
-const FIRST_RETRY_DELAY_MS = 500;
-const MAX_RETRY_DELAY_MS = 60_000;
 
 /** Resolves after `delayMs`, or as soon as `signal` aborts. */
 function waitForRetry(delayMs: number, signal: AbortSignal): Promise<void> {
@@ -37,15 +37,20 @@ export async function fetchTile(
       });
       return new Uint8Array(response.data);
     } catch (error) {
-      if (signal.aborted || !isAxiosError(error)) throw error;
-      const status = error.response?.status;
+      const { status, retryAfterS } = toApiFailure(error);
       if (status === 404) return null;
       const isTransient = !status || status === 429 || status >= 500;
-      if (!isTransient || attemptCount === MAX_ATTEMPT_COUNT) throw error;
-      const delayMs =
-        Number(error.response?.headers['retry-after']) * 1000 ||
-        FIRST_RETRY_DELAY_MS * 2 ** (attemptCount - 1);
-      await waitForRetry(Math.min(delayMs, MAX_RETRY_DELAY_MS), signal);
+      if (
+        signal.aborted ||
+        !isTransient ||
+        attemptCount === MAX_ATTEMPT_COUNT
+      ) {
+        throw error;
+      }
+      const delayMs = retryAfterS
+        ? Math.min(retryAfterS * 1000, MAX_BACKOFF_DELAY_MS)
+        : getBackoffDelayMs(attemptCount - 1);
+      await waitForRetry(delayMs, signal);
     }
   }
 }

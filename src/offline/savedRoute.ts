@@ -1,4 +1,5 @@
 import type { NamedLocation, Route } from '@/api/types';
+import { cleanUserText } from '@/utils/userText';
 
 export const MAX_SAVED_ROUTE_COUNT = 50;
 export const MAX_ROUTE_NAME_LENGTH = 80;
@@ -54,6 +55,6 @@ export function getRouteFingerprint({ distanceM, geometry }: Route): string {
 
 /** Returns `name` on one line, cut to MAX_ROUTE_NAME_LENGTH code points. */
 export function normalizeRouteName(name: string): string {
-  const singleLine = name.replace(/[\s\p{Cc}]+/gu, ' ').trim();
-  return [...singleLine].slice(0, MAX_ROUTE_NAME_LENGTH).join('').trim();
+  const singleLine = name.replace(/[\s\p{Cc}]+/gu, ' ');
+  return cleanUserText(singleLine, MAX_ROUTE_NAME_LENGTH);
 }

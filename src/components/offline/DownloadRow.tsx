@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/feedback/Banner';
-import { showToast } from '@/components/feedback/toast';
+import { showSaveFailure } from '@/components/feedback/saveFailure';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -48,9 +48,7 @@ export function DownloadRow({ savedRoute }: { savedRoute: SavedRoute }) {
   function changeDownload(
     change: (routeId: string) => AppThunk<Promise<void>>,
   ): void {
-    dispatch(change(savedRoute.id)).catch(() =>
-      showToast({ icon: 'alert-circle', message: t('common.saveFailed') }),
-    );
+    dispatch(change(savedRoute.id)).catch(showSaveFailure);
   }
 
   if (state !== 'downloading') {

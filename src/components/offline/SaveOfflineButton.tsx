@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { showSaveFailure } from '@/components/feedback/saveFailure';
 import { showToast } from '@/components/feedback/toast';
 import { IconButton } from '@/components/ui/IconButton';
 import { useSavedCopy } from '@/hooks/saved/useSavedCopy';
@@ -37,7 +38,7 @@ export function SaveOfflineButton(details: RouteDetails) {
       device.playHaptic('success');
       showToast({ message: t('offline.saved') });
     } catch {
-      showToast({ icon: 'alert-circle', message: t('common.saveFailed') });
+      showSaveFailure();
     }
   }
 

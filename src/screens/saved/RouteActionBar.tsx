@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
 import { NameDialog } from '@/components/feedback/NameDialog';
+import { showSaveFailure } from '@/components/feedback/saveFailure';
 import { showToast } from '@/components/feedback/toast';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -51,7 +52,7 @@ export function RouteActionBar({ savedRoute, layout }: RouteActionBarProps) {
       await dispatch(deleteSavedRoute(savedRoute.id));
       showToast({ message: t('offline.deleted') });
     } catch {
-      showToast({ icon: 'alert-circle', message: t('common.saveFailed') });
+      showSaveFailure();
     }
   }
 

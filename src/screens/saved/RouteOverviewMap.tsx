@@ -4,8 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Hazard } from '@/api/types';
 import { HazardMarkers } from '@/components/hazards/HazardMarkers';
 import { AppMap } from '@/components/map/AppMap';
-import { DestinationMarker, StartMarker } from '@/components/map/markers';
+import { DestinationMarker } from '@/components/map/DestinationMarker';
 import { RouteLine } from '@/components/map/RouteLine';
+import { StartMarker } from '@/components/map/StartMarker';
 import type { RouteDetails } from '@/offline/savedRoute';
 
 /** A longer route may not fit the view at the lowest stored zoom. */

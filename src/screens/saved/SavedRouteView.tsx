@@ -22,12 +22,18 @@ import { RouteSummary } from './RouteSummary';
 /** A long tour has over a thousand steps, so the list mounts them a page at a time. */
 const STEP_PAGE_SIZE = 12;
 
+/** A page ends only while riding, which StepList assumes before its first step. */
 function paginateSteps(steps: Step[]): Step[][] {
-  return Array.from(
-    { length: Math.ceil(steps.length / STEP_PAGE_SIZE) },
-    (_, index) =>
-      steps.slice(index * STEP_PAGE_SIZE, (index + 1) * STEP_PAGE_SIZE),
-  );
+  const pages: Step[][] = [];
+  for (const step of steps) {
+    const page = pages.at(-1);
+    const hasRoom =
+      page &&
+      (page.length < STEP_PAGE_SIZE || page.at(-1)?.travelMode !== 'ride');
+    if (hasRoom) page.push(step);
+    else pages.push([step]);
+  }
+  return pages;
 }
 
 interface SavedRouteViewProps {

@@ -1,3 +1,5 @@
+import { createMutex } from '@/utils/mutex';
+
 import { selectIsForeground, selectIsOnline } from '../app/appSlice';
 import { addAppListener, watchSelector, type AppThunk } from '../effects';
 import { loadSavedRoutes } from './savedRouteActions';
@@ -9,7 +11,7 @@ export const DOWNLOAD_RETRY_INTERVAL_MS = 30_000;
 /** Each request aborts the current run, and starts a new one when that has stopped. */
 const runTileSyncOnRequest = (): AppThunk => (dispatch, getState) => {
   let controller = new AbortController();
-  let currentRun = Promise.resolve();
+  const runExclusive = createMutex();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function runTileSync(signal: AbortSignal): Promise<void> {
@@ -31,7 +33,7 @@ const runTileSyncOnRequest = (): AppThunk => (dispatch, getState) => {
         controller.abort();
         controller = new AbortController();
         const { signal } = controller;
-        currentRun = currentRun.then(() => runTileSync(signal));
+        void runExclusive(() => runTileSync(signal));
       },
     }),
   );

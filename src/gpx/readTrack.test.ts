@@ -1,0 +1,78 @@
+import { offsetCoordinate, toCoordinate, toPosition } from '@/utils/geo';
+
+import { FIXED_ORIGIN } from '../../dev/fixedData/fixedLocations';
+import { createPickedDocument } from '../../test/fakes/fakeFiles';
+import {
+  formatGpx,
+  formatTrack,
+  tracePositions,
+} from '../../test/support/offlineFixtures';
+import { MAX_GPX_BYTES, readTrack } from './readTrack';
+import { measureLengthM } from './trackGeometry';
+
+const NORTHWARD = tracePositions([[2000, 0]]);
+
+const readContent = (content: string) =>
+  readTrack(createPickedDocument('Sunday ride.GPX', formatGpx(content)));
+
+test('a file past the size limit is refused without being read', async () => {
+  const readBytes = jest.fn();
+  await expect(
+    readTrack({ name: 'a.gpx', sizeBytes: MAX_GPX_BYTES + 1, readBytes }),
+  ).rejects.toMatchObject({ code: 'tooLarge' });
+  expect(readBytes).not.toHaveBeenCalled();
+});
+
+test.each([
+  [50, 'tooShort'],
+  [1_100_000, 'tooLong'],
+])('a track of %d m is refused as %s', async (lengthM, code) => {
+  await expect(
+    readContent(formatTrack(tracePositions([[lengthM, 0]]))),
+  ).rejects.toMatchObject({ code });
+});
+
+test('a track with no name takes the name of its file', async () => {
+  expect((await readContent(formatTrack(NORTHWARD))).name).toBe('Sunday ride');
+});
+
+test('a name with undecodable bytes gives way to the name of the file', async () => {
+  expect((await readContent(formatTrack(NORTHWARD, 'M\uFFFDhle'))).name).toBe(
+    'Sunday ride',
+  );
+});
+
+test('stages that continue each other become one tour, under the name of the document', async () => {
+  const secondStage = tracePositions([[3000, 90]], toCoordinate(NORTHWARD[1]!));
+  const track = await readContent(
+    `<metadata><name>Tour</name></metadata>${formatTrack(NORTHWARD, 'Day 1')}${formatTrack(secondStage, 'Day 2')}`,
+  );
+  expect(track).toMatchObject({ name: 'Tour', tourCount: 1 });
+  expect(measureLengthM(track.positions)).toBeCloseTo(5000);
+});
+
+test('of unconnected tracks, the longest is read', async () => {
+  const track = await readContent(
+    formatTrack(NORTHWARD, 'Short') +
+      formatTrack(tracePositions([[3000, 90]]), 'Long'),
+  );
+  expect(track).toMatchObject({ name: 'Long', tourCount: 2 });
+});
+
+test('the scatter of a stop adds no length', async () => {
+  const scatter = Array.from({ length: 200 }, (_, index) =>
+    toPosition(offsetCoordinate(FIXED_ORIGIN, 3.5, index * 137)),
+  );
+  const track = await readContent(formatTrack([...scatter, ...NORTHWARD]));
+  expect(measureLengthM(track.positions)).toBeLessThan(2010);
+});
+
+test('an out-and-back track keeps its far end', async () => {
+  const positions = tracePositions([
+    ...Array(600).fill([10, 0]),
+    ...Array(600).fill([10, 180]),
+  ]);
+  const track = await readContent(formatTrack(positions));
+  expect(measureLengthM(track.positions)).toBeCloseTo(12_000);
+  expect(track.positions.length).toBeLessThan(10);
+});
