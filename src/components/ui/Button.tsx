@@ -15,6 +15,7 @@ const VARIANTS = {
   primary: { foreground: 'onPrimary', background: 'primary' },
   secondary: { foreground: 'text', background: 'surfaceAlt' },
   hazard: { foreground: 'onHazard', background: 'hazard' },
+  success: { foreground: 'surface', background: 'success' },
   destructive: { foreground: 'surface', background: 'danger' },
   text: { foreground: 'primary', background: null },
   destructiveText: { foreground: 'danger', background: null },
