@@ -2,6 +2,7 @@
 import type { Route } from '@/api/types';
 import type { Fix } from '@/services/location';
 import { measureDistanceM } from '@/utils/geo';
+import { isHazardExpired } from '@/utils/hazardAge';
 
 import { locateHazards } from './hazardWarnings';
 import {
@@ -12,7 +13,6 @@ import {
 } from './matching';
 import { getCourseDeg, isStanding } from './motion';
 import { getRouteLine, type Projection } from './routeLine';
-import { filterRouteHazards } from './routeScore';
 import type { Tracking } from './types';
 
 const OFF_ROUTE_DISTANCE_M = 40;
@@ -57,7 +57,12 @@ export function createTracking(
     stepIndex: findNextStepIndex(route, offsetM),
     promptedStage: null,
     promptedAtMs: 0,
-    hazards: locateHazards(route, filterRouteHazards(route, nowMs)),
+    hazards: locateHazards(
+      route,
+      route.hazards.filter(
+        ({ createdAt }) => !isHazardExpired(createdAt, nowMs),
+      ),
+    ),
   };
 }
 

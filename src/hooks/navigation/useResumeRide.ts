@@ -1,6 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
-import { showToast } from '@/components/feedback/toast';
+import { showSaveFailure } from '@/components/feedback/saveFailure';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { resumeRide } from '@/store/ride/rideActions';
 import {
@@ -12,7 +10,6 @@ import { endInterruptedRide } from '@/store/ride/rideStorage';
 import { useRideNavigation } from './useRideNavigation';
 
 export function useResumeRide() {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { openNavigation, openSummary } = useRideNavigation();
   const interrupted = useAppSelector(selectInterruptedRide);
@@ -31,7 +28,7 @@ export function useResumeRide() {
       await dispatch(endInterruptedRide());
       openSummary(interrupted.id);
     } catch {
-      showToast({ icon: 'alert-circle', message: t('common.saveFailed') });
+      showSaveFailure();
     }
   }
 

@@ -1,5 +1,117 @@
-import { Screen } from '@/components/ui/Screen';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BellBadge } from '@/components/bell/BellBadge';
+import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { getRiderPose } from '@/guidance/display';
+import { useFollowCamera } from '@/hooks/navigation/useFollowCamera';
+import { useNavigationScreen } from '@/hooks/navigation/useNavigationScreen';
+import { radius, shadows, sizes, spacing } from '@/theme';
+
+import { CompassDial } from './CompassDial';
+import { InstructionBanner } from './InstructionBanner';
+import { NavigationMap } from './NavigationMap';
+import { RideNotices } from './RideNotices';
+import { RidePanel } from './RidePanel';
+
+const INITIAL_PANEL_HEIGHT = 170;
 
 export function NavigationScreen() {
-  return <Screen />;
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { ride, isRiding, isVoiceOn, isConfirmingEnd, ...actions } =
+    useNavigationScreen();
+  const pose = ride && getRiderPose(ride.guidance);
+  const { mapRef, isFollowing, handlePan, recentre } = useFollowCamera(pose);
+  const [panelHeight, setPanelHeight] = useState(INITIAL_PANEL_HEIGHT);
+  if (!ride) return null;
+
+  return (
+    <View style={styles.screen}>
+      <NavigationMap
+        ref={mapRef}
+        ride={ride}
+        pose={pose}
+        isFollowing={isFollowing}
+        panelHeight={panelHeight}
+        onPan={handlePan}
+      />
+      <View style={[styles.top, { paddingTop: insets.top + spacing.sm }]}>
+        <InstructionBanner guidance={ride.guidance} />
+        {isRiding && <RideNotices ride={ride} />}
+      </View>
+      <View style={[styles.controls, { bottom: panelHeight + spacing.xl }]}>
+        <View style={styles.leftControls}>
+          <IconButton
+            variant='floating'
+            size={sizes.ridingTouchTarget}
+            icon={isVoiceOn ? 'volume-high' : 'volume-off'}
+            color={isVoiceOn ? 'text' : 'danger'}
+            label={t(isVoiceOn ? 'navigation.mute' : 'navigation.unmute')}
+            onPress={actions.toggleVoice}
+          />
+          <View style={styles.floating}>
+            <BellBadge />
+          </View>
+        </View>
+        {!isFollowing && (
+          <Button
+            size='riding'
+            icon='navigation'
+            label={t('navigation.recentre')}
+            onPress={recentre}
+            style={[styles.floating, styles.recentre]}
+          />
+        )}
+        <CompassDial guidance={ride.guidance} />
+      </View>
+      <RidePanel
+        ride={ride}
+        onMarkHazard={actions.markHazard}
+        onEnd={actions.requestEnd}
+        onHeightChange={setPanelHeight}
+      />
+      {isConfirmingEnd && (
+        <ConfirmDialog
+          title={t('navigation.confirmEnd.title')}
+          message={t('navigation.confirmEnd.message')}
+          confirmLabel={t('navigation.confirmEnd.confirm')}
+          cancelLabel={t('navigation.confirmEnd.cancel')}
+          buttonSize='riding'
+          onConfirm={actions.confirmEnd}
+          onCancel={actions.cancelEnd}
+        />
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, justifyContent: 'space-between' },
+  top: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  controls: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  leftControls: {
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  floating: { borderRadius: radius.pill, ...shadows.floating },
+  recentre: { flexShrink: 1 },
+});

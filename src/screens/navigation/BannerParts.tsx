@@ -1,0 +1,109 @@
+// The pieces that every form of InstructionBanner is made of. Their text is large already, so it scales less.
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { useAppSelector } from '@/store/hooks';
+import { selectUnits } from '@/store/settings/settingsSlice';
+import { radius, shadows, spacing, useTheme, type ColorName } from '@/theme';
+import { roundDistance } from '@/utils/format';
+
+export const BANNER_ICON_SIZE = 72;
+
+interface BannerFrameProps extends PropsWithChildren {
+  label: string;
+  background: ColorName;
+  icon: ReactNode;
+  footer?: ReactNode;
+}
+
+export function BannerFrame({
+  label,
+  background,
+  icon,
+  footer,
+  children,
+}: BannerFrameProps) {
+  const { colors } = useTheme();
+  return (
+    <View
+      accessible
+      role='summary'
+      aria-label={label}
+      style={[styles.frame, { backgroundColor: colors[background] }]}
+    >
+      <View style={styles.main}>
+        <View style={styles.icon}>{icon}</View>
+        <View style={styles.texts}>{children}</View>
+      </View>
+      {footer && (
+        <View style={[styles.footer, { backgroundColor: colors.bannerDeep }]}>
+          {footer}
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function BannerDistance({ distanceM }: { distanceM: number }) {
+  const { t } = useTranslation();
+  const { value, unit } = roundDistance(distanceM, useAppSelector(selectUnits));
+  return (
+    <AppText
+      variant='hero'
+      color='onBanner'
+      isNumeric
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.1}
+    >
+      {value === 0 ? t('navigation.now') : value}
+      {value > 0 && (
+        <AppText variant='display' color='onBanner' maxFontSizeMultiplier={1.1}>
+          {` ${t(`common.units.${unit}`)}`}
+        </AppText>
+      )}
+    </AppText>
+  );
+}
+
+interface BannerTextProps extends PropsWithChildren {
+  variant: 'title' | 'heading' | 'body';
+}
+
+export function BannerText({ variant, children }: BannerTextProps) {
+  return (
+    <AppText
+      variant={variant}
+      color='onBanner'
+      isNumeric
+      numberOfLines={2}
+      maxFontSizeMultiplier={1.3}
+      style={styles.text}
+    >
+      {children}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', borderRadius: radius.xl, ...shadows.floating },
+  main: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    minHeight: 116,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  icon: { width: BANNER_ICON_SIZE, alignItems: 'center' },
+  texts: { flex: 1 },
+  text: { flexShrink: 1 },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.sm,
+  },
+});

@@ -1,0 +1,111 @@
+import { useMemo, useState, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { HazardMarkers } from '@/components/hazards/HazardMarkers';
+import { AppMap } from '@/components/map/AppMap';
+import { DestinationMarker } from '@/components/map/DestinationMarker';
+import { PositionMarker } from '@/components/map/PositionMarker';
+import type { RiderPose } from '@/guidance/display';
+import { getRouteLine, locateOffset } from '@/guidance/routeLine';
+import { RIDING_ZOOM } from '@/hooks/navigation/useFollowCamera';
+import type { Camera, MapHandle } from '@/services/map';
+import type { RootState } from '@/store';
+import { useAppSelector } from '@/store/hooks';
+import type { Ride } from '@/store/ride/rideSlice';
+import { selectDownloadState } from '@/store/savedRoutes/downloadState';
+import { selectSavedRoute } from '@/store/savedRoutes/savedRoutesSlice';
+
+import { RiderPuck, PUCK_SIZE } from './RiderPuck';
+import { RouteProgress } from './RouteProgress';
+
+/** The share of the visible map that lies behind the rider. */
+const SHARE_BEHIND_RIDER = 0.22;
+
+interface NavigationMapProps {
+  ref: Ref<MapHandle>;
+  ride: Ride;
+  pose: RiderPose | null;
+  isFollowing: boolean;
+  panelHeight: number;
+  onPan(): void;
+}
+
+function selectHasStoredTiles(
+  state: RootState,
+  savedRouteId: string | null,
+): boolean {
+  const savedRoute = savedRouteId && selectSavedRoute(state, savedRouteId);
+  return !!savedRoute && selectDownloadState(state, savedRoute) === 'complete';
+}
+
+function getInitialCamera({ guidance }: Ride, pose: RiderPose | null): Camera {
+  const { tracking, destination } = guidance;
+  const center =
+    pose ??
+    (tracking
+      ? locateOffset(getRouteLine(tracking.route), tracking.offsetM)
+      : destination);
+  return { center, zoom: RIDING_ZOOM, headingDeg: pose?.headingDeg };
+}
+
+export function NavigationMap({
+  ref,
+  ride,
+  pose,
+  isFollowing,
+  panelHeight,
+  onPan,
+}: NavigationMapProps) {
+  const { tracking, destination, isWaitingForGps } = ride.guidance;
+  const [initialCamera] = useState(() => getInitialCamera(ride, pose));
+  const hasStoredTiles = useAppSelector((state) =>
+    selectHasStoredTiles(state, ride.savedRouteId),
+  );
+  const routeHazards = tracking?.hazards;
+  const hazards = useMemo(
+    () => routeHazards?.map(({ hazard }) => hazard) ?? [],
+    [routeHazards],
+  );
+
+  const visibleHeight = useSafeAreaFrame().height - panelHeight;
+  const behindHeight = Math.round(visibleHeight * SHARE_BEHIND_RIDER);
+  const padding = useMemo(
+    () => ({ top: visibleHeight - 2 * behindHeight, bottom: panelHeight }),
+    [visibleHeight, behindHeight, panelHeight],
+  );
+
+  return (
+    <>
+      <AppMap
+        ref={ref}
+        initialCamera={initialCamera}
+        padding={padding}
+        prefersStoredTiles={hasStoredTiles}
+        onPan={onPan}
+      >
+        {tracking && (
+          <RouteProgress route={tracking.route} offsetM={tracking.offsetM} />
+        )}
+        <HazardMarkers hazards={hazards} />
+        <DestinationMarker coordinate={destination} />
+        {pose && !isFollowing && <PositionMarker coordinate={pose} />}
+      </AppMap>
+      {/* A marker would jump with each fix. The puck stays at the camera's centre while the map glides. */}
+      {pose && isFollowing && (
+        <View
+          style={[
+            styles.puck,
+            { bottom: panelHeight + behindHeight - PUCK_SIZE / 2 },
+          ]}
+        >
+          <RiderPuck isStale={isWaitingForGps} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  puck: { position: 'absolute', alignSelf: 'center', pointerEvents: 'none' },
+});

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+
+import { ManeuverIcon } from '@/components/route/ManeuverIcon';
+import type { StepAhead } from '@/guidance/display';
+import { capitalize, describeManeuver, describeStep } from '@/guidance/phrases';
+import { useDistanceFormat } from '@/hooks/common/useDistanceFormat';
+
+import {
+  BANNER_ICON_SIZE,
+  BannerDistance,
+  BannerFrame,
+  BannerText,
+} from './BannerParts';
+
+interface TurnBannerProps {
+  next: StepAhead;
+  following: StepAhead | null;
+  destinationName: string;
+}
+
+export function TurnBanner({
+  next: { step, distanceM },
+  following,
+  destinationName,
+}: TurnBannerProps) {
+  const { t } = useTranslation();
+  const formatDistance = useDistanceFormat();
+  const name = step.maneuver === 'arrive' ? destinationName : step.streetName;
+  const instruction = t('guidance.inDistance', {
+    distance: formatDistance(distanceM),
+    instruction: describeStep(step, step.travelMode),
+  });
+  const label = following
+    ? t('guidance.then', {
+        instruction,
+        next: describeManeuver(following.step),
+      })
+    : instruction;
+  return (
+    <BannerFrame
+      label={capitalize(label)}
+      background='banner'
+      icon={
+        <ManeuverIcon step={step} size={BANNER_ICON_SIZE} color='onBanner' />
+      }
+      footer={
+        following && (
+          <>
+            <BannerText variant='heading'>{t('navigation.then')}</BannerText>
+            <ManeuverIcon step={following.step} size={28} color='onBanner' />
+            <BannerText variant='heading'>
+              {t('navigation.thenDistance', {
+                distance: formatDistance(following.distanceM),
+              })}
+            </BannerText>
+          </>
+        )
+      }
+    >
+      <BannerDistance distanceM={distanceM} />
+      <BannerText variant='title'>
+        {name || capitalize(describeManeuver(step))}
+      </BannerText>
+    </BannerFrame>
+  );
+}
