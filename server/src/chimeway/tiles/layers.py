@@ -144,6 +144,8 @@ def _classify_road(highway: str, tags: TagList) -> Layer | None:
     layer = ROAD_LAYERS.get(highway)
     if layer is None or tags.get("indoor") == "yes" or tags.get("area") == "yes":
         return None
+    if layer.name == "steps" and _is_underground(tags):
+        return None
     if layer.name in ("footway", "track"):
         bicycle_access = tags.get("bicycle")
         if bicycle_access == "designated":

@@ -1,6 +1,7 @@
 """Renders tiles in low-priority child processes, so that no other request waits for the GIL or a core."""
 
 import asyncio
+import gc
 import multiprocessing
 import os
 import signal
@@ -70,6 +71,8 @@ def _create_unavailable_error(message: str) -> ApiError:
 def _initialize_process() -> None:
     os.nice(PROCESS_NICENESS)
     signal.signal(signal.SIGINT, signal.SIG_IGN)
+    # Without this, each full collection scans every imported module and delays one tile.
+    gc.freeze()
     threading.Thread(target=_exit_with_parent, daemon=True).start()
 
 
