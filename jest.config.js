@@ -11,7 +11,6 @@ const TRANSFORMED_PACKAGES = [
   '@gorhom',
   'supercluster',
   'kdbush',
-  '@exodus/bytes',
   '@nodable/entities',
 ];
 

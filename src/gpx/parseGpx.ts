@@ -1,7 +1,3 @@
-import {
-  legacyHookDecode,
-  normalizeEncoding,
-} from '@exodus/bytes/encoding-lite.js';
 import { EntityDecoder } from '@nodable/entities';
 import { XMLParser } from 'fast-xml-parser';
 import { SyntaxValidator } from 'fast-xml-validator';
@@ -24,19 +20,8 @@ export interface GpxDocument {
   lines: GpxLine[];
 }
 
-const HEADER_LENGTH = 16_384;
 /** Times and sensor data are most of a recorded track, and only a point's attributes are needed. */
 const SKIPPED_CONTENT = ['gpx.trk.trkseg.trkpt'];
-
-function decodeXml(bytes: Uint8Array): string {
-  const header = legacyHookDecode(bytes.subarray(0, HEADER_LENGTH));
-  if (!/<([\w.-]+:)?gpx[\s>/]/.test(header)) throw new GpxError('notGpx');
-  const [, label = ''] = /<\?xml[^>]+encoding=["'](.+?)["']/.exec(header) ?? [];
-  const encoding = normalizeEncoding(label) ?? '';
-  // Only a byte-order mark makes a file UTF-16: tools that re-save it as UTF-8 keep the old declaration.
-  const isSingleByte = /^(windows|iso-8859|koi8)/.test(encoding);
-  return legacyHookDecode(bytes, isSingleByte ? encoding : 'utf-8');
-}
 
 function parseXml(text: string): XmlNode {
   try {
@@ -111,10 +96,12 @@ const readRoute = (route: XmlNode): GpxLine =>
 
 const hasLine = ({ positions }: GpxLine): boolean => positions.length >= 2;
 
-/** Reads GPX 1.0 or 1.1. Throws a GpxError unless the file has at least one line. */
+/** Reads GPX 1.0 or 1.1 as UTF-8. Throws a GpxError unless the file has at least one line. */
 export function parseGpx(bytes: Uint8Array): GpxDocument {
   if (bytes.length === 0) throw new GpxError('empty');
-  const [gpx] = getChildren(parseXml(decodeXml(bytes)), 'gpx');
+  const text = new TextDecoder().decode(bytes);
+  if (!/<([\w.-]+:)?gpx[\s>/]/.test(text)) throw new GpxError('notGpx');
+  const [gpx] = getChildren(parseXml(text), 'gpx');
   if (gpx === undefined) throw new GpxError('notGpx');
 
   const tracks = getChildren(gpx, 'trk').map(readTrack).filter(hasLine);

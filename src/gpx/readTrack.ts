@@ -70,7 +70,7 @@ export async function readTrack(document: PickedDocument): Promise<Track> {
   const stageName = stages[0]?.name ?? '';
   const names =
     stages.length > 1 ? [gpx.name, stageName] : [stageName, gpx.name];
-  // U+FFFD marks bytes that are not in the file's declared encoding.
+  // U+FFFD marks bytes that are not UTF-8.
   const name = names
     .map(normalizeRouteName)
     .find((candidate) => candidate && !candidate.includes('\uFFFD'));

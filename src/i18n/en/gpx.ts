@@ -15,7 +15,7 @@ export const gpx = {
     tooLarge:
       '“{{fileName}}” is {{size}}, and the limit is {{maxSize}}. Export it without times and sensor data, or split it into stages.',
     notGpx:
-      '“{{fileName}}” isn’t a GPX file. Export the route as GPX, and unzip it if it’s zipped.',
+      '“{{fileName}}” isn’t a GPX file in UTF-8 text. Unzip it if it’s zipped, or export the route again as GPX.',
     damaged:
       '“{{fileName}}” is damaged or cut short. Download or export it again.',
     invalidPoint:
