@@ -1,5 +1,6 @@
 """Checks PostgreSQL and Redis, migrates the database, and imports the demo town if no region is usable."""
 
+import multiprocessing
 import shutil
 import sys
 from pathlib import Path
@@ -13,6 +14,7 @@ from chimeway.redis_client import get_redis
 from chimeway.regions.catalog import list_regions
 from chimeway.regions.commands import run_import
 from chimeway.regions.models import get_version_directory
+from chimeway.routing.warm_up import warm_up_routing
 from chimeway.schema_setup import DatabaseSetupError, create_database_if_missing, prepare_database
 from chimeway.settings import get_settings
 from dev.demo_town.layout import TOWN_NAME
@@ -59,10 +61,15 @@ def delete_all_data() -> None:
 
 def import_demo_town() -> None:
     print(f"Generating {TOWN_NAME}, the demo town", flush=True)
+    # Without a cache, compiling the router takes longer than the import, so the two overlap.
+    compiler = multiprocessing.get_context("spawn").Process(target=warm_up_routing, daemon=True)
+    compiler.start()
     with TemporaryDirectory() as directory:
         extract_path = Path(directory) / f"{DEMO_REGION_NAME}.osm.pbf"
         write_town(extract_path)
         run_import(DEMO_REGION_NAME, [str(extract_path)])
+    print("Preparing the router", flush=True)
+    compiler.join()
 
 
 if __name__ == "__main__":

@@ -36,6 +36,9 @@ class Venue:
 
 SITES = [
     Site("Castle Gardens", PARK, (-330, 130), 22_000),
+    Site("Minster Green", PARK, (-40, 195), 16_000),
+    Site("Foundry Gardens", PARK, (50, -95), 16_000),
+    Site("Priory Orchard", PARK, (210, 150), 14_000),
     Site("Jubilee Park", PARK, (620, 1250), 420_000),
     Site("Abbey Meadows", PARK, (-1250, -150), 380_000),
     Site("Southbank Park", PARK, (200, -950), 250_000),
