@@ -1,6 +1,7 @@
 export const summary = {
   arrived: 'You have arrived',
   ended: 'Ride ended',
+  towards: 'On the way to {{name}}',
   stats: {
     distance: 'distance',
     time: 'time',
@@ -13,11 +14,11 @@ export const summary = {
   mark: {
     unnamed: 'Marked spot',
     source: {
-      bell: '{{time}} · marked with the bell',
-      button: '{{time}} · marked on the phone',
+      bell: '{{time}} · with the bell',
+      button: '{{time}} · on the phone',
     },
     imprecise: 'Imprecise',
-    impreciseHint: 'GPS was weak, so this may be {{distance}} off.',
+    impreciseHint: 'Weak GPS: up to {{distance}} off',
     expiresIn_one: 'Expires within a day',
     expiresIn_other: 'Expires in {{count}} days',
     category: 'Category',
@@ -30,11 +31,10 @@ export const summary = {
   },
   submit_one: 'Submit {{count}} report',
   submit_other: 'Submit {{count}} reports',
-  submitNone: 'Choose a category to submit',
+  submitNone: 'Submit',
   reviewLater: 'Review later',
-  keptForLater: 'Your marks are waiting in Hazards',
   result: {
-    sending: 'Thanks for warning other riders',
+    sent: 'Sent. Thanks for warning other riders.',
     offline: 'Queued until you’re back online',
     signedOut: 'Queued until you sign in',
     dailyLimit: 'Daily limit of 30 reports reached. The rest stay queued.',

@@ -1,18 +1,10 @@
 import type { HazardStreamConnection } from '@/api/hazardStream';
-import type { BoundingBox } from '@/api/types';
 import { getBackoffDelayMs, MAX_BACKOFF_DELAY_MS } from '@/utils/backoff';
 
-import type { RootState } from '..';
-import { selectIsForeground, selectIsOnline } from '../app/appSlice';
 import { watchSelector, type AppThunk } from '../effects';
 import { hazardsApi } from './hazardsApi';
-import { hazardReceived, selectViewedBbox } from './hazardsSlice';
-
-/** The area to receive new reports for, or null while the stream must be closed. */
-function selectStreamBbox(state: RootState): BoundingBox | null {
-  if (!selectIsOnline(state) || !selectIsForeground(state)) return null;
-  return selectViewedBbox(state);
-}
+import { hazardReceived } from './hazardsSlice';
+import { selectStreamBbox } from './streamBbox';
 
 export const startHazards =
   (): AppThunk<Promise<void>> =>

@@ -7,8 +7,9 @@ import { hazardReceived } from '../hazards/hazardsSlice';
 import { selectSyncAccountId } from '../session/accountSync';
 import { MAX_NOTE_LENGTH } from './markRules';
 import {
-  outboxStatusChanged,
+  outboxStopped,
   selectQueuedMarks,
+  sendStarted,
   type HazardMark,
 } from './marksSlice';
 import { changeMark, runMarkTask } from './markStorage';
@@ -22,11 +23,7 @@ const claimNextMark =
         selectSyncAccountId(getState()) === accountId
           ? selectQueuedMarks(getState())[0]
           : undefined;
-      dispatch(
-        outboxStatusChanged(
-          mark ? { kind: 'sending', markId: mark.id } : { kind: 'idle' },
-        ),
-      );
+      dispatch(mark ? sendStarted(mark.id) : outboxStopped(null));
       return mark;
     });
 
@@ -63,9 +60,11 @@ export const flushOutbox =
         await dispatch(sendMark(mark));
       } catch (error) {
         const { code } = toApiFailure(error);
-        const kind =
-          code === 'daily_limit_exceeded' ? 'dailyLimit' : 'retrying';
-        dispatch(outboxStatusChanged({ kind }));
+        dispatch(
+          outboxStopped(
+            code === 'daily_limit_exceeded' ? 'dailyLimit' : 'retrying',
+          ),
+        );
         if (code !== 'invalid_request') throw error;
         // A retry cannot succeed, and the mark must not block those behind it.
         await dispatch(returnToReview(mark.id));

@@ -5,9 +5,9 @@ import type { AppThunk } from '../effects';
 import { selectAccountId } from '../session/sessionSlice';
 import { isAwaitingReview, MIN_MARK_INTERVAL_MS } from './markRules';
 import {
-  outboxFlushRequested,
   selectMarks,
-  selectOutboxStatus,
+  selectMarksById,
+  selectSendingMarkId,
   type HazardMark,
 } from './marksSlice';
 import { changeMark, changeMarks } from './markStorage';
@@ -75,8 +75,7 @@ export const setMarkNote = (markId: string, note: string) =>
 /** Resolves to false when the mark is being sent or has been sent. */
 export const discardMark = (markId: string) =>
   changeMark(markId, (mark, state) => {
-    const outbox = selectOutboxStatus(state);
-    const isSending = outbox.kind === 'sending' && outbox.markId === markId;
+    const isSending = selectSendingMarkId(state) === markId;
     return isSending || mark.state === 'submitted'
       ? null
       : { state: 'discarded' };
@@ -87,25 +86,20 @@ export const undoDiscard = (markId: string) =>
     state === 'discarded' ? { state: getReviewState(category) } : null,
   );
 
-/** Moves the tagged marks among `markIds` to the outbox, and resolves to them. */
-export const queueMarks =
-  (markIds: string[]): AppThunk<Promise<HazardMark[]>> =>
-  async (dispatch) => {
+/** Moves the tagged marks among `markIds` to the outbox. */
+export const queueMarks = (markIds: string[]) =>
+  changeMarks((state) => {
     const ids = new Set(markIds);
-    const marks = await dispatch(
-      changeMarks((state) =>
-        selectMarks(state)
-          .filter((mark) => ids.has(mark.id) && mark.state === 'tagged')
-          .map((mark) => ({ ...mark, state: 'queued' })),
-      ),
-    );
-    dispatch(outboxFlushRequested());
-    return marks;
-  };
+    return selectMarks(state)
+      .filter((mark) => ids.has(mark.id) && mark.state === 'tagged')
+      .map((mark) => ({ ...mark, state: 'queued' }));
+  });
 
 export const lookUpLocationName =
-  (mark: HazardMark): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, { geocode }) => {
+  (markId: string): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { geocode }) => {
+    const mark = selectMarksById(getState())[markId];
+    if (!mark) return;
     const { name } = await geocode.reverseGeocode(mark);
-    await dispatch(changeMark(mark.id, () => ({ locationName: name })));
+    await dispatch(changeMark(markId, () => ({ locationName: name })));
   };

@@ -15,7 +15,7 @@ export const isAwaitingReview = ({ state }: HazardMark): boolean =>
   state === 'pending' || state === 'tagged';
 
 /** The days, rounded up, until an untagged mark is dropped. */
-export function countRemainingDays(mark: HazardMark, nowMs: number): number {
-  const ageDays = dayjs(nowMs).diff(mark.markedAtMs, 'day');
+export function countRemainingDays(mark: HazardMark): number {
+  const ageDays = dayjs().diff(mark.markedAtMs, 'day');
   return Math.max(1, PENDING_MARK_LIFETIME_DAYS - ageDays);
 }

@@ -14,14 +14,14 @@ import { isAwaitingReview } from './markRules';
 
 export type { HazardMark };
 
-/** `sending` names the mark whose request is in flight; `retrying` follows a failed request. */
-export type OutboxStatus =
-  | { kind: 'idle' | 'retrying' | 'dailyLimit' }
-  | { kind: 'sending'; markId: string };
+export type SendFailure = 'dailyLimit' | 'retrying';
 
 /** The marks are ordered oldest first. */
 interface MarksState extends EntityState<HazardMark, string> {
-  outbox: OutboxStatus;
+  /** The mark whose request is in flight. */
+  sendingMarkId: string | null;
+  /** Why the outbox last stopped before it was empty. */
+  sendFailure: SendFailure | null;
 }
 
 const marksAdapter = createEntityAdapter<HazardMark>();
@@ -29,7 +29,8 @@ const { selectAll, selectEntities } = marksAdapter.getSelectors();
 
 const initialState: MarksState = {
   ...marksAdapter.getInitialState(),
-  outbox: { kind: 'idle' },
+  sendingMarkId: null,
+  sendFailure: null,
 };
 
 export const outboxFlushRequested = createAction('marks/outboxFlushRequested');
@@ -40,8 +41,12 @@ export const marksSlice = createSlice({
   reducers: {
     marksLoaded: marksAdapter.setAll,
     marksSaved: marksAdapter.setMany,
-    outboxStatusChanged(state, action: PayloadAction<OutboxStatus>) {
-      state.outbox = action.payload;
+    sendStarted(state, action: PayloadAction<string>) {
+      state.sendingMarkId = action.payload;
+    },
+    outboxStopped(state, action: PayloadAction<SendFailure | null>) {
+      state.sendingMarkId = null;
+      state.sendFailure = action.payload;
     },
   },
   extraReducers: (builder) =>
@@ -64,16 +69,18 @@ export const marksSlice = createSlice({
     selectQueuedMarks: createSelector(selectAll, (marks) =>
       marks.filter(({ state }) => state === 'queued'),
     ),
-    selectOutboxStatus: (state) => state.outbox,
+    selectSendingMarkId: (state) => state.sendingMarkId,
+    selectSendFailure: (state) => state.sendFailure,
   },
 });
 
-export const { marksLoaded, marksSaved, outboxStatusChanged } =
+export const { marksLoaded, marksSaved, outboxStopped, sendStarted } =
   marksSlice.actions;
 export const {
   selectMarks,
   selectMarksById,
   selectMarksToReview,
-  selectOutboxStatus,
   selectQueuedMarks,
+  selectSendFailure,
+  selectSendingMarkId,
 } = marksSlice.selectors;
