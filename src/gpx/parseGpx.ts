@@ -1,6 +1,5 @@
 import { EntityDecoder } from '@nodable/entities';
-import { XMLParser } from 'fast-xml-parser';
-import { SyntaxValidator } from 'fast-xml-validator';
+import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
 import type { Position } from '@/api/types';
 
@@ -20,13 +19,12 @@ export interface GpxDocument {
   lines: GpxLine[];
 }
 
-/** Times and sensor data are most of a recorded track, and only a point's attributes are needed. */
-const SKIPPED_CONTENT = ['gpx.trk.trkseg.trkpt'];
-
 function parseXml(text: string): XmlNode {
+  // The parser alone accepts a truncated file, which would import half a route. XMLValidator's successor,
+  // fast-xml-validator, throws at import on a phone, where TextDecoder has no windows-1252.
+  if (XMLValidator.validate(text.trim()) !== true)
+    throw new GpxError('damaged');
   try {
-    // The parser alone accepts a truncated file, which would import half a route.
-    SyntaxValidator.validate(text.trim(), { skipTags: SKIPPED_CONTENT });
     return new XMLParser({
       ignoreAttributes: false,
       removeNSPrefix: true,
@@ -34,7 +32,8 @@ function parseXml(text: string): XmlNode {
       jPath: false,
       entityDecoder: new EntityDecoder({ limit: { maxExpandedLength: 1e5 } }),
       isArray: (_name, _path, _isLeaf, isAttribute) => !isAttribute,
-      stopNodes: SKIPPED_CONTENT,
+      // Times and sensor data are most of a recorded track, and only a point's attributes are needed.
+      stopNodes: ['gpx.trk.trkseg.trkpt'],
     }).parse(text);
   } catch {
     throw new GpxError('damaged');
