@@ -1,12 +1,11 @@
 """The SQL of forward search: candidate features, their addresses, and corrections of mistyped words."""
 
 import math
-from collections.abc import Sequence
 from typing import NamedTuple
 
-from chimeway.database import fetch_rows
 from chimeway.geocoding.geometry import METRES_PER_DEGREE
 from chimeway.geocoding.house_numbers import get_base_number
+from chimeway.geocoding.index import SearchIndex
 from chimeway.geocoding.query import Query
 from chimeway.geocoding.text import is_unspaced
 from chimeway.geocoding.tsquery import (
@@ -62,7 +61,7 @@ CANDIDATES_SQL = """
 """
 
 
-def fetch_candidates(version_ids: Sequence[int], query: Query, bias: Coordinate | None) -> list[Candidate]:
+def fetch_candidates(search_index: SearchIndex, query: Query, bias: Coordinate | None) -> list[Candidate]:
     # Two letters start a word in a fifth of a city's names, but far fewer names start with them.
     if (
         len(query.words) == 1
@@ -70,20 +69,19 @@ def fetch_candidates(version_ids: Sequence[int], query: Query, bias: Coordinate 
         and not is_unspaced(query.words[0])
     ):
         lone_word_filter = f"{build_name_prefix_tsquery(query)} | {build_whole_name_tsquery(query)}"
-        candidates = _run_query(version_ids, query, lone_word_filter, bias)
+        candidates = _run_query(search_index, query, lone_word_filter, bias)
         if len(candidates) == CANDIDATE_LIMIT:
             return candidates
-    return _run_query(version_ids, query, build_filter_tsquery(query), bias)
+    return _run_query(search_index, query, build_filter_tsquery(query), bias)
 
 
 def _run_query(
-    version_ids: Sequence[int], query: Query, filter_tsquery: str, bias: Coordinate | None
+    search_index: SearchIndex, query: Query, filter_tsquery: str, bias: Coordinate | None
 ) -> list[Candidate]:
     center = bias or Coordinate(lat=0, lon=0)
-    rows = fetch_rows(
+    rows = search_index.fetch_rows(
         CANDIDATES_SQL,
         {
-            "version_ids": version_ids,
             "filter": filter_tsquery,
             "whole_name": build_whole_name_tsquery(query),
             "name_prefix": build_name_prefix_tsquery(query),

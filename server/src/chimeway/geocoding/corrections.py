@@ -1,11 +1,9 @@
 """Finds the vocabulary terms that a mistyped word, or the middle of a word, can stand for."""
 
-from collections.abc import Sequence
-
 from rapidfuzz.distance import OSA
 
-from chimeway.database import fetch_rows
 from chimeway.geocoding.abbreviations import STREET_TYPE_WORDS, list_expansions
+from chimeway.geocoding.index import SearchIndex
 from chimeway.geocoding.lexemes import TYPO_PREFIX_LENGTH, list_typo_keys
 from chimeway.geocoding.query import LAST_PREFIX_COST, Query, Span
 from chimeway.geocoding.text import is_unspaced
@@ -36,18 +34,20 @@ SUBSTRING_SQL = """
 """
 
 
-def add_corrections(version_ids: Sequence[int], query: Query) -> bool:
+def add_corrections(search_index: SearchIndex, query: Query) -> bool:
     """Extend the spans of `query` with further terms, and return whether any was found."""
     spans = [span for span in query.spans if _is_correctable(query, span)][:MAX_CORRECTED_SPAN_COUNT]
     corrections = [
         (span, term, cost)
         for span in spans
-        for term, cost in _fetch_typo_costs(version_ids, span.text).items()
+        for term, cost in _fetch_typo_costs(search_index, span.text).items()
     ]
     if len(query.words) == 1 and len(query.words[0]) >= MIN_SUBSTRING_LENGTH:
         (span,) = query.spans
-        parameters = {"version_ids": version_ids, "pattern": f"_%{span.text}%", "limit": TERM_LIMIT}
-        corrections += [(span, term, SUBSTRING_COST) for (term,) in fetch_rows(SUBSTRING_SQL, parameters)]
+        parameters = {"pattern": f"_%{span.text}%", "limit": TERM_LIMIT}
+        corrections += [
+            (span, term, SUBSTRING_COST) for (term,) in search_index.fetch_rows(SUBSTRING_SQL, parameters)
+        ]
     for span, term, cost in corrections:
         if span.compute_cost(term) is None:
             span.term_costs[term] = cost
@@ -66,7 +66,7 @@ def _is_correctable(query: Query, span: Span) -> bool:
     )
 
 
-def _fetch_typo_costs(version_ids: Sequence[int], word: str) -> dict[str, float]:
+def _fetch_typo_costs(search_index: SearchIndex, word: str) -> dict[str, float]:
     """Return the terms one edit away from `word` or, for a long word, that start one edit away from it."""
     splits = [(word[:index], word[index:]) for index in range(len(word))]
     # A deletion, a substitution, an insertion and a transposition. Words hold no LIKE wildcard.
@@ -77,9 +77,8 @@ def _fetch_typo_costs(version_ids: Sequence[int], word: str) -> dict[str, float]
     }
     ligature_edits = _list_ligature_edits(word)
     parameters = {
-        "version_ids": version_ids,
         "word": word,
-        "typo_keys": list({*list_typo_keys(word), *(list_typo_keys(edit)[0] for edit in ligature_edits)}),
+        "typo_keys": list({*list_typo_keys(word), *map(_get_literal_key, ligature_edits)}),
         "patterns": [
             f"{edit}%" if len(word) >= TYPO_PREFIX_LENGTH else edit for edit in edits | ligature_edits
         ],
@@ -87,7 +86,7 @@ def _fetch_typo_costs(version_ids: Sequence[int], word: str) -> dict[str, float]
     }
     spellings = {word, *list_expansions(word)}
     costs = {}
-    for (term,) in fetch_rows(TYPO_SQL, parameters):
+    for (term,) in search_index.fetch_rows(TYPO_SQL, parameters):
         is_complete = term in ligature_edits or any(
             OSA.distance(spelling, term) == 1 for spelling in spellings
         )
@@ -95,12 +94,20 @@ def _fetch_typo_costs(version_ids: Sequence[int], word: str) -> dict[str, float]
     return costs
 
 
+def _get_literal_key(pattern: str) -> str:
+    """Return a typo key that each term which matches the LIKE `pattern` has."""
+    return next((key for key in list_typo_keys(pattern) if "_" not in key), "")
+
+
 def _list_ligature_edits(word: str) -> set[str]:
-    """Return the words of which `word` omits, replaces or transposes a ligature."""
+    """Return the words that differ from `word` by one edit of a ligature."""
     edits = set()
     for index in range(1, len(word) + 1):
         head, tail = word[:index], word[index:]
         edits |= {head + ligature + rest for ligature in LIGATURES for rest in (tail, tail[1:])}
-        if tail[:2] in LIGATURES:
-            edits |= {head[:-1] + tail[:2] + head[-1] + tail[2:], head + tail[2:3] + tail[:2] + tail[3:]}
+    for index in range(len(word)):
+        head, ligature, tail = word[:index], word[index : index + 2], word[index + 2 :]
+        if ligature in LIGATURES:
+            edits |= {head + tail, f"{head}_{tail}"}
+            edits |= {head[:-1] + ligature + head[-1:] + tail, head + tail[:1] + ligature + tail[1:]}
     return edits

@@ -2,6 +2,7 @@
 
 import math
 from collections.abc import Sequence
+from operator import itemgetter
 
 from chimeway.geocoding.abbreviations import STREET_TYPE_WORDS
 from chimeway.geocoding.house_numbers import HouseNumber
@@ -18,6 +19,8 @@ SKIPPED_START_COST = 0.2
 # The rider cannot see why another name than the displayed one matched, so it has to match better.
 OTHER_NAME_COST = 0.3
 OTHER_NAME_FACTOR = 1.7
+# Bounds the partial readings kept per word, whose number is otherwise exponential in repeated words.
+BEAM_WIDTH = 8
 
 
 def compute_match_cost(
@@ -74,7 +77,7 @@ def _match_name(
 
     costs_by_mask: list[dict[int, float]] = [{0: 0.0}, *({} for _ in query.words)]
     for index, index_steps in enumerate(steps):
-        for mask, path_cost in costs_by_mask[index].items():
+        for mask, path_cost in sorted(costs_by_mask[index].items(), key=itemgetter(1))[:BEAM_WIDTH]:
             for end, cost, step_mask in index_steps:
                 if mask & step_mask & (category_bit - 1):
                     continue

@@ -2,10 +2,9 @@
 
 import math
 
-from chimeway.database import fetch_rows
 from chimeway.geocoding.geometry import METRES_PER_DEGREE
+from chimeway.geocoding.index import SearchIndex
 from chimeway.geocoding.schemas import NamedLocation
-from chimeway.regions.catalog import list_regions
 from chimeway.schemas import Coordinate
 
 MAX_ADDRESS_DISTANCE_M = 100
@@ -37,14 +36,15 @@ FEATURE_SQL = f"""
 """
 
 
-def find_nearest_location(point: Coordinate) -> NamedLocation | None:
+def find_nearest_location(search_index: SearchIndex, point: Coordinate) -> NamedLocation | None:
     parameters = {
-        "version_ids": [region.version_id for region in list_regions()],
         "lat": point.lat,
         "lon": point.lon,
         "lon_scale": math.cos(math.radians(point.lat)),
     }
     for statement, radius_m in ((ADDRESS_SQL, MAX_ADDRESS_DISTANCE_M), (FEATURE_SQL, MAX_FEATURE_DISTANCE_M)):
-        if rows := fetch_rows(statement, {**parameters, "radius_deg": radius_m / METRES_PER_DEGREE}):
+        if rows := search_index.fetch_rows(
+            statement, {**parameters, "radius_deg": radius_m / METRES_PER_DEGREE}
+        ):
             return NamedLocation.model_validate(rows[0], from_attributes=True)
     return None

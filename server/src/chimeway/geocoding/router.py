@@ -5,6 +5,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from chimeway.errors import ApiError
+from chimeway.geocoding.index import open_search_index
 from chimeway.geocoding.reverse import find_nearest_location
 from chimeway.geocoding.schemas import NamedLocation, SearchResultList
 from chimeway.geocoding.search import find_locations
@@ -25,13 +26,15 @@ def search_locations(
     if (lat is None) != (lon is None):
         raise ApiError(422, "invalid_request", "query.lat and query.lon must be given together")
     bias = None if lat is None or lon is None else Coordinate(lat=lat, lon=lon)
-    return SearchResultList(results=find_locations(q, bias))
+    with open_search_index() as search_index:
+        return SearchResultList(results=find_locations(search_index, q, bias))
 
 
 @router.get("/reverse")
 def reverse_geocode(lat: Latitude, lon: Longitude) -> NamedLocation:
     """Return the nearest address, else the nearest street or place, else 404 `not_found`."""
-    location = find_nearest_location(Coordinate(lat=lat, lon=lon))
+    with open_search_index() as search_index:
+        location = find_nearest_location(search_index, Coordinate(lat=lat, lon=lon))
     if location is None:
         raise ApiError(404, "not_found", f"No address, street or place is near lat={lat}, lon={lon}")
     return location

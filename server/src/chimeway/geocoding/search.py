@@ -1,18 +1,17 @@
 """Forward search: tries the query as typed, then with corrections, then without its least useful words."""
 
 import re
-from collections.abc import Sequence
 
 from chimeway.geocoding.abbreviations import STREET_TYPE_WORDS
 from chimeway.geocoding.candidates import fetch_candidates
 from chimeway.geocoding.coordinates import parse_coordinates
 from chimeway.geocoding.corrections import TYPO_COST, add_corrections
+from chimeway.geocoding.index import SearchIndex
 from chimeway.geocoding.query import parse_query
 from chimeway.geocoding.ranking import Match, compute_distance_cost, list_matches, select_best_matches
 from chimeway.geocoding.reverse import find_nearest_location
 from chimeway.geocoding.schemas import SearchResult
 from chimeway.geocoding.text import Words, is_unspaced, join_address, split_words
-from chimeway.regions.catalog import list_regions
 from chimeway.schemas import Coordinate
 
 MAX_WORD_COUNT = 16
@@ -21,13 +20,12 @@ CHINESE_AREA_PREFIX = re.compile(r"^\s*(\w{2,}?[省市区县])+")
 MAX_LOCAL_DISTANCE_COST = 2.6
 
 
-def find_locations(text: str, bias: Coordinate | None) -> list[SearchResult]:
+def find_locations(search_index: SearchIndex, text: str, bias: Coordinate | None) -> list[SearchResult]:
     if point := parse_coordinates(text):
-        return [_describe_point(point)]
-    version_ids = [region.version_id for region in list_regions()]
+        return [_describe_point(search_index, point)]
     words = split_words(text)[:MAX_WORD_COUNT]
-    matches = _find_matches(version_ids, words, bias) or _find_matches(
-        version_ids, _shorten_query(text, words), bias
+    matches = _find_matches(search_index, words, bias) or _find_matches(
+        search_index, _shorten_query(text, words), bias
     )
     return [
         SearchResult(
@@ -41,8 +39,8 @@ def find_locations(text: str, bias: Coordinate | None) -> list[SearchResult]:
     ]
 
 
-def _describe_point(point: Coordinate) -> SearchResult:
-    nearest = find_nearest_location(point)
+def _describe_point(search_index: SearchIndex, point: Coordinate) -> SearchResult:
+    nearest = find_nearest_location(search_index, point)
     return SearchResult(
         name=f"{point.lat:.5f}, {point.lon:.5f}",
         address=join_address(nearest.name, nearest.address) if nearest else "",
@@ -52,20 +50,20 @@ def _describe_point(point: Coordinate) -> SearchResult:
     )
 
 
-def _find_matches(version_ids: Sequence[int], words: Words, bias: Coordinate | None) -> list[Match]:
+def _find_matches(search_index: SearchIndex, words: Words, bias: Coordinate | None) -> list[Match]:
     joined_words = "".join(words)
     if len(joined_words) < 2 and not is_unspaced(joined_words):
         return []
     query = parse_query(words)
-    matches = list_matches(query, fetch_candidates(version_ids, query, bias))
+    matches = list_matches(query, fetch_candidates(search_index, query, bias))
     if any(
         match.cost < TYPO_COST and compute_distance_cost(match, bias) < MAX_LOCAL_DISTANCE_COST
         for match in matches
     ):
         return matches
-    if not add_corrections(version_ids, query):
+    if not add_corrections(search_index, query):
         return matches
-    return matches + list_matches(query, fetch_candidates(version_ids, query, bias))
+    return matches + list_matches(query, fetch_candidates(search_index, query, bias))
 
 
 def _shorten_query(text: str, words: Words) -> Words:
