@@ -50,6 +50,18 @@ def measure_distances_along(coordinates: Float64Array) -> Float64Array:
 
 
 @njit(cache=True, nogil=True)
+def interpolate_point(
+    coordinates: Float64Array, distances_m: Float64Array, distance_m: float
+) -> tuple[float, float]:
+    """Return the (lon, lat) at `distance_m` along a line, or the nearer end if that lies outside it."""
+    index = min(max(int(np.searchsorted(distances_m, distance_m)), 1), len(distances_m) - 1)
+    (lon1, lat1), (lon2, lat2) = coordinates[index - 1], coordinates[index]
+    length_m = max(distances_m[index] - distances_m[index - 1], 1e-9)
+    fraction = min(1.0, max(0.0, (distance_m - distances_m[index - 1]) / length_m))
+    return lon1 + fraction * wrap_angle(lon2 - lon1), lat1 + fraction * (lat2 - lat1)
+
+
+@njit(cache=True, nogil=True)
 def project_origin(x1: float, y1: float, x2: float, y2: float) -> tuple[float, float]:
     """Return the distance from (0, 0) to a segment, and the fraction of the segment at the nearest point."""
     dx, dy = x2 - x1, y2 - y1

@@ -79,7 +79,7 @@ class Turns(NamedTuple):
     decisions: ByteArray
     """The `Decision` of each entry of the forward table."""
     match_costs: Int32Array
-    """The match cost of the arc that each entry of the forward table leads to."""
+    """Replaces the costs of the forward table when following a given track."""
     base_arcs: Int32Array
     """For each arc, the arc that it copies, or itself."""
 

@@ -11,7 +11,7 @@ from chimeway.routing.build.reader import OsmNetwork, read_network
 from chimeway.routing.build.restrictions import apply_restrictions
 from chimeway.routing.build.roundabouts import build_roundabouts, find_rings
 from chimeway.routing.build.topology import build_topology
-from chimeway.routing.build.turns import list_turns
+from chimeway.routing.build.turns import compute_match_costs, list_turns
 from chimeway.routing.graph import (
     CLOSED_COST,
     FERRY_MODE,
@@ -63,7 +63,7 @@ def build_graph(network: OsmNetwork) -> Graph:
         backward=backward,
         turns=Turns(
             decisions=turns.decisions[forward_order],
-            match_costs=arcs.match_costs[base_arcs[forward.arcs]],
+            match_costs=compute_match_costs(turns, arcs, base_arcs)[forward_order],
             base_arcs=base_arcs,
         ),
         landmarks=Landmarks(head_nodes=topology.head_nodes[base_arcs], costs=landmark_costs),

@@ -1,12 +1,14 @@
 """Turns the decisions along a line into manoeuvres, merging those that a rider makes as one."""
 
-from bisect import bisect_left
+import math
 from dataclasses import dataclass
 from itertools import groupby, pairwise
 
 import numpy as np
+from numba import njit
 
-from chimeway.routing.geometry import measure_bearing, measure_offset, wrap_angle
+from chimeway.routing.arrays import Float64Array
+from chimeway.routing.geometry import interpolate_point, measure_bearing, measure_offset, wrap_angle
 from chimeway.routing.graph import NO_ROUNDABOUT, Decision, Graph
 from chimeway.routing.path import Line, look_up_decisions
 from chimeway.routing.schemas import Maneuver
@@ -43,7 +45,6 @@ class ManeuverFinder:
         self._line = line
         self._arcs = line.path.arcs
         self._decisions: list[int] = look_up_decisions(graph.forward, graph.turns, self._arcs).tolist()
-        self._distances_m: list[float] = line.distances_m.tolist()
         self._arc_distances_m: list[float] = line.distances_m[line.arc_indexes].tolist()
 
     def list_actions(self) -> list[Action]:
@@ -85,9 +86,7 @@ class ManeuverFinder:
 
     def _describe_cluster(self, cluster: list[int]) -> Maneuver | None:
         start_m, end_m = self._arc_distances_m[cluster[0]], self._arc_distances_m[cluster[-1]]
-        before, start = self._interpolate(start_m - BEARING_DISTANCE_M), self._interpolate(start_m)
-        end, after = self._interpolate(end_m), self._interpolate(end_m + BEARING_DISTANCE_M)
-        angle = wrap_angle(measure_bearing(*end, *after) - measure_bearing(*before, *start))
+        angle, offset_m = _measure_turn(self._line.coordinates, self._line.distances_m, start_m, end_m)
         if abs(angle) >= MIN_U_TURN_ANGLE_DEG:
             return "uTurn"
         if abs(angle) >= MAX_SLIGHT_ANGLE_DEG:
@@ -99,18 +98,9 @@ class ManeuverFinder:
             return "slightRight" if angle > 0 else "slightLeft"
         if decisions[0] == Decision.STRAIGHT:
             return "straight"
-        offset_m = _measure_lateral_offset(before, start, after)
         if abs(offset_m) < MAX_CROSSING_OFFSET_M:
             return None
         return "slightRight" if offset_m > 0 else "slightLeft"
-
-    def _interpolate(self, distance_m: float) -> tuple[float, float]:
-        distances_m, coordinates = self._distances_m, self._line.coordinates
-        index = min(max(bisect_left(distances_m, distance_m), 1), len(distances_m) - 1)
-        (lon1, lat1), (lon2, lat2) = coordinates[index - 1 : index + 1].tolist()
-        length_m = distances_m[index] - distances_m[index - 1]
-        fraction = min(1, max(0, (distance_m - distances_m[index - 1]) / length_m)) if length_m else 0
-        return lon1 + fraction * wrap_angle(lon2 - lon1), lat1 + fraction * (lat2 - lat1)
 
     def _find_roundabouts(self) -> list[Action]:
         edges = self._arcs // 2
@@ -151,12 +141,16 @@ class ManeuverFinder:
         )
 
 
-def _measure_lateral_offset(
-    before: tuple[float, float], start: tuple[float, float], point: tuple[float, float]
-) -> float:
-    """Return the metres by which `point` lies to the right of the line from `before` through `start`."""
-    heading_east, heading_north = measure_offset(*before, *start)
-    east_m, north_m = measure_offset(*start, *point)
-    return float(
-        (east_m * heading_north - north_m * heading_east) / max(np.hypot(heading_east, heading_north), 1e-6)
-    )
+@njit(cache=True, nogil=True)
+def _measure_turn(
+    coordinates: Float64Array, distances_m: Float64Array, start_m: float, end_m: float
+) -> tuple[float, float]:
+    """Return the change of direction across part of a line, and its sideways shift. Right is positive."""
+    before = interpolate_point(coordinates, distances_m, start_m - BEARING_DISTANCE_M)
+    start = interpolate_point(coordinates, distances_m, start_m)
+    end = interpolate_point(coordinates, distances_m, end_m)
+    after = interpolate_point(coordinates, distances_m, end_m + BEARING_DISTANCE_M)
+    bearing_deg = measure_bearing(*before, *start)
+    east_m, north_m = measure_offset(*start, *after)
+    offset_m = east_m * math.cos(math.radians(bearing_deg)) - north_m * math.sin(math.radians(bearing_deg))
+    return wrap_angle(measure_bearing(*end, *after) - bearing_deg), offset_m

@@ -98,11 +98,12 @@ def search(
         if guide is not None:
             label = find_label(guide_labels, guide_indexes, guide_end_index, arc)
             return int(guide_labels[label, COST]) if guide_labels[label, LINK] == SETTLED else INFINITE_COST
-        node, estimate = head_nodes[arc], 0
+        # Numba widens to 64 bits unless told otherwise, which halves the vector width.
+        node, estimate = head_nodes[arc], np.int32(0)
         for landmark in range(LANDMARK_COUNT):
             cost = landmark_costs[node, landmark]
-            estimate = max(estimate, cost - highs[landmark], lows[landmark] - cost)
-        return estimate
+            estimate = max(estimate, np.int32(cost - highs[landmark]), np.int32(lows[landmark] - cost))
+        return int(estimate)
 
     min_key = INFINITE_COST
     for index in range(len(sources.arcs)):

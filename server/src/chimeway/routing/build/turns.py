@@ -28,6 +28,8 @@ DESTINATION_ONLY_COST = 300
 # Per road class above STREET, at a junction without signals.
 CROSSING_COST = 12
 TURN_ACROSS_TRAFFIC_COST = 15
+MATCH_DECISION_COST = 8
+MATCH_MODE_CHANGE_COST = 30
 
 
 class TurnList(NamedTuple):
@@ -67,6 +69,15 @@ def list_turns(topology: Topology, attributes: EdgeAttributes, arcs: Arcs) -> Tu
     return TurnList(
         turns.from_arcs[:count], turns.to_arcs[:count], turns.costs[:count], turns.decisions[:count]
     )
+
+
+def compute_match_costs(turns: TurnList, arcs: Arcs, base_arcs: Int32Array) -> Int32Array:
+    """Return the turns' costs for following a track. They keep noise from adding turns and walks."""
+    from_arcs, to_arcs = base_arcs[turns.from_arcs], base_arcs[turns.to_arcs]
+    costs = arcs.match_costs[to_arcs]
+    costs[turns.decisions != Decision.NONE] += MATCH_DECISION_COST
+    costs[arcs.travel_modes[from_arcs] != arcs.travel_modes[to_arcs]] += MATCH_MODE_CHANGE_COST
+    return costs
 
 
 @njit(cache=True, nogil=True)

@@ -18,7 +18,7 @@ from chimeway.routing.workspace import Workspace
 
 # The last radius serves via-points, which are placed by eye.
 CANDIDATE_RADII_M = (50, 200)
-MAX_CANDIDATE_EDGE_COUNT = 10
+MAX_CANDIDATE_EDGE_COUNT = 12
 # The cost of a candidate grows with its squared distance up to here, and linearly for outliers beyond.
 NOISE_RANGE_M = 20
 U_TURN_COST = 100
@@ -98,13 +98,11 @@ def _list_candidates(graph: Graph, sample: Sample, radii_m: Sequence[float]) -> 
     for radius_m in radii_m:
         if projections := find_nearby_edges(graph.grid, graph.shapes, sample.lon, sample.lat, radius_m):
             break
-    projections.sort(
-        key=lambda projection: projection.distance_m + get_handicap_m(graph, projection, None) / 2
-    )
+    projections.sort(key=lambda projection: projection.distance_m + get_handicap_m(graph, projection, None))
     positions = []
     for projection in projections[:MAX_CANDIDATE_EDGE_COUNT]:
         near_m = min(projection.distance_m, NOISE_RANGE_M)
-        cost = near_m**2 / 8 + 2 * projection.distance_m
+        cost = near_m**2 / 20 + projection.distance_m
         positions += list_arc_positions(graph, projection, round(cost))
     return positions
 
