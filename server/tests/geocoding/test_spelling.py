@@ -38,6 +38,7 @@ def test_finds_sharp_s_by_the_word_strasse(search):
         "Torstraße 10, 10119 Berlin",
         "Torstraße 10\n10119 Berlin",
         "Torstraße 10, 10119 Berlin, Germany",
+        "Acme GmbH, Torstraße 10, 10119 Berlin",
         "\u200e Torstraße\u00a010 ",
     ],
 )
@@ -131,10 +132,12 @@ def test_finds_translated_and_alternative_names(search, text, expected_name):
     assert search(text)[0]["name"] == expected_name
 
 
-@pytest.mark.parametrize("name", ["Bornkamp", "Schönhauser Allee", "Rue du Sacré-Cœur", "улица Покровка"])
+@pytest.mark.parametrize(
+    "name", ["Bornkamp", "Straße des 17. Juni", "Schönhauser Allee", "Rue du Sacré-Cœur", "улица Покровка"]
+)
 @pytest.mark.parametrize("edit", ["substitution", "deletion", "insertion", "transposition"])
 def test_ranks_the_street_first_after_one_typo_at_any_index(search, name, edit):
-    for index in range(len(name)):
+    for index in (index for index, character in enumerate(name) if not character.isdigit()):
         head, tail = name[:index], name[index:]
         mistyped_tails = {
             "substitution": "x" + tail[1:],

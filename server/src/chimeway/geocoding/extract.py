@@ -18,6 +18,7 @@ NAME_KEY = re.compile(
 )
 VALUE_SEPARATOR = re.compile("[;,]")
 NON_STREET_HIGHWAYS = frozenset({"platform", "bus_stop", "proposed", "elevator", "corridor", "raceway"})
+PATH_HIGHWAYS = frozenset({"footway", "path", "steps", "cycleway", "bridleway", "service", "busway"})
 MAIN_HIGHWAYS = frozenset({"primary", "secondary", "tertiary", "pedestrian"})
 # Objects further than this from the road network's bounding box are strays.
 BOUNDS_MARGIN_DEG = 0.05
@@ -149,7 +150,8 @@ def _add_named_object(
         and tags["highway"] not in NON_STREET_HIGHWAYS
         and not isinstance(geometry, shapely.Point)
     )
-    category_key = "street" if is_street else find_category_key(tags)
+    street_key = "path" if tags.get("highway") in PATH_HIGHWAYS else "street"
+    category_key = street_key if is_street else find_category_key(tags)
     if category_key is None:
         return
     category = CATEGORIES[category_key]

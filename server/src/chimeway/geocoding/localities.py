@@ -1,5 +1,6 @@
 """Fills in the town and the district of addresses that lack them."""
 
+from collections import Counter
 from collections.abc import Mapping, Sequence
 
 import numpy as np
@@ -15,6 +16,8 @@ DISTRICT_RADII_M = {"suburb": 1_000, "neighbourhood": 300}
 NEIGHBOUR_RADIUS_M = 250
 MAX_TOWN_DISTANCE_M = 20_000
 MUNICIPALITY_ADMIN_LEVEL = 8
+# A rarer addr:city that no place confirms is probably a mistake, and is not copied to its neighbours.
+MIN_TOWN_USE_COUNT = 20
 
 
 def get_lon_lats(addresses: Sequence[Address]) -> FloatArray:
@@ -31,16 +34,21 @@ def assign_localities(extract: Extract, addresses: Sequence[Address]) -> None:
     ]
     town_boundaries = [boundary for boundary in local_boundaries if boundary.name in town_names]
     tagged = [address for address in addresses if address.town]
-    tagged_towns = get_lon_lats(tagged), [address.town for address in tagged]
+    counts = Counter(address.town for address in tagged)
+    trusted = [
+        address
+        for address in tagged
+        if address.town in town_names or counts[address.town] >= MIN_TOWN_USE_COUNT
+    ]
 
     untagged = [address for address in addresses if not address.town]
     lon_lats = get_lon_lats(untagged)
     for address, *towns in zip(
         untagged,
-        find_nearest_values(*tagged_towns, lon_lats, NEIGHBOUR_RADIUS_M),
+        _find_nearest_towns(trusted, lon_lats, NEIGHBOUR_RADIUS_M),
         find_boundary_names(town_boundaries, lon_lats),
         _find_place_names(extract.places, TOWN_RADII_M, lon_lats),
-        find_nearest_values(*tagged_towns, lon_lats, MAX_TOWN_DISTANCE_M),
+        _find_nearest_towns(trusted or tagged, lon_lats, MAX_TOWN_DISTANCE_M),
         find_boundary_names(local_boundaries, lon_lats),
         strict=True,
     ):
@@ -56,6 +64,12 @@ def assign_localities(extract: Extract, addresses: Sequence[Address]) -> None:
         strict=True,
     ):
         address.district = boundary_name if boundary_name and boundary_name != address.town else place_name
+
+
+def _find_nearest_towns(sources: Sequence[Address], lon_lats: FloatArray, max_distance_m: float) -> list[str]:
+    return find_nearest_values(
+        get_lon_lats(sources), [source.town for source in sources], lon_lats, max_distance_m
+    )
 
 
 def find_boundary_names(boundaries: Sequence[Boundary], lon_lats: FloatArray) -> list[str]:

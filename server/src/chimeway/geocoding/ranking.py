@@ -36,10 +36,11 @@ class Match:
 
 
 def list_matches(query: Query, candidates: Iterable[Candidate]) -> list[Match]:
+    terms = {term for span in query.spans for term in span.term_costs}
     return [
         match
         for candidate in candidates
-        for match in _match_candidate(query, candidate)
+        for match in _match_candidate(query, terms, candidate)
         if match.cost < math.inf
     ]
 
@@ -77,21 +78,32 @@ def _is_duplicate(match: Match, better_match: Match) -> bool:
     )
 
 
-def _match_candidate(query: Query, candidate: Candidate) -> Iterator[Match]:
-    names = [tuple(line.split()) for line in candidate.search_names.splitlines()]
+def _match_candidate(query: Query, terms: set[str], candidate: Candidate) -> Iterator[Match]:
+    displayed_name, *other_names = candidate.search_names.splitlines()
+    # A landmark has hundreds of translations, of which few contain any term of the query.
+    other_names = [name for name in other_names if _contains_term(name, terms)]
+    names = [tuple(name.split()) for name in (displayed_name, *other_names)]
     context = candidate.context.split()
-    name_cost = feature_cost = compute_match_cost(query, names, context, candidate.category)
+    feature_cost = compute_match_cost(query, names, context, candidate.category)
     for house_number in query.house_numbers if candidate.category in ADDRESSED_CATEGORY_KEYS else ():
+        # The only 17 in `Straße des 17. Juni` belongs to the name.
+        base_number = get_base_number(house_number.key)
+        if 0 < query.words.count(base_number) <= names[0].count(base_number):
+            continue
         street_cost = compute_match_cost(query, names, context, candidate.category, house_number)
         # In `1e Daalsedijk`, the letter belongs to the number before it.
         next_word = "".join(query.words[house_number.end : house_number.end + 1])
         street_cost += SPLIT_SUFFIX_COST * (len(next_word) == 1 and next_word.isalpha())
         feature_cost = min(feature_cost, street_cost + MISSING_HOUSE_NUMBER_COST)
-        # The 17 of `Straße des 17. Juni` reads better as a part of the name.
-        if street_cost < name_cost:
+        if street_cost < math.inf:
             yield from _match_addresses(query, candidate, house_number, street_cost)
     feature_type = CATEGORIES[candidate.category].feature_type
     yield Match(*candidate[:4], feature_type, candidate.importance, feature_cost)
+
+
+def _contains_term(name: str, terms: set[str]) -> bool:
+    joined_name = name.replace(" ", "")
+    return any(term in joined_name for term in terms)
 
 
 def _match_addresses(

@@ -14,7 +14,8 @@ from chimeway.geocoding.schemas import SearchResult
 from chimeway.geocoding.text import Words, is_unspaced, join_address, split_words
 from chimeway.schemas import Coordinate
 
-MAX_WORD_COUNT = 16
+MAX_WORD_COUNT = 12
+MAX_ATTEMPT_COUNT = 3
 CHINESE_AREA_PREFIX = re.compile(r"^\s*(\w{2,}?[省市区县])+")
 # About 50 km. A match beyond it does not rule out a typing mistake in a nearer name.
 MAX_LOCAL_DISTANCE_COST = 2.6
@@ -23,10 +24,8 @@ MAX_LOCAL_DISTANCE_COST = 2.6
 def find_locations(search_index: SearchIndex, text: str, bias: Coordinate | None) -> list[SearchResult]:
     if point := parse_coordinates(text):
         return [_describe_point(search_index, point)]
-    words = split_words(text)[:MAX_WORD_COUNT]
-    matches = _find_matches(search_index, words, bias) or _find_matches(
-        search_index, _shorten_query(text, words), bias
-    )
+    attempts = (_find_matches(search_index, words, bias) for words in _list_attempts(text))
+    matches: list[Match] = next(filter(None, attempts), [])
     return [
         SearchResult(
             name=match.name,
@@ -66,13 +65,18 @@ def _find_matches(search_index: SearchIndex, words: Words, bias: Coordinate | No
     return matches + list_matches(query, fetch_candidates(search_index, query, bias))
 
 
-def _shorten_query(text: str, words: Words) -> Words:
-    """Drop a leading Chinese locality, the part after the last comma, street types, or the last word."""
-    shortened_queries = (
-        split_words(CHINESE_AREA_PREFIX.sub("", text))[:MAX_WORD_COUNT],
-        split_words(text.rpartition(",")[0])[:MAX_WORD_COUNT],
+def _list_attempts(text: str) -> list[Words]:
+    """Return the words of `text`, followed by shorter queries for the case that they match nothing."""
+    words = split_words(text)
+    attempts = (
+        words,
+        split_words(CHINESE_AREA_PREFIX.sub("", text)),
+        # A pasted address often ends with a country, or starts with a name that the map lacks.
+        split_words(text.rpartition(",")[0]),
+        split_words(text.partition(",")[2]),
         tuple(word for word in words if word not in STREET_TYPE_WORDS),
+        words[:-1],
     )
-    return next(
-        (shortened for shortened in shortened_queries if shortened and shortened != words), words[:-1]
-    )
+    return list(dict.fromkeys(attempt[:MAX_WORD_COUNT] for attempt in attempts if attempt))[
+        :MAX_ATTEMPT_COUNT
+    ]

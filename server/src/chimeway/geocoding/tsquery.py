@@ -33,7 +33,7 @@ def build_filter_tsquery(query: Query) -> str:
         if any(number.start <= index < number.end for number in query.house_numbers):
             operands += [f"'{CATEGORY_MARKER}{key}'" for key in ADDRESSED_CATEGORY_KEYS]
         conditions.append(_join_any(operands))
-    return " & ".join(conditions)
+    return " & ".join(dict.fromkeys(conditions))
 
 
 def build_whole_name_tsquery(query: Query) -> str:
@@ -83,4 +83,4 @@ def _list_term_operands(span: Span, marker: str, is_prefix: bool) -> list[str]:
 
 
 def _join_any(operands: Iterable[str]) -> str:
-    return f"({' | '.join(operands)})"
+    return f"({' | '.join(sorted(set(operands)))})"

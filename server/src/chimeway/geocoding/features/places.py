@@ -92,15 +92,15 @@ def _compute_area_bonus(place: NamedObject) -> float:
 
 
 def _assign_nearest_streets(extract: Extract) -> None:
-    """Give stations and small places without a street the nearest one, to tell branches apart."""
+    """Give each small place without a street the nearest one, which tells a chain's branches apart."""
     addresses = [
         place.address
         for place in extract.places
-        if not place.address.street
-        and CATEGORIES[place.category_key].feature_type not in LARGE_FEATURE_TYPES - {"station"}
+        if not place.address.street and CATEGORIES[place.category_key].feature_type not in LARGE_FEATURE_TYPES
     ]
-    lon_lats, way_indexes = sample_geometries(extract.streets)
-    names = [extract.streets[index].names[0] for index in way_indexes.tolist()]
+    ways = [way for way in extract.streets if way.category_key == "street"]
+    lon_lats, way_indexes = sample_geometries(ways)
+    names = [ways[index].names[0] for index in way_indexes.tolist()]
     streets = find_nearest_values(lon_lats, names, get_lon_lats(addresses), MAX_STREET_DISTANCE_M)
     for address, street in zip(addresses, streets, strict=True):
         address.street, address.house_number = street, ""

@@ -48,11 +48,12 @@ def build_street_features(extract: Extract) -> list[Feature]:
         addresses = [extract.addresses[index] for index in address_indexes]
         located = [way.address for way in ways] + addresses
         name = find_most_common([way.names[0] for way in ways] or [address.street for address in addresses])
+        base_importance = CATEGORIES["street" if addresses else "path"].importance
         features.append(
             Feature(
                 names=[name, *(other_name for way in ways for other_name in way.names)],
                 category_key="street",
-                importance=max((way.importance for way in ways), default=CATEGORIES["street"].importance),
+                importance=max([base_importance, *(way.importance for way in ways)]),
                 lon=lon,
                 lat=lat,
                 address=_describe_area(located, name),
