@@ -74,11 +74,13 @@ export function useGpxImport(): GpxImport {
       return;
     }
     setStatus(IDLE);
-    showToast({ message: title });
     // The rider may have moved on, or started a ride, during a slow import.
-    if (navigation.isFocused()) {
+    const opensRoute = navigation.isFocused();
+    if (opensRoute) {
       navigation.navigate('SavedRoute', { savedRouteId: savedRoute.id });
     }
+    if (!opensRoute || outcome === 'alreadySaved')
+      showToast({ message: title });
   }
 
   async function startImport(): Promise<void> {

@@ -17,7 +17,7 @@ export const offline = {
   empty: {
     title: 'No offline routes yet',
     message:
-      'Plan a ride and tap Save offline to ride it without mobile data, or import a GPX file.',
+      'Plan a ride and tap Save offline, or import a GPX file. It then works without mobile data.',
     plan: 'Plan a ride',
   },
   summary: '{{count}} of {{maxCount}} routes · {{size}} on this phone',
@@ -29,11 +29,16 @@ export const offline = {
     title: 'This route couldn’t be opened',
     message: 'Go back and try again.',
   },
-  stats: { distance: 'distance', time: 'time', size: 'on this phone' },
+  stats: {
+    distance: 'distance',
+    time: 'time',
+    turns_one: 'turn',
+    turns_other: 'turns',
+  },
   cycleShare: '{{percent}}% cycle-friendly',
   hazards_one: '{{count}} reported hazard',
   hazards_other: '{{count}} reported hazards',
-  steps: 'Steps',
+  steps: 'Directions',
   derivedSteps:
     'These turns follow the shape of the line, so they have no street names.',
   renameTitle: 'Rename route',

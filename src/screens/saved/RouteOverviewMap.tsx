@@ -8,9 +8,7 @@ import { DestinationMarker } from '@/components/map/DestinationMarker';
 import { RouteLine } from '@/components/map/RouteLine';
 import { StartMarker } from '@/components/map/StartMarker';
 import type { RouteDetails } from '@/offline/savedRoute';
-
-/** A longer route may not fit the view at the lowest stored zoom. */
-const MAX_STORED_OVERVIEW_DISTANCE_M = 25_000;
+import { useRegions } from '@/store/regions/regionsApi';
 
 interface RouteOverviewMapProps {
   details: RouteDetails;
@@ -30,14 +28,14 @@ export function RouteOverviewMap({
     () => ({ top, bottom: coveredHeight }),
     [top, coveredHeight],
   );
+  // The stored corridor leaves the edges of an overview blank, so a server that answers is preferred.
+  const hasServerAnswered = useRegions() !== undefined;
   const { coordinates } = route.geometry;
   return (
     <AppMap
       fitPositions={coordinates}
       padding={padding}
-      prefersStoredTiles={
-        isMapStored && route.distanceM <= MAX_STORED_OVERVIEW_DISTANCE_M
-      }
+      prefersStoredTiles={isMapStored && !hasServerAnswered}
     >
       <RouteLine positions={coordinates} variant='selected' />
       <HazardMarkers hazards={hazards} />

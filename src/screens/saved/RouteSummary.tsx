@@ -30,6 +30,8 @@ export function RouteSummary({
   const { t } = useTranslation();
   const formatDistance = useDistanceFormat();
   const hasWayTypes = route.sections.length > 0;
+  // All steps but `depart` and `arrive`.
+  const turnCount = route.steps.length - 2;
   return (
     <View style={styles.summary}>
       <AppText role='heading' variant='title'>
@@ -37,6 +39,7 @@ export function RouteSummary({
       </AppText>
       <View style={styles.badges}>
         <OfflineBadge savedRoute={savedRoute} />
+        <Badge label={formatByteCount(getRouteSizeBytes(savedRoute))} />
         {hasWayTypes && (
           <Badge
             icon='bike'
@@ -63,8 +66,8 @@ export function RouteSummary({
               label: t('offline.stats.time'),
             },
             {
-              value: formatByteCount(getRouteSizeBytes(savedRoute)),
-              label: t('offline.stats.size'),
+              value: String(turnCount),
+              label: t('offline.stats.turns', { count: turnCount }),
             },
           ]}
         />

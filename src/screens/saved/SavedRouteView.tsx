@@ -7,13 +7,9 @@ import type { Step } from '@/api/types';
 import { LocationBanner } from '@/components/location/LocationBanner';
 import { StepList } from '@/components/route/StepList';
 import { IconButton } from '@/components/ui/IconButton';
-import { filterRouteHazards } from '@/guidance/routeScore';
-import {
-  getDownloadFraction,
-  type RouteDetails,
-  type SavedRoute,
-} from '@/offline/savedRoute';
+import type { RouteDetails, SavedRoute } from '@/offline/savedRoute';
 import { radius, shadows, spacing, useStyles, type Palette } from '@/theme';
+import { isHazardExpired } from '@/utils/hazardAge';
 
 import { RouteActionBar } from './RouteActionBar';
 import { RouteOverviewMap } from './RouteOverviewMap';
@@ -51,7 +47,11 @@ export function SavedRouteView({
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { route } = details;
-  const [hazards] = useState(() => filterRouteHazards(route, Date.now()));
+  const [hazards] = useState(() =>
+    route.hazards.filter(
+      ({ createdAt }) => !isHazardExpired(createdAt, Date.now()),
+    ),
+  );
   const stepPages = useMemo(() => paginateSteps(route.steps), [route]);
   return (
     <View style={styles.screen}>
@@ -59,10 +59,7 @@ export function SavedRouteView({
         <RouteOverviewMap
           details={details}
           hazards={hazards}
-          isMapStored={
-            getDownloadFraction(savedRoute) === 1 &&
-            savedRoute.uncoveredTileCount === 0
-          }
+          isMapStored={savedRoute.storedTileCount > 0}
           coveredHeight={radius.xl}
         />
         <View style={[styles.backButton, { top: insets.top + spacing.sm }]}>

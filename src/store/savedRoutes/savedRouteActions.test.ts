@@ -8,6 +8,7 @@ import {
   buildRouteDetails,
   formatGpx,
   formatTrack,
+  traceLegs,
   tracePositions,
 } from '../../../test/support/offlineFixtures';
 import {
@@ -115,6 +116,24 @@ describe('importGpx', () => {
       'turnLeft',
       'arrive',
     ]);
+  });
+
+  test('stores the hazards beside a derived route', async () => {
+    const phone = await startTestStore();
+    const [nearby, distant] = [20, 100].map((distanceM) => ({
+      ...traceLegs([
+        [200, 0],
+        [distanceM, 90],
+      ]).at(-1)!,
+      id: `${distanceM} m`,
+      category: 'pothole' as const,
+      note: null,
+      createdAt: new Date().toISOString(),
+    }));
+    phone.services.api.hazards.publishHazard(nearby!);
+    phone.services.api.hazards.publishHazard(distant!);
+    await phone.store.dispatch(importGpx(document));
+    expect((await readNewestDetails(phone))?.route.hazards).toEqual([nearby]);
   });
 
   test('works offline, with no request', async () => {

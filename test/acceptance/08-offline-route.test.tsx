@@ -1,0 +1,48 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { selectIsRiding } from '@/store/ride/rideSlice';
+
+import { restartFakeServices } from '../fakes/fakeServices';
+import {
+  advanceTime,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../support/renderApp';
+
+test('Acceptance check 8: Offline route', async () => {
+  const { services } = await renderApp();
+  await pressButton('Where to?');
+  fireEvent.changeText(
+    screen.getByLabelText('Search for a place or address'),
+    'Central',
+  );
+  await advanceTime(300);
+  await pressButton(/Central Station/);
+  await pressButton('Save offline');
+  screen.unmount();
+  jest.clearAllTimers();
+  const offlineServices = restartFakeServices(services);
+  offlineServices.network.setOnline(false);
+  const sendRequest = jest.fn(offlineServices.api.adapter);
+  offlineServices.http.defaults.adapter = sendRequest;
+  const { store } = await renderApp({ services: offlineServices });
+
+  await openTab('Saved');
+  await pressButton(/To Central Station/);
+  await pressButton('Start');
+
+  expect(selectIsRiding(store.getState())).toBe(true);
+  expect(screen.getByLabelText(/turn left onto Canal Path/)).toBeOnTheScreen();
+  expect(screen.getByTestId('map').props.tiles).toEqual({
+    kind: 'stored',
+    directory: '/documents/tiles/light',
+    maxZoom: 16,
+  });
+  // The zoom 16 tile at the start of the route.
+  expect(offlineServices.files.files.has('tiles/light/16/33700/21620')).toBe(
+    true,
+  );
+  expect(sendRequest).not.toHaveBeenCalled();
+  expect(offlineServices.routing.planRoutes).not.toHaveBeenCalled();
+});

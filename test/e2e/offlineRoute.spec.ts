@@ -1,0 +1,160 @@
+import type { Page } from '@playwright/test';
+
+import type { Coordinate, Position } from '@/api/types';
+import { offsetCoordinate, toPosition } from '@/utils/geo';
+
+import { expect, test } from './fixtures';
+import type { Phone } from './Phone';
+
+const API_PATH =
+  /^\/(account|hazards|places|regions|reverse|route|search|tiles)\b/;
+
+declare global {
+  interface Window {
+    readTilePaths: string[];
+  }
+}
+
+/** Refuses every API request from now on, and returns the list that collects their URLs. */
+async function blockApi(page: Page): Promise<string[]> {
+  const blockedUrls: string[] = [];
+  await page.route(
+    (url) => API_PATH.test(url.pathname),
+    (route) => {
+      blockedUrls.push(route.request().url());
+      return route.abort();
+    },
+  );
+  return blockedUrls;
+}
+
+/** Records each stored file that the map finds after the next restart. */
+async function recordTileReads(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    window.readTilePaths = [];
+    const { match } = Cache.prototype;
+    Cache.prototype.match = async function (request) {
+      const response = await match.call(this, request);
+      if (response) window.readTilePaths.push(String(request));
+      return response;
+    };
+  });
+}
+
+async function importTrack(phone: Phone, positions: Position[]): Promise<void> {
+  const points = positions.map(
+    ([lon, lat]) => `<trkpt lat="${lat}" lon="${lon}"/>`,
+  );
+  const chooser = phone.page.waitForEvent('filechooser');
+  await phone.openTab('Saved');
+  await phone.pressButton('Import GPX');
+  await (
+    await chooser
+  ).setFiles({
+    name: 'Loop.gpx',
+    mimeType: 'application/gpx+xml',
+    buffer: Buffer.from(
+      `<gpx><trk><trkseg>${points.join('')}</trkseg></trk></gpx>`,
+    ),
+  });
+}
+
+const PREVIEW_OPTIONS = 'onboarded&bell&region=bellford';
+
+test('a saved route is ridden to arrival from stored tiles, after a restart with the API blocked', async ({
+  page,
+  phone,
+}) => {
+  await phone.launch(PREVIEW_OPTIONS);
+  await phone.planRoutes('Bellford Station');
+  await phone.pressButton('Save offline');
+  await expect(phone.getButton('Saved offline')).toBeVisible();
+  await phone.restart();
+  await phone.openTab('Saved');
+  await expect(phone.getText('Ready offline')).toBeVisible({
+    timeout: 120_000,
+  });
+
+  await phone.setOnline(false);
+  const blockedUrls = await blockApi(page);
+  await recordTileReads(page);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await phone.restart();
+  await phone.openTab('Saved');
+  await page.evaluate(() => (window.readTilePaths = []));
+  await phone.pressButton('Ride');
+
+  await expect
+    .poll(() => page.evaluate(() => window.readTilePaths))
+    .toContainEqual(expect.stringContaining('/tiles/dark/16/'));
+  await phone.configureRider({ timeScale: 10 });
+  await expect(phone.getText('You have arrived')).toBeVisible({
+    timeout: 120_000,
+  });
+  expect(await phone.getBellFrames()).toContainEqual(
+    expect.objectContaining({ type: 'turn' }),
+  );
+  expect(blockedUrls).toEqual([]);
+});
+
+test('a shared route is imported with street names on another phone', async ({
+  page,
+  phone,
+  secondPhone,
+}) => {
+  await phone.launch(PREVIEW_OPTIONS);
+  await phone.planRoutes('Bellford Station');
+  const download = page.waitForEvent('download');
+  await phone.pressButton('Share as GPX');
+
+  await secondPhone.launch(PREVIEW_OPTIONS);
+  await secondPhone.openTab('Saved');
+  const chooser = secondPhone.page.waitForEvent('filechooser');
+  await secondPhone.pressButton('Import GPX');
+  await (await chooser).setFiles(await (await download).path());
+
+  await expect(secondPhone.getText(/Bellford Station/)).toBeVisible();
+  await expect(secondPhone.getText(/ onto /)).toBeVisible();
+});
+
+test('an imported loop outside coverage arrives only after its last turn', async ({
+  page,
+  phone,
+}) => {
+  const start: Coordinate = { lat: -33.9, lon: 18.4 };
+  const corners = [
+    [0, 0],
+    [200, 0],
+    [283, 45],
+    [200, 90],
+    [0, 0],
+  ] as const;
+  await phone.launch(PREVIEW_OPTIONS);
+  await page.evaluate(
+    (position) => window.chimeway.simulation.rider.moveTo(position),
+    start,
+  );
+  await importTrack(
+    phone,
+    corners.map(([distanceM, bearingDeg]) =>
+      toPosition(offsetCoordinate(start, distanceM, bearingDeg)),
+    ),
+  );
+  await expect(phone.getText('No map for this area')).toBeVisible();
+
+  await phone.configureRider({ timeScale: 10 });
+  await phone.pressButton('Start');
+
+  await expect(phone.getText('You have arrived')).toBeVisible({
+    timeout: 120_000,
+  });
+  const frames = await phone.getBellFrames();
+  expect(
+    frames.filter(
+      (frame) =>
+        frame.type === 'turn' &&
+        frame.maneuver === 'turnRight' &&
+        frame.stage === 'now',
+    ),
+  ).toHaveLength(3);
+});
