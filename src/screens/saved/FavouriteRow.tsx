@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
@@ -8,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
+import { useOpenRouteOptions } from '@/hooks/common/useOpenRouteOptions';
 import { useServices } from '@/services/ServicesContext';
 import type { Place } from '@/store/places/placesSlice';
 import { sizes, spacing } from '@/theme';
@@ -23,9 +23,9 @@ export const FavouriteRow = memo(function FavouriteRow({
 }: FavouriteRowProps) {
   const { t } = useTranslation();
   const { device } = useServices();
-  const navigation = useNavigation();
+  const openRouteOptions = useOpenRouteOptions();
   const drag = useReorderableDrag();
-  const { name, address, lat, lon } = place;
+  const { name, address } = place;
 
   function startDrag(): void {
     device.playHaptic('selection');
@@ -38,11 +38,7 @@ export const FavouriteRow = memo(function FavouriteRow({
         icon='star'
         title={name}
         subtitle={address}
-        onPress={() =>
-          navigation.navigate('RouteOptions', {
-            destination: { name, address, lat, lon },
-          })
-        }
+        onPress={() => openRouteOptions(place)}
         onLongPress={startDrag}
         control={
           <>

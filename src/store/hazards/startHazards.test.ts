@@ -62,7 +62,8 @@ test('after a drop, the stream reconnects and the missed reports are downloaded'
   server.publishHazard(hazard);
   await jest.advanceTimersByTimeAsync(2000);
 
-  expect(getMapHazards.select(BBOX)(store.getState()).data).toEqual([hazard]);
+  const cached = await store.dispatch(getMapHazards.initiate(BBOX));
+  expect(cached.data).toEqual([hazard]);
 });
 
 test('reconnects back off while the server is down', async () => {

@@ -1,0 +1,89 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { getMarkStates, signInAs } from '../../../test/support/communityPhone';
+import {
+  chooseCategory,
+  finishRide,
+  typeText,
+} from '../../../test/support/communityScreens';
+import {
+  openTab,
+  pressButton,
+  renderApp,
+} from '../../../test/support/renderApp';
+
+test('a ride without marks offers only Done', async () => {
+  await finishRide(await renderApp(), 0);
+  expect(screen.getByText('No hazards to review')).toBeOnTheScreen();
+
+  await pressButton('Done');
+
+  expect(screen.getByRole('button', { name: 'Where to?' })).toBeOnTheScreen();
+});
+
+test('a mark is titled with its address', async () => {
+  await finishRide(await renderApp(), 1);
+
+  expect(await screen.findByText('Mill Lane 12')).toBeOnTheScreen();
+});
+
+test('a note is counted, and sent with its report', async () => {
+  const phone = await renderApp();
+  await act(() => signInAs(phone));
+  await finishRide(phone, 1);
+  await chooseCategory('other');
+
+  await typeText('Note for other riders', 'Fallen tree');
+  expect(screen.getByText('11/140')).toBeOnTheScreen();
+  await pressButton('Submit 1 report');
+
+  expect(phone.services.api.hazards.reports[0]?.hazard.note).toBe(
+    'Fallen tree',
+  );
+});
+
+test('a discard can be undone', async () => {
+  await finishRide(await renderApp(), 1);
+  await pressButton('Discard');
+  expect(screen.queryByText('Choose a category')).toBeNull();
+
+  await pressButton('Undo');
+
+  expect(screen.getByText('Choose a category')).toBeOnTheScreen();
+});
+
+test('submitting signed out queues the tagged mark and keeps the other for review', async () => {
+  const phone = await renderApp();
+  await finishRide(phone, 2);
+  await chooseCategory('pothole');
+
+  await pressButton('Submit 1 report');
+
+  expect(getMarkStates(phone)).toEqual(['queued', 'pending']);
+  expect(screen.getByText('Queued until you sign in')).toBeOnTheScreen();
+});
+
+test('the daily limit leaves the report queued, and says so', async () => {
+  const phone = await renderApp();
+  await act(() => signInAs(phone));
+  phone.services.api.isDailyLimitForced = true;
+  await finishRide(phone, 1);
+  await chooseCategory('pothole');
+
+  await pressButton('Submit 1 report');
+
+  expect(getMarkStates(phone)).toEqual(['queued']);
+  expect(
+    screen.getByText(/Daily limit of 30 reports reached/),
+  ).toBeOnTheScreen();
+});
+
+test('a mark that is left for later is reachable from Hazards', async () => {
+  await finishRide(await renderApp(), 1);
+
+  await pressButton('Review later');
+  await openTab('Hazards');
+  await pressButton('Review marks');
+
+  expect(screen.getByText('Choose a category')).toBeOnTheScreen();
+});
