@@ -82,7 +82,7 @@ test('a saved route is ridden to arrival from stored tiles, after a restart with
   await phone.restart();
   await phone.openTab('Saved');
   await page.evaluate(() => (window.readTilePaths = []));
-  await phone.pressButton('Ride');
+  await phone.pressButton('Ride “To Bellford Station”');
 
   await expect
     .poll(() => page.evaluate(() => window.readTilePaths))

@@ -32,6 +32,8 @@ const HEIGHTS = {
 
 interface ButtonProps {
   label: string;
+  /** Replaces `label` for screen readers, where it alone is ambiguous. */
+  accessibleLabel?: string;
   onPress(): void;
   icon?: IconName;
   variant?: keyof typeof VARIANTS;
@@ -43,6 +45,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  accessibleLabel = label,
   onPress,
   icon,
   variant = 'primary',
@@ -56,7 +59,7 @@ export function Button({
   const contentColor = isDisabled ? 'textMuted' : foreground;
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibleLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}

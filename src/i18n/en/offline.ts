@@ -22,6 +22,7 @@ export const offline = {
   },
   summary: '{{count}} of {{maxCount}} routes · {{size}} on this phone',
   ride: 'Ride',
+  rideNamed: 'Ride “{{name}}”',
   start: 'Start',
   openFailed: 'This route couldn’t be opened. Try again.',
   loading: 'Opening the route…',

@@ -79,6 +79,9 @@ export function RouteActionBar({ savedRoute, layout }: RouteActionBarProps) {
       <Button
         icon='navigation'
         label={isCard ? t('offline.ride') : t('offline.start')}
+        accessibleLabel={
+          isCard ? t('offline.rideNamed', { name: savedRoute.name }) : undefined
+        }
         size={isCard ? 'compact' : 'regular'}
         isDisabled={!isLocationAllowed}
         onPress={rideRoute}

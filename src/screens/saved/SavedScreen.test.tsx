@@ -75,7 +75,7 @@ test('a full disk says what to do', async () => {
 
 test('Ride starts the route with one tap', async () => {
   const { store } = await openWithRoute();
-  await pressButton('Ride');
+  await pressButton('Ride “Harbour ride”');
   expect(selectActiveRoute(store.getState())).toEqual(DETAILS.route);
 });
 
@@ -83,7 +83,7 @@ test('Start is disabled, with the reason, when location is denied', async () => 
   const services = createFakeServices();
   services.location.permission = 'denied';
   await openWithRoute(services);
-  await pressButton(/Harbour ride/);
+  await pressButton(/^Harbour ride/);
   expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
   expect(screen.getByText('Location is off')).toBeOnTheScreen();
 });
@@ -106,7 +106,7 @@ test('a blank name is refused', async () => {
 
 test('deleting an open route returns to the empty list', async () => {
   await openWithRoute();
-  await pressButton(/Harbour ride/);
+  await pressButton(/^Harbour ride/);
   await pressButton('Delete');
   await pressButton('Delete route');
   expect(screen.getByText('No offline routes yet')).toBeOnTheScreen();
