@@ -6,13 +6,14 @@ import numpy as np
 from numba import njit
 
 from chimeway.routing.arrays import Float64Array, Int32Array
-from chimeway.routing.graph import Graph
+from chimeway.routing.graph import MAIN_ROAD_TYPE
 from chimeway.routing.grid import list_edges_in_same_cells
 from chimeway.routing.path import Path
 from chimeway.routing.plateaus import (
     MAX_SHARED_FRACTION,
     NEARBY_MARK,
-    SHARED_MARK,
+    PATH_MARKS,
+    Criteria,
     Plateaus,
     RankInputs,
     find_plateaus,
@@ -21,60 +22,138 @@ from chimeway.routing.plateaus import (
 from chimeway.routing.search import INFINITE_COST, Limits
 from chimeway.routing.trip import Penalties, Trip
 
+# Applies to cost and to length.
 MAX_STRETCH = 1.3
 # Lets a short trip's alternative take a few more turns.
 STRETCH_ALLOWANCE = 150
-MAX_CANDIDATE_COUNT = 12
-PENALTY_FACTORS = (0.3, 0.8, 2.0)
+# A calm alternative has at most this much more main road than the best path, as a fraction of the length.
+MAX_EXTRA_MAIN_ROAD_FRACTION = 0.03
+MAX_CANDIDATE_COUNT = 8
+PENALTY_FACTORS = (0.3, 0.6, 1.2, 2.5)
 
 
-def add_plateau_paths(trip: Trip, paths: list[Path], path_count: int, limits: Limits) -> None:
-    """Append the best distinct plateau paths to `paths`, until it has `path_count` or none is left."""
-    trip.search_forward(limits)
-    plateaus = find_plateaus(trip.workspace.forward_tree, trip.workspace.backward_tree)
-    while len(paths) < path_count:
-        candidates = _list_plateau_paths(trip, plateaus, paths)
-        path = next((path for path in candidates if _is_acceptable(trip.graph, path, paths)), None)
-        if path is None:
-            return
-        paths.append(path)
+class PathSelection:
+    """The best path and the alternatives accepted so far."""
 
+    def __init__(self, trip: Trip, best_path: Path, path_count: int) -> None:
+        self.paths = [best_path]
+        self._trip = trip
+        self._graph = trip.graph
+        self._path_count = path_count
+        length_m, main_road_m = self._measure_path(best_path)
+        self._lengths_m = [length_m]
+        self._criteria = Criteria(
+            max_cost=MAX_STRETCH * best_path.cost + STRETCH_ALLOWANCE,
+            max_length_m=MAX_STRETCH * length_m + STRETCH_ALLOWANCE,
+            max_main_road_m=main_road_m + MAX_EXTRA_MAIN_ROAD_FRACTION * length_m,
+        )
 
-def add_penalized_paths(trip: Trip, paths: list[Path], path_count: int) -> None:
-    """Append the distinct paths that are cheapest while the arcs of `paths` cost more."""
-    for factor in PENALTY_FACTORS:
-        while len(paths) < path_count:
-            arcs, first_indexes = np.unique(np.concatenate([path.arcs for path in paths]), return_index=True)
-            starts = np.concatenate([path.start_fractions for path in paths])[first_indexes]
-            ends = np.concatenate([path.end_fractions for path in paths])[first_indexes]
-            costs = (trip.graph.shapes.lengths_m[arcs // 2] * (ends - starts) * factor).astype(np.int32)
-            path = trip.search_with_penalties(Penalties(arcs, costs, starts, ends), INFINITE_COST - 1)
-            if path is None or not _is_acceptable(trip.graph, path, paths):
-                break
-            paths.append(path)
+    @property
+    def is_complete(self) -> bool:
+        return len(self.paths) == self._path_count
 
+    def allow_main_roads(self) -> None:
+        self._criteria = self._criteria._replace(max_main_road_m=np.inf)
 
-def _is_acceptable(graph: Graph, path: Path, paths: list[Path]) -> bool:
-    if path.cost > MAX_STRETCH * paths[0].cost + STRETCH_ALLOWANCE or _has_loop(graph, path):
-        return False
-    lengths_m = path.measure_lengths_m(graph)
-    length_m = lengths_m.sum()
-    if length_m > MAX_STRETCH * paths[0].measure_lengths_m(graph).sum() + STRETCH_ALLOWANCE:
-        return False
-    for other_path in paths:
-        other_lengths_m = other_path.measure_lengths_m(graph)
-        shared_m = _measure_shared_length(path.arcs, lengths_m, other_path.arcs)
-        if shared_m >= MAX_SHARED_FRACTION * min(length_m, other_lengths_m.sum()):
+    def add_plateau_paths(self, plateaus: Plateaus) -> None:
+        while not self.is_complete:
+            if not any(self._try_path(path) for path in self._list_plateau_paths(plateaus)):
+                return
+
+    def add_penalized_paths(self) -> None:
+        """Add the paths that are cheapest while the arcs of the accepted ones cost more."""
+        for factor in PENALTY_FACTORS:
+            while not self.is_complete:
+                path = self._trip.search_with_penalties(self._build_penalties(factor), INFINITE_COST - 1)
+                if path is None or not self._try_path(path):
+                    break
+
+    def _try_path(self, path: Path) -> bool:
+        """Accept `path` if it meets the criteria and differs enough from each accepted path."""
+        length_m, main_road_m = self._measure_path(path)
+        max_cost, max_length_m, max_main_road_m = self._criteria
+        if path.cost > max_cost or length_m > max_length_m or main_road_m > max_main_road_m:
             return False
-    return True
+        if _has_loop(self._graph.landmarks.head_nodes, path.arcs):
+            return False
+        lengths_m = path.measure_lengths_m(self._graph)
+        for other_path, other_length_m in zip(self.paths, self._lengths_m, strict=True):
+            shared_m = _measure_shared_length(path.arcs, lengths_m, other_path.arcs)
+            if shared_m >= MAX_SHARED_FRACTION * min(length_m, other_length_m):
+                return False
+        self.paths.append(path)
+        self._lengths_m.append(length_m)
+        return True
+
+    def _measure_path(self, path: Path) -> tuple[float, float]:
+        """Return the path's metres in total, and on main roads."""
+        lengths_m = path.measure_lengths_m(self._graph)
+        return float(lengths_m.sum()), float(
+            lengths_m @ (self._graph.arcs.way_types[path.arcs] == MAIN_ROAD_TYPE)
+        )
+
+    def _list_plateau_paths(self, plateaus: Plateaus) -> Iterator[Path]:
+        """Yield the paths through the plateaus that complement the accepted paths best."""
+        graph, workspace = self._graph, self._trip.workspace
+        marks = workspace.edge_marks
+        inputs = RankInputs(graph.turns.base_arcs, graph.shapes.lengths_m, graph.arcs.way_types, marks)
+        edges = np.concatenate([path.arcs for path in self.paths]) // 2
+        nearby_edges = list_edges_in_same_cells(graph.grid, graph.shapes, edges)
+        try:
+            marks[nearby_edges] = NEARBY_MARK
+            for path, mark in zip(self.paths, PATH_MARKS, strict=False):
+                marks[path.arcs // 2] |= mark
+            ranking = rank_plateaus(
+                plateaus,
+                workspace.forward_tree,
+                workspace.backward_tree,
+                inputs,
+                self._criteria,
+                np.array(self._lengths_m),
+            )
+        finally:
+            marks[nearby_edges] = marks[edges] = 0
+        for index in ranking[:MAX_CANDIDATE_COUNT].tolist():
+            yield self._trip.create_via_path(
+                plateaus.forward_labels.item(index), plateaus.backward_labels.item(index)
+            )
+
+    def _build_penalties(self, factor: float) -> Penalties:
+        arcs = np.concatenate([path.arcs for path in self.paths])
+        starts = np.concatenate([path.start_fractions for path in self.paths])
+        ends = np.concatenate([path.end_fractions for path in self.paths])
+        costs = self._graph.arcs.costs[arcs] * (ends - starts) * factor
+        return Penalties(arcs, costs.astype(np.int32), starts, ends)
 
 
-def _has_loop(graph: Graph, path: Path) -> bool:
-    head_nodes = graph.landmarks.head_nodes
-    nodes = head_nodes[path.arcs[:-1]].tolist()
-    # A path that returns to the edge on which it started, or passes its end first, has a spur.
-    edges = (path.arcs // 2).tolist()
-    return len(set(nodes)) < len(nodes) or edges[0] in edges[1:-1] or edges[-1] in edges[1:-1]
+def select_paths(trip: Trip, best_path: Path, path_count: int, narrow: Limits, wide: Limits) -> list[Path]:
+    """Return `best_path` and its alternatives. The trip's backward tree must cover the `narrow` limits."""
+    if path_count == 1:
+        return [best_path]
+    selection = PathSelection(trip, best_path, path_count)
+    selection.add_plateau_paths(_search_plateaus(trip, narrow))
+    if not selection.is_complete:
+        trip.search_backward(wide)
+        plateaus = _search_plateaus(trip, wide)
+        selection.add_plateau_paths(plateaus)
+        selection.allow_main_roads()
+        selection.add_plateau_paths(plateaus)
+        selection.add_penalized_paths()
+    return selection.paths
+
+
+def _search_plateaus(trip: Trip, limits: Limits) -> Plateaus:
+    trip.search_forward(limits)
+    return find_plateaus(trip.workspace.forward_tree, trip.workspace.backward_tree)
+
+
+@njit(cache=True, nogil=True)
+def _has_loop(head_nodes: Int32Array, arcs: Int32Array) -> bool:
+    """Return whether a path passes a node twice, or passes its own start or end."""
+    inner_edges = arcs[1:-1] // 2
+    if arcs[0] // 2 in inner_edges or arcs[-1] // 2 in inner_edges:
+        return True
+    return len(set(head_nodes[arcs[:-1]])) < len(arcs) - 1
 
 
 @njit(cache=True, nogil=True)
@@ -85,19 +164,3 @@ def _measure_shared_length(arcs: Int32Array, lengths_m: Float64Array, other_arcs
         if edge in other_edges:
             shared_m += lengths_m[index]
     return shared_m
-
-
-def _list_plateau_paths(trip: Trip, plateaus: Plateaus, paths: list[Path]) -> Iterator[Path]:
-    """Yield the paths through the plateaus that complement `paths` best."""
-    graph, workspace = trip.graph, trip.workspace
-    marks = workspace.edge_marks
-    inputs = RankInputs(graph.turns.base_arcs, graph.shapes.lengths_m, graph.arcs.way_types, marks)
-    shared_edges = np.concatenate([path.arcs for path in paths]) // 2
-    nearby_edges = list_edges_in_same_cells(graph.grid, graph.shapes, shared_edges)
-    marks[nearby_edges], marks[shared_edges] = NEARBY_MARK, SHARED_MARK
-    try:
-        ranking = rank_plateaus(plateaus, workspace.forward_tree, workspace.backward_tree, inputs)
-    finally:
-        marks[nearby_edges] = marks[shared_edges] = 0
-    for index in ranking[:MAX_CANDIDATE_COUNT].tolist():
-        yield trip.create_via_path(plateaus.forward_labels.item(index), plateaus.backward_labels.item(index))

@@ -17,6 +17,7 @@ from chimeway.routing.schemas import TravelMode, WayType
 # The stored code of a way type or a travel mode is its index here.
 WAY_TYPES: tuple[WayType, ...] = get_args(WayType)
 TRAVEL_MODES: tuple[TravelMode, ...] = get_args(TravelMode)
+MAIN_ROAD_TYPE = WAY_TYPES.index("mainRoad")
 RIDE_MODE = TRAVEL_MODES.index("ride")
 STAIRS_MODE = TRAVEL_MODES.index("stairs")
 FERRY_MODE = TRAVEL_MODES.index("ferry")
@@ -33,6 +34,8 @@ class Decision(IntEnum):
     KEEP_LEFT = 2
     KEEP_RIGHT = 3
     STRAIGHT = 4
+    JUNCTION = 5
+    """Needs no instruction, unless the path turns here over several short arcs."""
 
 
 class Shapes(NamedTuple):

@@ -7,7 +7,7 @@ from itertools import groupby, pairwise
 import numpy as np
 from numba import njit
 
-from chimeway.routing.arrays import Float64Array
+from chimeway.routing.arrays import ByteArray, Float64Array, Int64Array
 from chimeway.routing.geometry import interpolate_point, measure_bearing, measure_offset, wrap_angle
 from chimeway.routing.graph import NO_ROUNDABOUT, Decision, Graph
 from chimeway.routing.path import Line, look_up_decisions
@@ -15,8 +15,8 @@ from chimeway.routing.schemas import Maneuver
 
 BEARING_DISTANCE_M = 20
 # Decisions closer than this are made as one.
-MAX_MERGE_DISTANCE_M = 13
-# A fork this close to a turn is a slip lane of that turn.
+MAX_MERGE_DISTANCE_M = 14
+# A fork this close before a turn is a slip lane of that turn.
 MAX_SLIP_LENGTH_M = 40
 MAX_CLUSTER_LENGTH_M = 60
 # A cluster that ends in the same direction, shifted sideways by less than this, is a straight crossing.
@@ -44,7 +44,9 @@ class ManeuverFinder:
         self._graph = graph
         self._line = line
         self._arcs = line.path.arcs
-        self._decisions: list[int] = look_up_decisions(graph.forward, graph.turns, self._arcs).tolist()
+        decisions = look_up_decisions(graph.forward, graph.turns, self._arcs)
+        _resolve_junctions(decisions, line.coordinates, line.distances_m, line.arc_indexes)
+        self._decisions: list[int] = decisions.tolist()
         self._arc_distances_m: list[float] = line.distances_m[line.arc_indexes].tolist()
 
     def list_actions(self) -> list[Action]:
@@ -71,9 +73,7 @@ class ManeuverFinder:
         for position in positions:
             if clusters and position not in mode_changes:
                 cluster = clusters[-1]
-                is_slip = self._decisions[position] != Decision.TURN or all(
-                    self._decisions[member] != Decision.TURN for member in cluster
-                )
+                is_slip = all(self._decisions[member] != Decision.TURN for member in cluster)
                 max_gap_m = MAX_SLIP_LENGTH_M if is_slip else MAX_MERGE_DISTANCE_M
                 if (
                     distances_m[position] - distances_m[cluster[-1]] <= max_gap_m
@@ -139,6 +139,23 @@ class ManeuverFinder:
             tolerance_deg < (rotation * (bearing - bearings[0])) % 360 < abs(sweep_deg) - tolerance_deg
             for bearing in exits
         )
+
+
+@njit(cache=True, nogil=True)
+def _resolve_junctions(
+    decisions: ByteArray, coordinates: Float64Array, distances_m: Float64Array, arc_indexes: Int64Array
+) -> None:
+    """Change each JUNCTION to a TURN where the line turns with no other decision near, and else to NONE."""
+    junctions = np.flatnonzero(decisions == Decision.JUNCTION.value)
+    decisions[junctions] = Decision.NONE.value
+    arc_distances_m = distances_m[arc_indexes[:-1]]
+    for position in junctions:
+        distance_m = arc_distances_m[position]
+        angle, _ = _measure_turn(coordinates, distances_m, distance_m, distance_m)
+        if abs(angle) >= MAX_SLIGHT_ANGLE_DEG:
+            is_near = np.abs(arc_distances_m - distance_m) <= 1.5 * BEARING_DISTANCE_M
+            if not decisions[is_near].any():
+                decisions[position] = Decision.TURN.value
 
 
 @njit(cache=True, nogil=True)

@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 from itertools import product
 
-from chimeway.routing.alternatives import add_penalized_paths, add_plateau_paths
+from chimeway.routing.alternatives import select_paths
 from chimeway.routing.geometry import measure_distance
 from chimeway.routing.graph import Graph
 from chimeway.routing.hazards import HazardSource, build_penalties, find_points_near_line, get_report_costs
@@ -41,10 +41,11 @@ def plan_paths(
         trip = Trip(workspace, origin_snap.positions, destination_snap.positions)
         if origin_snap.component > destination_snap.component and not trip.can_leave_origin(Limits(max_cost)):
             continue
-        if path := trip.search_backward(NARROW_CORRIDOR._replace(max_cost=max_cost)):
-            paths = [_avoid_hazards(trip, path, hazard_source)]
-            _add_alternatives(trip, paths, request.max_route_count, max_cost)
-            return paths
+        narrow, wide = NARROW_CORRIDOR._replace(max_cost=max_cost), WIDE_CORRIDOR._replace(max_cost=max_cost)
+        if path := trip.search_backward(narrow):
+            return select_paths(
+                trip, _avoid_hazards(trip, path, hazard_source), request.max_route_count, narrow, wide
+            )
     return []
 
 
@@ -89,13 +90,3 @@ def _avoid_hazards(trip: Trip, path: Path, hazard_source: HazardSource) -> Path:
             or path
         )
         coordinates = trace_line(trip.graph, path).coordinates
-
-
-def _add_alternatives(trip: Trip, paths: list[Path], path_count: int, max_cost: int) -> None:
-    if len(paths) < path_count:
-        add_plateau_paths(trip, paths, path_count, NARROW_CORRIDOR._replace(max_cost=max_cost))
-    if len(paths) < path_count:
-        limits = WIDE_CORRIDOR._replace(max_cost=max_cost)
-        trip.search_backward(limits)
-        add_plateau_paths(trip, paths, path_count, limits)
-        add_penalized_paths(trip, paths, path_count)

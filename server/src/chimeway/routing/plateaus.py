@@ -9,9 +9,19 @@ from typing import NamedTuple
 import numpy as np
 from numba import njit
 
-from chimeway.routing.arrays import ByteArray, Float32Array, Int32Array, Int64Array
-from chimeway.routing.graph import WAY_TYPES
-from chimeway.routing.search import ARC, COST, LINK, NO_LABEL, PARENT, SETTLED, Tree, find_label
+from chimeway.routing.arrays import ByteArray, Float32Array, Float64Array, Int32Array, Int64Array
+from chimeway.routing.graph import MAIN_ROAD_TYPE
+from chimeway.routing.search import (
+    ARC,
+    COST,
+    INFINITE_COST,
+    LINK,
+    NO_LABEL,
+    PARENT,
+    SETTLED,
+    Tree,
+    find_label,
+)
 
 MIN_PLATEAU_FRACTION = 0.02
 MAX_SHARED_FRACTION = 0.68
@@ -22,10 +32,17 @@ SHARED_WEIGHT = 0.1
 NEARBY_WEIGHT = 0.15
 MAIN_ROAD_WEIGHT = 4.0
 
-MAIN_ROAD = WAY_TYPES.index("mainRoad")
-# Values of `Workspace.edge_marks`. A nearby edge is often just the other side of the same street.
-NEARBY_MARK, SHARED_MARK = 1, 2
-LENGTH, SHARED_LENGTH, EXTRA_COST = range(3)
+# Bits of `Workspace.edge_marks`. A nearby edge is often just the other side of the same street.
+PATH_MARKS = (1, 2)
+NEARBY_MARK = 4
+# Columns of the sums along a path. The first two hold the length shared with each marked path.
+LENGTH, MAIN_ROAD_LENGTH, EXTRA_COST = range(2, 5)
+
+
+class Criteria(NamedTuple):
+    max_cost: float
+    max_length_m: float
+    max_main_road_m: float
 
 
 class Plateaus(NamedTuple):
@@ -72,28 +89,45 @@ def find_plateaus(forward: Tree, backward: Tree) -> Plateaus:
 
 
 @njit(cache=True, nogil=True)
-def rank_plateaus(plateaus: Plateaus, forward: Tree, backward: Tree, inputs: RankInputs) -> Int64Array:
-    """Return the plateaus' indexes, best first. Those that share too much with the marked edges come last."""
+def rank_plateaus(
+    plateaus: Plateaus,
+    forward: Tree,
+    backward: Tree,
+    inputs: RankInputs,
+    criteria: Criteria,
+    marked_lengths_m: Float64Array,
+) -> Int64Array:
+    """Return the plateaus' indexes, best first, with those that seem to fail a criterion last.
+
+    The sums are approximate, because they ignore where on its first and last arc a path ends.
+    """
     tail_labels = np.array([backward.labels[label, PARENT] for label in plateaus.backward_labels], np.int64)
-    sums = _sum_to_root(forward, plateaus.forward_labels, inputs) + _sum_to_root(
+    all_sums = _sum_to_root(forward, plateaus.forward_labels, inputs) + _sum_to_root(
         backward, tail_labels, inputs
     )
-    ranks = np.empty(len(sums))
-    for index in range(len(ranks)):
+    ranks = np.empty(len(all_sums))
+    for index, sums in enumerate(all_sums):
         cost = (
             forward.labels[plateaus.forward_labels[index], COST]
             + backward.labels[plateaus.backward_labels[index], COST]
         )
-        ranks[index] = cost + sums[index, EXTRA_COST] - PLATEAU_WEIGHT * plateaus.costs[index]
-        excess_m = sums[index, SHARED_LENGTH] - MAX_SHARED_FRACTION * sums[index, LENGTH]
-        if excess_m > 0:
-            ranks[index] += cost + excess_m
+        excess = max(
+            cost - criteria.max_cost,
+            sums[LENGTH] - criteria.max_length_m,
+            sums[MAIN_ROAD_LENGTH] - criteria.max_main_road_m,
+        )
+        for path, length_m in enumerate(marked_lengths_m):
+            excess = max(excess, sums[path] - MAX_SHARED_FRACTION * min(sums[LENGTH], length_m))
+        if excess > 0:
+            ranks[index] = INFINITE_COST + excess
+        else:
+            ranks[index] = cost + sums[EXTRA_COST] - PLATEAU_WEIGHT * plateaus.costs[index]
     return np.argsort(ranks)
 
 
 @njit(cache=True, nogil=True)
 def _sum_to_root(tree: Tree, start_labels: Int64Array, inputs: RankInputs) -> Float32Array:
-    """Return LENGTH, SHARED_LENGTH and EXTRA_COST, summed from each start label to the root."""
+    """Return a row of sums for each start label, over the arcs from there to the root."""
     labels = tree.labels
     base_arcs, lengths_m, way_types, edge_marks = inputs
     is_needed = np.zeros(tree.end_index[0], np.bool_)
@@ -102,14 +136,20 @@ def _sum_to_root(tree: Tree, start_labels: Int64Array, inputs: RankInputs) -> Fl
             is_needed[label] = True
             label = labels[label, PARENT]
 
-    sums = np.empty((len(is_needed), 3), np.float32)
+    sums = np.empty((len(is_needed), EXTRA_COST + 1), np.float32)
     sums[NO_LABEL] = 0
     for label in np.flatnonzero(is_needed):
         arc, parent = base_arcs[labels[label, ARC]], labels[label, PARENT]
         length_m, mark = lengths_m[arc // 2], edge_marks[arc // 2]
-        weight = NEARBY_WEIGHT * (mark != 0) + SHARED_WEIGHT * (mark == SHARED_MARK)
-        weight += MAIN_ROAD_WEIGHT * (way_types[arc] == MAIN_ROAD)
+        is_main_road = way_types[arc] == MAIN_ROAD_TYPE
+        weight = (
+            NEARBY_WEIGHT * (mark != 0)
+            + SHARED_WEIGHT * (mark & ~NEARBY_MARK != 0)
+            + MAIN_ROAD_WEIGHT * is_main_road
+        )
+        for path in range(len(PATH_MARKS)):
+            sums[label, path] = sums[parent, path] + length_m * (mark & PATH_MARKS[path] != 0)
         sums[label, LENGTH] = sums[parent, LENGTH] + length_m
-        sums[label, SHARED_LENGTH] = sums[parent, SHARED_LENGTH] + length_m * (mark == SHARED_MARK)
+        sums[label, MAIN_ROAD_LENGTH] = sums[parent, MAIN_ROAD_LENGTH] + length_m * is_main_road
         sums[label, EXTRA_COST] = sums[parent, EXTRA_COST] + length_m * weight
     return sums[start_labels]

@@ -17,7 +17,9 @@ from chimeway.routing.tags.profile import RoadClass
 
 # A cycleway belongs to a roundabout if it lies within this distance outside the ring.
 MAX_CYCLEWAY_OFFSET_M = 22
-MAX_RING_RADIUS_M = 60
+# A path nearer to the centre than this passes through the roundabout, not around it.
+MIN_CYCLEWAY_RADIUS_FRACTION = 0.75
+MAX_RING_RADIUS_M = 40
 # A path this close to a road arm, seen from the centre, is part of that arm.
 MIN_ARM_SEPARATION_DEG = 40
 
@@ -120,7 +122,11 @@ def _find_outer_cycleways(
     centers = to_cartesian(rings.centers[road_rings])
     start_distances_m, nearest = KDTree(centers).query(to_cartesian(topology.get_tail_coordinates(2 * edges)))
     ends = to_cartesian(topology.get_tail_coordinates(2 * edges + 1))
-    distances_m = np.maximum(start_distances_m, np.linalg.norm(ends - centers[nearest], axis=1))
     edge_rings = np.asarray(road_rings[nearest])
-    is_outer = distances_m <= rings.radii_m[edge_rings] + MAX_CYCLEWAY_OFFSET_M
+    distances_m = np.array((start_distances_m, np.linalg.norm(ends - centers[nearest], axis=1)))
+    radii_m = rings.radii_m[edge_rings]
+    is_outer = (
+        (distances_m >= MIN_CYCLEWAY_RADIUS_FRACTION * radii_m)
+        & (distances_m <= radii_m + MAX_CYCLEWAY_OFFSET_M)
+    ).all(axis=0)
     return edges[is_outer], edge_rings[is_outer]

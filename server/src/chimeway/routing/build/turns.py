@@ -18,7 +18,7 @@ MAX_STRAIGHT_ANGLE_DEG = 20
 # An exit is mistakable for the route unless it deviates from straight by this much more.
 MIN_FORK_SEPARATION_DEG = 25
 
-DECISION_COST = 30
+DECISION_COST = 45
 RIGHT_ANGLE_COST = 10
 U_TURN_COST = 1000
 DISMOUNT_COST = 80
@@ -75,7 +75,7 @@ def compute_match_costs(turns: TurnList, arcs: Arcs, base_arcs: Int32Array) -> I
     """Return the turns' costs for following a track. They keep noise from adding turns and walks."""
     from_arcs, to_arcs = base_arcs[turns.from_arcs], base_arcs[turns.to_arcs]
     costs = arcs.match_costs[to_arcs]
-    costs[turns.decisions != Decision.NONE] += MATCH_DECISION_COST
+    costs[(turns.decisions != Decision.NONE) & (turns.decisions != Decision.JUNCTION)] += MATCH_DECISION_COST
     costs[arcs.travel_modes[from_arcs] != arcs.travel_modes[to_arcs]] += MATCH_MODE_CHANGE_COST
     return costs
 
@@ -119,7 +119,7 @@ def _fill_turns(turns: TurnList, junctions: _Junctions, attributes: EdgeAttribut
                     angle = _measure_turn_angle(junctions.bearings, from_arc, to_arc)
                     cost = _get_transition_cost(from_arc, to_arc, attributes, arcs)
                     cost += _get_traffic_cost(from_arc, to_arc, angle, crossed_class_count, attributes)
-                    if decision != Decision.NONE:
+                    if decision not in (Decision.NONE, Decision.JUNCTION):
                         cost += DECISION_COST + round(RIGHT_ANGLE_COST * abs(angle) / 90)
                 elif open_exit_count == 1:
                     decision, cost = Decision.TURN, U_TURN_COST
@@ -185,6 +185,7 @@ def _classify_turn(
     names, classes = attributes.name_indexes, attributes.road_classes
     angle = _measure_turn_angle(bearings, from_arc, to_arc)
     is_continuation = _is_same_street(names, classes, from_arc, to_arc)
+    is_named = names[from_arc // 2] != 0
     route_class = min(classes[from_arc // 2], classes[to_arc // 2], RoadClass.CYCLEWAY.value)
     decision = Decision.NONE
     for other_arc in exits:
@@ -196,12 +197,12 @@ def _classify_turn(
         is_comparable = is_open and other_class >= route_class
         is_visible = other_class >= min(route_class, RoadClass.PATH.value)
         if abs(angle) >= MIN_TURN_ANGLE_DEG:
-            is_straighter = abs(other_angle) < abs(angle) + MIN_FORK_SEPARATION_DEG
-            if is_straighter and (is_comparable or (is_visible and (is_open or not is_continuation))):
-                return Decision.TURN
-            if is_comparable and not is_continuation:
+            is_tempting = is_open and is_visible and abs(other_angle) < abs(angle) + MIN_FORK_SEPARATION_DEG
+            if is_tempting or not is_continuation or (is_visible and not is_named):
                 return Decision.TURN
             continue
+        if is_visible and decision == Decision.NONE and not (is_continuation and is_named):
+            decision = Decision.JUNCTION
         if not is_comparable:
             continue
         is_other_continuation = _is_same_street(names, classes, from_arc, other_arc)
@@ -212,6 +213,6 @@ def _classify_turn(
         )
         if abs(other_angle) < abs(angle) + MIN_FORK_SEPARATION_DEG and not is_obvious:
             return Decision.KEEP_LEFT if angle < other_angle else Decision.KEEP_RIGHT
-        if is_other_continuation and not is_continuation and names[from_arc // 2] != 0:
+        if is_other_continuation and not is_continuation and is_named:
             decision = Decision.STRAIGHT
     return decision

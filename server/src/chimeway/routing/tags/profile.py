@@ -77,9 +77,9 @@ HIGHWAYS = {
     "unclassified": Highway(RoadClass.STREET, "quietStreet", 1.25),
     "road": Highway(RoadClass.STREET, "quietStreet", 1.5),
     "busway": Highway(RoadClass.STREET, "quietStreet", 1.5),
-    "tertiary": Highway(RoadClass.TERTIARY, "mainRoad", 3.5),
-    "secondary": Highway(RoadClass.SECONDARY, "mainRoad", 4.2),
-    "primary": Highway(RoadClass.PRIMARY, "mainRoad", 5.0),
+    "tertiary": Highway(RoadClass.TERTIARY, "mainRoad", 4.0),
+    "secondary": Highway(RoadClass.SECONDARY, "mainRoad", 4.6),
+    "primary": Highway(RoadClass.PRIMARY, "mainRoad", 5.4),
     "trunk": Highway(RoadClass.PRIMARY, "mainRoad", 8.0),
     "motorway": Highway(RoadClass.PRIMARY, "mainRoad", 10.0),
 }
@@ -87,7 +87,7 @@ MINOR_SERVICES = {"driveway", "parking_aisle", "drive-through", "emergency_acces
 MINOR_SERVICE_STRESS = 1.7
 TRACK_STRESS = 1.12
 # The part of a road's stress above 1 that remains with each facility.
-REMAINING_STRESS_BY_FACILITY = {"lane": 0.22, "share_busway": 0.55, "shoulder": 0.6, "shared_lane": 0.85}
+REMAINING_STRESS_BY_FACILITY = {"lane": 0.2, "share_busway": 0.55, "shoulder": 0.6, "shared_lane": 0.85}
 COST_FACTOR_BY_ACCESS = {Access.DESTINATION: 2.0, Access.PRIVATE: 2.0}
 DISCOURAGED_STRESS = 8.0
 # Fraction of the speed on asphalt.
@@ -110,7 +110,7 @@ SURFACE_BY_TRACKTYPE = {
 MAX_SPEED_FACTOR_BY_SMOOTHNESS = {"bad": 0.75, "very_bad": 0.55, "horrible": 0.4, "very_horrible": 0.3}
 # Extra cost per unit of lost speed, since a rough surface is uncomfortable as well as slow.
 ROUGHNESS_WEIGHT = 0.5
-WALK = Passage("footway", "walk", 4.5, 9.0)
+WALK = Passage("footway", "walk", 4.5, 11.0)
 STAIRS = Passage("footway", "stairs", 1.5, 30.0)
 # The `duration` tag replaces this speed where it is present.
 FERRY = Passage("ferry", "ferry", 12, 1.5)
