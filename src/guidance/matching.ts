@@ -1,4 +1,6 @@
 // Decides which offset of the line a fix belongs to.
+import { degreesToRadians } from '@turf/helpers';
+
 import type { Coordinate } from '@/api/types';
 import type { Fix } from '@/services/location';
 import { measureDistanceM } from '@/utils/geo';
@@ -19,12 +21,14 @@ import type { Tracking } from './types';
 /** The search window reaches this far from the last offset, plus what the rider can have covered since. */
 const MIN_WINDOW_M = 50;
 const MAX_PLAUSIBLE_SPEED_MPS = 12;
-/** The fix's speed predicts the next offset only over a gap this short. */
+/** The fix's speed predicts the next offset only over the usual gap between fixes. */
+const MIN_PREDICTION_S = 0.5;
 const MAX_PREDICTION_S = 5;
 /** The share of the difference between a fix and the prediction that is believed. */
 const SMOOTHING_GAIN = 0.3;
 /** Costs are in metres of distance from the line. */
 const COST_PER_UNEXPECTED_M = 0.5;
+const COST_PER_UNEXPLAINED_REVERSE_M = 0.4;
 const COST_OF_OPPOSITE_COURSE = 40;
 const COST_PER_SKIPPED_M = 0.2;
 const MIN_OPPOSITE_ANGLE_DEG = 120;
@@ -55,7 +59,9 @@ export function matchProgress(
   const elapsedS = Math.max(0, fix.timestampMs - tracking.matchedAtMs) / 1000;
   const movedM = measureDistanceM(locateOffset(line, tracking.offsetM), fix);
   const predictedM =
-    fix.speedMps !== null && elapsedS <= MAX_PREDICTION_S
+    fix.speedMps !== null &&
+    elapsedS >= MIN_PREDICTION_S &&
+    elapsedS <= MAX_PREDICTION_S
       ? fix.speedMps * elapsedS
       : null;
   const windowM =
@@ -63,20 +69,29 @@ export function matchProgress(
 
   const getExpectedOffsetM = ({ bearingDeg }: Projection): number =>
     tracking.offsetM +
-    (predictedM ?? movedM / 2) * (isHeadingAgainst(fix, bearingDeg) ? -1 : 1);
+    (predictedM ?? movedM / 2) *
+      Math.cos(degreesToRadians(measureCourseAngleDeg(fix, bearingDeg)));
+
+  function computeCost(projection: Projection): number {
+    const { distanceM, offsetM, bearingDeg } = projection;
+    const unexplainedReverseM = isHeadingAgainst(fix, bearingDeg)
+      ? 0
+      : Math.max(0, tracking.peakOffsetM - offsetM);
+    return (
+      distanceM +
+      COST_PER_UNEXPECTED_M *
+        Math.abs(offsetM - getExpectedOffsetM(projection)) +
+      COST_PER_UNEXPLAINED_REVERSE_M * unexplainedReverseM +
+      COST_OF_OPPOSITE_COURSE * (measureCourseAngleDeg(fix, bearingDeg) / 180)
+    );
+  }
 
   const match = findMinimum(
     findProjections(line, fix, radiusM, {
       fromM: tracking.offsetM - windowM,
       toM: tracking.offsetM + windowM,
     }),
-    (projection) =>
-      projection.distanceM +
-      COST_PER_UNEXPECTED_M *
-        Math.abs(projection.offsetM - getExpectedOffsetM(projection)) +
-      (COST_OF_OPPOSITE_COURSE *
-        measureCourseAngleDeg(fix, projection.bearingDeg)) /
-        180,
+    computeCost,
   );
   if (!match || predictedM === null) return match ?? null;
 

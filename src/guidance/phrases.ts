@@ -4,9 +4,9 @@ import { roundDistance, type Units } from '@/utils/format';
 
 import type { Cue, TurnCue } from './types';
 
-/** A prompt that is a few metres late still says the round figure. */
-const SPOKEN_STEP_M = 50;
-const MIN_ROUNDED_DISTANCE_M = 38;
+/** Metres and feet are spoken in round figures, so a prompt that is a little late still says "150". */
+const SPOKEN_STEP = 50;
+const MIN_ROUNDED_VALUE = 40;
 
 export const capitalize = (text: string): string =>
   text.charAt(0).toUpperCase() + text.slice(1);
@@ -17,14 +17,13 @@ export const joinSentences = (phrases: string[]): string =>
     .join(' ');
 
 export function describeDistance(distanceM: number, units: Units): string {
-  const { value, unit } = roundDistance(
-    distanceM < MIN_ROUNDED_DISTANCE_M
-      ? distanceM
-      : Math.round(distanceM / SPOKEN_STEP_M) * SPOKEN_STEP_M,
-    units,
-  );
-  if (unit === 'm' || unit === 'ft')
-    return i18n.t(`guidance.distances.${unit}`, { value });
+  const { value, unit } = roundDistance(distanceM, units);
+  if (unit === 'm' || unit === 'ft') {
+    const step = value < MIN_ROUNDED_VALUE ? 1 : SPOKEN_STEP;
+    return i18n.t(`guidance.distances.${unit}`, {
+      value: Math.round(value / step) * step,
+    });
+  }
   if (unit === 'mi' && value <= 0.3)
     return i18n.t('guidance.distances.quarterMile');
   if (unit === 'mi' && value === 0.5)

@@ -1,3 +1,5 @@
+import { degreesToRadians } from '@turf/helpers';
+
 import type { Coordinate, Position, Route } from '@/api/types';
 import {
   measureBearingDeg,
@@ -153,8 +155,9 @@ export function findProjections(
       );
       continue;
     }
-    const angleRad =
-      ((measureBearingDeg(start, coordinate) - bearingDeg) * Math.PI) / 180;
+    const angleRad = degreesToRadians(
+      measureBearingDeg(start, coordinate) - bearingDeg,
+    );
     const alongM = startDistanceM * Math.cos(angleRad);
     const offsetM = clamp(startOffsetM + clamp(alongM, 0, lengthM), fromM, toM);
     const distanceM = Math.hypot(

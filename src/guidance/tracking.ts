@@ -22,8 +22,9 @@ const MAX_OFF_ROUTE_ACCURACY_M = 30;
 const REJOIN_DISTANCE_M = 25;
 /** A rider who is off the network gets the same route again until they have moved this far. */
 const MIN_REROUTE_DISPLACEMENT_M = 60;
-/** Both distances are in addition to the fix's accuracy. */
-const WRONG_WAY_DISTANCE_M = 30;
+/** In addition to the error of two fixes. */
+const WRONG_WAY_DISTANCE_M = 25;
+/** In addition to the error of one fix. */
 const TURNED_BACK_DISTANCE_M = 5;
 const WRONG_WAY_FIX_COUNT = 3;
 
@@ -114,7 +115,7 @@ function followLine(previous: Tracking, fix: Fix, match: Projection): Tracking {
   }
 
   const isReversed =
-    peakOffsetM - offsetM > WRONG_WAY_DISTANCE_M + fix.accuracyM &&
+    peakOffsetM - offsetM > WRONG_WAY_DISTANCE_M + 2 * fix.accuracyM &&
     !isStanding(fix) &&
     (getCourseDeg(fix) === null || isHeadingAgainst(fix, match.bearingDeg));
   const reversedFixCount = isReversed ? tracking.reversedFixCount + 1 : 0;

@@ -7,7 +7,7 @@ import type { Tracking, TurnCue } from './types';
 
 export const FAR_PROMPT_DISTANCE_M = 150;
 const NEAR_PROMPT_DISTANCE_M = 50;
-/** The at-turn cue leads the junction by the distance to the next fix, plus this much time to react. */
+/** The at-turn cue leads the junction by the distance to the next fix, this much time to react, and half the fix's error. */
 const REACTION_TIME_S = 1.5;
 const MIN_AT_TURN_LEAD_M = 12;
 const MAX_AT_TURN_LEAD_M = 35;
@@ -98,7 +98,7 @@ export function updateTurnPrompts(
   const speedMps = fix.speedMps ?? Math.max(0, previous.strideM);
   const nextStrideM = Math.max(speedMps, previous.strideM);
   const leadM = clamp(
-    nextStrideM + speedMps * REACTION_TIME_S,
+    nextStrideM + speedMps * REACTION_TIME_S + fix.accuracyM / 2,
     MIN_AT_TURN_LEAD_M,
     MAX_AT_TURN_LEAD_M,
   );
