@@ -3,6 +3,7 @@ import type { LocationPermission } from '@/services/location';
 
 import type { Simulation } from '../simulation/simulation';
 
+const DEMO_TOWN_NAME = 'bellford';
 const STORAGE_KEY = 'chimeway.simulation';
 
 const parameters = new URLSearchParams(window.location.search);
@@ -18,7 +19,7 @@ export const previewOptions = {
   usesFixedData: parameters.has('fixedData'),
   skipsOnboarding: parameters.has('onboarded'),
   pairsBell: parameters.has('bell'),
-  regionName: parameters.get('region'),
+  regionName: parameters.get('region') ?? DEMO_TOWN_NAME,
 };
 
 interface StoredSimulation {

@@ -113,12 +113,16 @@ export class Phone {
   }
 
   private async waitForStart(): Promise<void> {
-    await this.page.waitForFunction(
+    const failure = this.page
+      .waitForEvent('pageerror', { timeout: 0 })
+      .then((error) => Promise.reject(error));
+    const start = this.page.waitForFunction(
       () =>
         window.chimeway?.store.getState().app.status === 'ready' &&
         window.chimeway.simulation.location.lastFix !== null,
       undefined,
       { timeout: FIRST_BUNDLE_TIMEOUT_MS },
     );
+    await Promise.race([start, failure]);
   }
 }

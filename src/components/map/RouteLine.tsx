@@ -7,7 +7,7 @@ import { useTheme } from '@/theme';
 const VARIANTS = {
   alternative: { color: 'routeMuted', width: 5, zIndex: 10 },
   selected: { color: 'primary', width: 6, zIndex: 20 },
-  ridden: { color: 'routeMuted', width: 6, zIndex: 30 },
+  ridden: { color: 'routeMuted', width: 6, zIndex: 15 },
 } as const;
 
 const CASING_WIDTH = 1.5;
