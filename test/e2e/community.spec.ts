@@ -7,6 +7,15 @@ const LAUNCH_QUERY = 'onboarded&bell&region=bellford';
 
 const createEmail = () => `rider-${randomUUID()}@example.com`;
 
+/** Other tests report hazards at the centre, where they would cluster with this test's. */
+async function launchAwayFromCentre(phone: Phone): Promise<void> {
+  await phone.launch(LAUNCH_QUERY);
+  await phone.page.evaluate(() =>
+    window.chimeway.simulation.rider.moveTo({ lat: 52.909, lon: -0.29 }),
+  );
+  await phone.restart();
+}
+
 async function requestCode(phone: Phone, email: string): Promise<string> {
   await phone.openTab('Settings');
   await phone.pressButton(/^Sign in/);
@@ -57,8 +66,14 @@ test('a rider signs in with the emailed code, and stays signed in', async ({
 
 test('a hazard reaches a second rider live', async ({ phone, secondPhone }) => {
   const note = `Fallen branch ${randomUUID()}`;
-  await secondPhone.launch(LAUNCH_QUERY);
-  await phone.launch(LAUNCH_QUERY);
+  const streamMessages: string[] = [];
+  secondPhone.page.on('websocket', (socket) =>
+    socket.on('framereceived', ({ payload }) =>
+      streamMessages.push(String(payload)),
+    ),
+  );
+  await launchAwayFromCentre(secondPhone);
+  await launchAwayFromCentre(phone);
   await signIn(phone, createEmail());
   await phone.openTab('Ride');
   await phone.planRoutes('Bellford Station');
@@ -75,6 +90,7 @@ test('a hazard reaches a second rider live', async ({ phone, secondPhone }) => {
 
   await secondPhone.page.getByRole('button', { name: 'Other hazard' }).click();
   await expect(secondPhone.getText(note)).toBeVisible();
+  expect(streamMessages).toContainEqual(expect.stringContaining(note));
 });
 
 test('favourites reach a second phone in their dragged order', async ({

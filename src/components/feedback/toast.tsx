@@ -32,14 +32,15 @@ function ToastMessage({
   message,
   icon = 'check-circle',
   action,
-}: ToastContent) {
+  isVisible,
+}: ToastContent & { isVisible: boolean }) {
   const styles = useStyles(createStyles);
   function handleAction(): void {
     Toast.hide();
     action?.onPress();
   }
   return (
-    <View role='alert' style={styles.toast}>
+    <View role='alert' aria-hidden={!isVisible} style={styles.toast}>
       <Icon name={icon} size={22} color='background' />
       <AppText variant='label' color='background' style={styles.message}>
         {message}
@@ -56,7 +57,9 @@ function ToastMessage({
 }
 
 const toastConfig: ToastConfig = {
-  message: ({ props }) => <ToastMessage {...props} />,
+  message: ({ props, isVisible }) => (
+    <ToastMessage {...props} isVisible={isVisible} />
+  ),
 };
 
 export function ToastHost() {

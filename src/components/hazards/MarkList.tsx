@@ -6,11 +6,12 @@ import type { HazardMark } from '@/store/marks/marksSlice';
 import { spacing } from '@/theme';
 
 import { MarkCard } from './MarkCard';
+import { OutboxNotice } from './OutboxNotice';
 
 interface MarkListProps {
   marks: HazardMark[];
   routePositions?: Position[];
-  header: ReactElement | null;
+  header?: ReactElement;
   emptyState: ReactElement;
 }
 
@@ -28,6 +29,7 @@ export function MarkList({
         <MarkCard mark={item} routePositions={routePositions} />
       )}
       ListHeaderComponent={header}
+      ListFooterComponent={marks.length > 0 ? OutboxNotice : null}
       ListEmptyComponent={emptyState}
       // Each card holds a native map, so few are mounted at once. Clipping would blur a focused note.
       initialNumToRender={3}

@@ -57,6 +57,15 @@ test('a new report appears without a request', async () => {
   expect(api.requests).toHaveLength(requestCount);
 });
 
+test('the markers stay while offline', async () => {
+  const { network } = await renderMap(buildHazard());
+
+  act(() => network.setOnline(false));
+  await advanceTime(120_000);
+
+  expect(screen.getByLabelText('Pothole')).toBeOnTheScreen();
+});
+
 test('nearby hazards are one cluster until the rider zooms in', async () => {
   await renderMap(
     buildHazard(),

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { selectIsOnline } from '@/store/app/appSlice';
 import {
@@ -8,7 +9,10 @@ import {
   useGetAccountHazardsInfiniteQuery,
 } from '@/store/hazards/hazardsApi';
 import { useAppSelector } from '@/store/hooks';
-import { selectMarks, selectSendingMarkId } from '@/store/marks/marksSlice';
+import {
+  selectReportedMarks,
+  selectSendingMarkId,
+} from '@/store/marks/marksSlice';
 import { buildReportList } from '@/store/marks/reportList';
 import { selectAccountId } from '@/store/session/sessionSlice';
 
@@ -17,7 +21,7 @@ export function useReports() {
   const isFocused = useIsFocused();
   const isOnline = useAppSelector(selectIsOnline);
   const accountId = useAppSelector(selectAccountId);
-  const marks = useAppSelector(selectMarks);
+  const marks = useAppSelector(selectReportedMarks, shallowEqual);
   const sendingMarkId = useAppSelector(selectSendingMarkId);
   const queryArgument = accountId ? { accountId } : skipToken;
 

@@ -7,6 +7,7 @@ import {
 } from '@/components/hazards/hazardClusters';
 import { getQueryBbox } from '@/components/hazards/queryBbox';
 import type { Viewport } from '@/services/map';
+import { selectIsOnline } from '@/store/app/appSlice';
 import { useGetMapHazardsQuery } from '@/store/hazards/hazardsApi';
 import {
   selectLiveHazards,
@@ -17,6 +18,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 /** Loads, streams and clusters the hazards around `viewport`. */
 export function useViewportHazards(viewport: Viewport) {
   const dispatch = useAppDispatch();
+  const isOnline = useAppSelector(selectIsOnline);
   const [west, south, east, north] = getQueryBbox(viewport);
   const bbox = useMemo<BoundingBox>(
     () => [west, south, east, north],
@@ -24,6 +26,7 @@ export function useViewportHazards(viewport: Viewport) {
   );
   // `data` is the last successful reply, so the markers stay during a pan and while offline.
   const { data: loadedHazards } = useGetMapHazardsQuery(bbox, {
+    skip: !isOnline,
     refetchOnMountOrArgChange: true,
   });
   const liveHazards = useAppSelector(selectLiveHazards);

@@ -24,7 +24,7 @@ export const places = {
   },
   backup: {
     title: 'Back up your favourites',
-    message: 'Sign in to have them on every phone.',
+    message: 'Have them on every phone.',
     action: 'Sign in',
   },
   overLimit: {

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { MarkList } from '@/components/hazards/MarkList';
 import { MarkReviewActions } from '@/components/hazards/MarkReviewActions';
-import { OutboxNotice } from '@/components/hazards/OutboxNotice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenState } from '@/components/ui/ScreenState';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -38,10 +37,7 @@ export function RideSummaryScreen({
           <View style={styles.header}>
             <RideOverview ride={ride} />
             {marks.length > 0 && (
-              <>
-                <OutboxNotice />
-                <SectionTitle title={t('summary.marksTitle')} />
-              </>
+              <SectionTitle title={t('summary.marksTitle')} />
             )}
           </View>
         }

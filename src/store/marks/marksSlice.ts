@@ -69,6 +69,9 @@ export const marksSlice = createSlice({
     selectQueuedMarks: createSelector(selectAll, (marks) =>
       marks.filter(({ state }) => state === 'queued'),
     ),
+    selectReportedMarks: createSelector(selectAll, (marks) =>
+      marks.filter(({ state }) => state === 'queued' || state === 'submitted'),
+    ),
     selectSendingMarkId: (state) => state.sendingMarkId,
     selectSendFailure: (state) => state.sendFailure,
   },
@@ -81,6 +84,7 @@ export const {
   selectMarksById,
   selectMarksToReview,
   selectQueuedMarks,
+  selectReportedMarks,
   selectSendFailure,
   selectSendingMarkId,
 } = marksSlice.selectors;

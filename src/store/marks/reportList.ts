@@ -1,5 +1,5 @@
 import type { Coordinate, Hazard, HazardCategory } from '@/api/types';
-import { isHazardExpired } from '@/utils/hazardAge';
+import { getHazardCutoff } from '@/utils/hazardAge';
 
 import type { HazardMark } from './marksSlice';
 
@@ -14,18 +14,19 @@ export interface Report extends Coordinate {
   status: ReportStatus;
 }
 
-const getSentStatus = (createdAtMs: number): ReportStatus =>
-  isHazardExpired(createdAtMs, Date.now()) ? 'expired' : 'submitted';
-
 const isUnsent = ({ status }: Report): boolean =>
   status === 'queued' || status === 'sending';
 
-/** Joins this phone's marks with the account's reports on the server: unsent first, then newest first. */
+/** Joins this phone's reported marks with the account's reports on the server: unsent first, then newest first. */
 export function buildReportList(
   marks: HazardMark[],
   hazards: Hazard[],
   sendingMarkId: string | null,
 ): Report[] {
+  const cutoffMs = getHazardCutoff(Date.now()).valueOf();
+  const getSentStatus = (createdAtMs: number): ReportStatus =>
+    createdAtMs > cutoffMs ? 'submitted' : 'expired';
+
   const reports = new Map<string, Report>();
   for (const { id, lat, lon, category, note, createdAt } of hazards) {
     const timestampMs = Date.parse(createdAt);
@@ -41,8 +42,8 @@ export function buildReportList(
     });
   }
   for (const mark of marks) {
-    const { id, lat, lon, category, note, state, submittedAtMs } = mark;
-    if (!category || (state !== 'queued' && state !== 'submitted')) continue;
+    const { id, lat, lon, category, note, submittedAtMs } = mark;
+    if (!category) continue;
     const unsentStatus = id === sendingMarkId ? 'sending' : 'queued';
     // After a lost reply, the server lists a report that this phone still holds as queued.
     const status =
