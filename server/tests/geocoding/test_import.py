@@ -68,6 +68,11 @@ def test_keeps_a_name_with_copy_and_tsvector_syntax(import_file, search):
     assert list_values(search("kowhai terrace"), "name") == ['Ko\\whai\'s "Terrace":1A {x}']
 
 
+def test_keeps_a_name_that_normalizes_to_thousands_of_bytes(import_file, search):
+    import_file(create_file("Kowhai " + ("㌖" * 11 + " ") * 20))
+    assert list_values(search("kowhai"), "featureType") == ["street"]
+
+
 def test_finds_an_address_whose_street_has_no_way(import_file, search):
     osm_file = create_file()
     osm_file.add_way(list_corners(100, 100, 10), {"addr:place": "Rimu Wharf", "addr:housenumber": "4"})

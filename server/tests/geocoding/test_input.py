@@ -66,7 +66,9 @@ def test_finds_a_name_despite_quotes_and_control_characters(search, text):
     assert search(text)[0]["name"] == "100% O'Neill"
 
 
-@pytest.mark.parametrize("text", ["a " * 100, "1 " * 100, "ab1" * 66, "农" * 200, "ﷺ" * 200, "㌖" * 200])
+@pytest.mark.parametrize(
+    "text", ["a " * 100, "1 " * 100, "ab1" * 66, "农" * 200, "ﷺ" * 200, "㌖" * 200, ("㌖" * 11 + " ") * 16]
+)
 def test_answers_repetitive_queries_of_the_maximum_length(client, town, text):
     assert client.get("/search", params={"q": text}).status_code == 200
 

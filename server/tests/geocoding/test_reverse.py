@@ -34,6 +34,8 @@ def test_returns_404_when_nothing_is_near(look_up):
     assert (response.status_code, response.json()["code"]) == (404, "not_found")
 
 
-@pytest.mark.parametrize("point", [{"lat": 90, "lon": 180}, {"lat": -90, "lon": 0}])
+@pytest.mark.parametrize(
+    "point", [{"lat": 90, "lon": 180}, {"lat": -90, "lon": 0}, {"lat": 80, "lon": 5e-324}]
+)
 def test_returns_404_outside_every_region(client, town, point):
     assert client.get("/reverse", params=point).status_code == 404

@@ -79,6 +79,8 @@ def test_expands_and_contracts_abbreviations(search, text, expected_name):
         ("Torstraße 14", "Torstraße 14"),
         ("Покровка д. 10 стр. 2", "улица Покровка 10 с2"),
         ("清华东路17号", "清华东路 17"),
+        ("清华东路丁17号", "清华东路 丁17"),
+        ("Bornkamp a12", "Bornkamp A12"),
         ("3581KJ 5", "Burgemeester Reigerstraat 5"),
     ],
 )

@@ -11,7 +11,7 @@ MAX_SUFFIX_LENGTH = 3
 PREFIX_WORDS = frozenset({"no", "nr", "n", "д", "дом"})
 SUFFIX_WORDS = {
     **{"корпус": "к", "корп": "к", "строение": "с", "стр": "с", "сооружение": "соор", "соор": "соор"},
-    **{"bs": "bis", "haus": "", "号": "", "號": ""},
+    **{"bs": "bis", "haus": "", "号": "", "號": "", "号院": ""},
 }
 
 
@@ -26,6 +26,9 @@ class HouseNumber:
 
 def build_house_key(words: Words) -> str:
     """Return one key for all spellings of a house number: `10 E`, `10-e` and `010e` give `10 e`."""
+    if len(words) > 1 and len(words[0]) == 1 and not words[0].isdigit():
+        # `A12` and `丁11` get the number first as well.
+        words = (words[1], words[0], *words[2:])
     parts = (SUFFIX_WORDS.get(word, word.lstrip("0") or "0") for word in words)
     return " ".join(filter(None, parts))
 
@@ -43,11 +46,16 @@ def find_house_numbers(words: Words) -> Iterator[HouseNumber]:
     for index, word in enumerate(words):
         if not word.isdigit():
             continue
-        start = index - 1 if index > 1 and words[index - 1] in PREFIX_WORDS else index
+        previous_word = words[index - 1] if index > 1 else ""
+        has_letter_prefix = len(previous_word) == 1 and previous_word.isalpha()
         for end in range(index + 1, min(index + MAX_WORD_COUNT, len(words)) + 1):
-            if not _is_suffix(words[end - 1]) or end - start == len(words):
+            if not _is_suffix(words[end - 1]) or end - index == len(words):
                 break
-            yield HouseNumber(start, end, build_house_key(words[index:end]))
+            if previous_word in PREFIX_WORDS:
+                yield HouseNumber(index - 1, end, build_house_key(words[index:end]))
+            elif has_letter_prefix:
+                yield HouseNumber(index - 1, end, build_house_key(words[index - 1 : end]))
+            yield HouseNumber(index, end, build_house_key(words[index:end]))
 
 
 def _is_suffix(word: str) -> bool:

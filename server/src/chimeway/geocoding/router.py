@@ -25,7 +25,7 @@ def search_locations(
     """Find addresses, streets and places, best first. `lat` and `lon` favour nearby results."""
     if (lat is None) != (lon is None):
         raise ApiError(422, "invalid_request", "query.lat and query.lon must be given together")
-    bias = None if lat is None or lon is None else Coordinate(lat=lat, lon=lon)
+    bias = None if lat is None or lon is None else _round_point(lat, lon)
     with open_search_index() as search_index:
         return SearchResultList(results=find_locations(search_index, q, bias))
 
@@ -34,7 +34,12 @@ def search_locations(
 def reverse_geocode(lat: Latitude, lon: Longitude) -> NamedLocation:
     """Return the nearest address, else the nearest street or place, else 404 `not_found`."""
     with open_search_index() as search_index:
-        location = find_nearest_location(search_index, Coordinate(lat=lat, lon=lon))
+        location = find_nearest_location(search_index, _round_point(lat, lon))
     if location is None:
         raise ApiError(404, "not_found", f"No address, street or place is near lat={lat}, lon={lon}")
     return location
+
+
+def _round_point(lat: float, lon: float) -> Coordinate:
+    """Round to OSM's precision. PostgreSQL raises an underflow error on products of values like 1e-320."""
+    return Coordinate(lat=round(lat, 7), lon=round(lon, 7))

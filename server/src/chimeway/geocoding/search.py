@@ -11,10 +11,9 @@ from chimeway.geocoding.query import parse_query
 from chimeway.geocoding.ranking import Match, compute_distance_cost, list_matches, select_best_matches
 from chimeway.geocoding.reverse import find_nearest_location
 from chimeway.geocoding.schemas import SearchResult
-from chimeway.geocoding.text import Words, is_unspaced, join_address, split_words
+from chimeway.geocoding.text import MAX_WORD_COUNT, Words, is_unspaced, join_address, split_words
 from chimeway.schemas import Coordinate
 
-MAX_WORD_COUNT = 12
 MAX_ATTEMPT_COUNT = 3
 CHINESE_AREA_PREFIX = re.compile(r"^\s*(\w{2,}?[省市区县])+")
 # About 50 km. A match beyond it does not rule out a typing mistake in a nearer name.
@@ -77,6 +76,5 @@ def _list_attempts(text: str) -> list[Words]:
         tuple(word for word in words if word not in STREET_TYPE_WORDS),
         words[:-1],
     )
-    return list(dict.fromkeys(attempt[:MAX_WORD_COUNT] for attempt in attempts if attempt))[
-        :MAX_ATTEMPT_COUNT
-    ]
+    distinct_attempts = dict.fromkeys(attempt[:MAX_WORD_COUNT] for attempt in attempts if attempt)
+    return list(distinct_attempts)[:MAX_ATTEMPT_COUNT]

@@ -6,7 +6,9 @@ from functools import lru_cache
 
 Words = tuple[str, ...]
 
-MAX_WORD_LENGTH = 64
+# Joined, the words of a name or a query stay within PostgreSQL's limit of 2,046 bytes per lexeme.
+MAX_WORD_LENGTH = 40
+MAX_WORD_COUNT = 12
 
 # Letters that Unicode decomposition leaves unchanged, and Hebrew final forms.
 LETTER_REPLACEMENTS = {
@@ -19,7 +21,10 @@ OPTIONAL_MARK = re.compile("[\u0300-\u036f\u0591-\u05c7\u064b-\u065f\ufe00-\ufe0
 # Thai, Lao, Myanmar, Khmer, kana and Han, which put no space between words.
 UNSPACED_RANGES = "\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3040-\u30ff\u3400-\u9fff\U00020000-\U0003ffff"
 UNSPACED_CHARACTER = re.compile(f"[{UNSPACED_RANGES}]")
-WORD = re.compile(f"[0-9]+|[{UNSPACED_RANGES}]+|[^ 0-9{UNSPACED_RANGES}]+")
+# 甲, 乙, 丙 and 丁 before a digit are a part of the house number.
+WORD = re.compile(
+    f"[0-9]+|[{UNSPACED_RANGES}]+?(?=[甲乙丙丁][0-9])|[{UNSPACED_RANGES}]+|[^ 0-9{UNSPACED_RANGES}]+"
+)
 
 
 @lru_cache(maxsize=4096)
@@ -45,8 +50,7 @@ def split_words(text: str) -> Words:
 def list_name_spellings(name: str) -> tuple[Words, Words]:
     """Return the words of `name` with umlauts as plain vowels (muller), then as digraphs (mueller)."""
     digraph_name = unicodedata.normalize("NFC", name).lower().translate(UMLAUT_DIGRAPHS)
-    words = split_words(name)
-    return words, words if name.isascii() else split_words(digraph_name)
+    return split_words(name)[:MAX_WORD_COUNT], split_words(digraph_name)[:MAX_WORD_COUNT]
 
 
 def is_unspaced(word: str) -> bool:
