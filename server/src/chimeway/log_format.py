@@ -40,10 +40,11 @@ class RedactingFormatter(logging.Formatter):
 
 
 class HandshakeFilter(logging.Filter):
-    """Drops uvicorn's line for each WebSocket handshake, which holds the client's address and query."""
+    """Drops uvicorn's lines for each WebSocket. The handshake's holds the client's address and query."""
 
     def filter(self, record: logging.LogRecord) -> bool:
-        return '"WebSocket %s"' not in str(record.msg)
+        template = str(record.msg)
+        return '"WebSocket %s"' not in template and template not in ("connection open", "connection closed")
 
 
 LOG_CONFIG: dict[str, Any] = {

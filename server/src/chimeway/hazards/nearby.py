@@ -83,11 +83,6 @@ def find_nearby_hazards(west: float, south: float, east: float, north: float) ->
     )
 
 
-def clear_hazard_cache() -> None:
-    """Forget the cached reports, after rows were deleted or changed outside the API."""
-    _get_cell_cache.cache_clear()
-
-
 class CellCache:
     """For each cached cell, every report whose sequence number is at most `_last_number`."""
 
