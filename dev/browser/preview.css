@@ -37,3 +37,16 @@ input,
 textarea {
   outline: none;
 }
+
+/* React Native Web ignores `thumbColor` while a switch is on. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background: #fff !important;
+}
+
+/*
+ * Chromium's software compositor clips the wrong edge of a partly covered WebGL canvas.
+ * It does not clip a rotated one.
+ */
+.maplibregl-canvas {
+  transform: rotate(0.001deg);
+}

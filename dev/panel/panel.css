@@ -36,6 +36,7 @@
     display: flex;
     inset: var(--phone-top) calc(50vw - 400px) 0 calc(50vw + 30px);
     padding: 0 0 10px;
+    background: none;
   }
   .panel-toggle {
     display: none;

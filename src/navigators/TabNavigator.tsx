@@ -37,7 +37,7 @@ export function TabNavigator() {
         tabBarInactiveTintColor: colors.textMuted,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: typography.small,
+        tabBarLabelStyle: { ...typography.small, fontFamily: 'System' },
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
           paddingTop: spacing.xs,

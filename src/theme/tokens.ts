@@ -28,9 +28,16 @@ export const typography = {
   small: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
 } satisfies Record<string, TextStyle>;
 
+// The faint white ring outlines a dark element on the dark map, where a shadow is invisible.
 export const shadows = {
-  floating: { boxShadow: '0 2px 10px rgba(15, 20, 28, 0.16)' },
-  sheet: { boxShadow: '0 -2px 18px rgba(15, 20, 28, 0.14)' },
+  floating: {
+    boxShadow:
+      '0 0 0 1px rgba(255, 255, 255, 0.14), 0 2px 10px rgba(15, 20, 28, 0.16)',
+  },
+  sheet: {
+    boxShadow:
+      '0 0 0 1px rgba(255, 255, 255, 0.1), 0 -2px 18px rgba(15, 20, 28, 0.14)',
+  },
 };
 
 export const pressedStyle = { opacity: 0.7 };
