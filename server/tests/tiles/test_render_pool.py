@@ -7,7 +7,6 @@ import pytest
 
 from chimeway.database import fetch_rows, open_connection
 from chimeway.errors import ApiError
-from chimeway.tiles import render_pool
 from chimeway.tiles.render_pool import RenderPool
 from dev.server_process import wait_until
 from tests.tiles.support import create_job
@@ -55,8 +54,8 @@ def test_tile_of_a_disconnected_client_is_not_rendered(client, job):
     assert not job.cache_path.exists()
 
 
-def test_full_queue_gets_503(client, town, monkeypatch):
+def test_full_queue_gets_503(client, town, override_settings):
     town.import_map()
-    monkeypatch.setattr(render_pool, "MAX_PENDING_COUNT", 0)
+    override_settings(max_concurrent_requests=1)
     response = client.get(town.get_url())
     assert (response.status_code, response.headers["retry-after"]) == (503, "1")

@@ -1,13 +1,11 @@
 """Runs the stages of an import, in parallel processes when the extract is large."""
 
 import multiprocessing
-import os
-import signal
-import threading
 from collections.abc import Sequence
 from dataclasses import replace
 from multiprocessing.connection import Connection, wait
 
+from chimeway.child_process import bind_to_parent
 from chimeway.regions.build import RegionBuild, Stage
 from chimeway.regions.errors import RegionError
 
@@ -62,18 +60,8 @@ def run_stages_in_parallel(stages: Sequence[Stage], build: RegionBuild) -> None:
 
 
 def run_stage(stage: Stage, build: RegionBuild, sender: "Connection[object, object]") -> None:
-    # The parent handles Ctrl-C.
-    signal.signal(signal.SIGINT, signal.SIG_IGN)
-    threading.Thread(target=exit_with_parent, daemon=True).start()
+    bind_to_parent()
     try:
         stage(build)
     except RegionError as error:
         sender.send(error)
-
-
-def exit_with_parent() -> None:
-    """End this process if the import is killed, since its version is then free to be deleted."""
-    parent = multiprocessing.parent_process()
-    assert parent is not None
-    parent.join()
-    os._exit(1)

@@ -4,18 +4,17 @@ import asyncio
 import gc
 import multiprocessing
 import os
-import signal
-import threading
 from collections.abc import Awaitable, Callable
 from concurrent.futures import ProcessPoolExecutor
 from concurrent.futures.process import BrokenProcessPool
 
+from chimeway.child_process import bind_to_parent
 from chimeway.errors import ApiError
+from chimeway.settings import get_settings
 from chimeway.tiles import cache
 from chimeway.tiles.job import TileJob
 from chimeway.tiles.renderer import warm_up_renderer
 
-MAX_PENDING_COUNT = 512
 PROCESS_NICENESS = 5
 
 
@@ -29,8 +28,9 @@ class RenderPool:
 
     async def render_tile(self, job: TileJob, is_cancelled: Callable[[], Awaitable[bool]]) -> bytes:
         """Render and cache `job` when a process is free, unless its client has left by then."""
-        if self._pending_count >= MAX_PENDING_COUNT:
-            raise _create_unavailable_error(f"{MAX_PENDING_COUNT} tiles are already waiting to be rendered.")
+        # Waiting tiles count toward the concurrency limit, and must leave room for routes and search.
+        if self._pending_count >= get_settings().max_concurrent_requests // 2:
+            raise _create_unavailable_error(f"{self._pending_count} tiles are waiting to be rendered.")
         self._pending_count += 1
         try:
             async with self._slots:
@@ -70,14 +70,6 @@ def _create_unavailable_error(message: str) -> ApiError:
 
 def _initialize_process() -> None:
     os.nice(PROCESS_NICENESS)
-    signal.signal(signal.SIGINT, signal.SIG_IGN)
+    bind_to_parent()
     # Without this, each full collection scans every imported module and delays one tile.
     gc.freeze()
-    threading.Thread(target=_exit_with_parent, daemon=True).start()
-
-
-def _exit_with_parent() -> None:
-    """ProcessPoolExecutor leaves its processes running if the parent is killed."""
-    if parent := multiprocessing.parent_process():
-        parent.join()
-        os._exit(0)
