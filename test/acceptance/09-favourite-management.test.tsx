@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { chooseDestination, typeText } from '../support/communityScreens';
+import { typeText } from '../support/communityScreens';
+import { chooseDestination } from '../support/planning';
 import { openTab, pressButton, renderApp } from '../support/renderApp';
 
 test('Acceptance check 9: Favourite management', async () => {

@@ -4,6 +4,7 @@ import { Picker } from '@react-native-picker/picker';
 import type { HazardCategory } from '@/api/types';
 
 import { FIXED_ORIGIN } from '../../dev/fixedData/fixedLocations';
+import { chooseDestination } from './planning';
 import { advanceTime, pressButton } from './renderApp';
 import type { TestPhone } from './startTestStore';
 
@@ -11,15 +12,6 @@ export async function typeText(label: string, text: string): Promise<void> {
   const [field] = (await screen.findAllByLabelText(label)).slice(-1);
   if (field) fireEvent.changeText(field, text);
   await advanceTime(0);
-}
-
-/** Opens Route Options from the Ride tab. */
-export async function chooseDestination(name: string): Promise<void> {
-  await pressButton('Where to?');
-  await typeText('Search for a place or address', name);
-  await advanceTime(500);
-  await pressButton(new RegExp(name));
-  await screen.findByText('Best');
 }
 
 /** Starts a ride, marks `markCount` hazards with the button, and ends it on Ride Summary. */

@@ -40,11 +40,13 @@ export function useCodeEntry(sentCode: SentCode, onSignedIn: () => void) {
       await dispatch(signIn(sentCode.email, digits));
       onSignedIn();
     } catch (failure) {
-      const isInvalid = toApiFailure(failure).code === 'invalid_code';
-      if (isInvalid) wrongCodeCountRef.current += 1;
-      setError(
-        isInvalid ? describeInvalidCode() : describeAccountError(failure),
-      );
+      if (toApiFailure(failure).code === 'invalid_code') {
+        wrongCodeCountRef.current += 1;
+        setCode('');
+        setError(describeInvalidCode());
+      } else {
+        setError(describeAccountError(failure));
+      }
       setIsVerifying(false);
     }
   }

@@ -74,7 +74,6 @@ export function CodeStep({
       />
       <TextField
         autoFocus
-        selectTextOnFocus
         label={t('account.signIn.codeLabel')}
         value={entry.code}
         error={entry.error}

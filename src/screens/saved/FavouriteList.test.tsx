@@ -5,10 +5,8 @@ import {
   createNames,
   getFavouriteNames,
 } from '../../../test/support/communityFavourites';
-import {
-  chooseDestination,
-  typeText,
-} from '../../../test/support/communityScreens';
+import { typeText } from '../../../test/support/communityScreens';
+import { chooseDestination } from '../../../test/support/planning';
 import {
   openTab,
   pressButton,
