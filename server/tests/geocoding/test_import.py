@@ -56,6 +56,13 @@ def test_finds_a_self_intersecting_area_by_reverse_lookup(import_file, client):
     )
 
 
+def test_keeps_a_documented_area_without_a_known_tag(import_file, search):
+    osm_file = create_file()
+    osm_file.add_way(list_corners(100, 100, 300), {"area": "yes", "wikidata": "Q1", "name": "Totara Field"})
+    import_file(osm_file)
+    assert list_values(search("Totara Field"), "featureType") == ["attraction"]
+
+
 def test_drops_a_stray_object(import_file, search):
     osm_file = create_file()
     osm_file.add_node((0, 900_000), {"amenity": "cafe", "name": "Strayaway"})

@@ -152,6 +152,9 @@ def _add_named_object(
     )
     street_key = "path" if tags.get("highway") in PATH_HIGHWAYS else "street"
     category_key = street_key if is_street else find_category_key(tags)
+    # An area with its own Wikidata item is worth finding, whatever its other tags.
+    if category_key is None and "wikidata" in tags and "boundary" not in tags and geometry.area > 0:
+        category_key = "sight"
     if category_key is None:
         return
     category = CATEGORIES[category_key]
