@@ -78,4 +78,4 @@ def to_cartesian(coordinates: Float64Array) -> Float64Array:
     """Return 3D positions in metres, in which a k-d tree finds neighbours across the antimeridian."""
     lons, lats = np.radians(coordinates).T
     directions = np.column_stack((np.cos(lats) * np.cos(lons), np.cos(lats) * np.sin(lons), np.sin(lats)))
-    return directions * math.degrees(METRES_PER_DEGREE)
+    return np.asarray(directions * math.degrees(METRES_PER_DEGREE), np.float64)

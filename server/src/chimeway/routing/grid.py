@@ -43,7 +43,7 @@ def build_grid(shapes: Shapes, edges: Int64Array) -> Grid:
 
     def sample_cells(axis: int) -> Int64Array:
         degrees = starts[:, axis].repeat(sample_counts) + vectors[:, axis].repeat(sample_counts) * fractions
-        return np.floor(degrees * CELLS_PER_DEGREE).astype(np.int64)
+        return np.asarray(np.floor(degrees * CELLS_PER_DEGREE), np.int64)
 
     keys = sample_cells(1) * COLUMN_COUNT + sample_cells(0) % COLUMN_COUNT
     sample_edges = edges.astype(np.int32).repeat(segment_counts).repeat(sample_counts)

@@ -22,7 +22,7 @@ NAMING_DISTANCE_M = 60
 def describe_paths(graph: Graph, paths: Sequence[Path], hazard_source: HazardSource) -> RouteList:
     lines = [trace_line(graph, path) for path in paths]
     hazards = hazard_source.find_around(np.concatenate([line.coordinates for line in lines]))
-    hazard_indexes = [
+    hazard_indexes: list[list[int]] = [
         find_points_near_line(line.coordinates, hazards.lons, hazards.lats).tolist() if hazards else []
         for line in lines
     ]
@@ -40,7 +40,7 @@ def _describe_line(graph: Graph, line: Line, hazards: list[Hazard]) -> Route:
     steps = _list_steps(graph, line)
     lengths_m = path.measure_lengths_m(graph)
     way_types = graph.arcs.way_types[path.arcs]
-    moving_time_s = graph.arcs.durations_s[path.arcs] @ (path.end_fractions - path.start_fractions)
+    moving_time_s = float(graph.arcs.durations_s[path.arcs] @ (path.end_fractions - path.start_fractions))
     ferry_count = sum(step.travel_mode == TRAVEL_MODES[FERRY_MODE] for step in steps[:-1])
     boundaries = [0, *(np.flatnonzero(way_types[1:] != way_types[:-1]) + 1).tolist(), len(way_types)]
     indexes = line.arc_indexes.tolist()

@@ -43,5 +43,6 @@ def infer_left_hand_traffic(topology: Topology, rings: Rings) -> BoolArray:
     votes = np.append(rings.rotations, 0)[voters].sum(axis=1)
 
     boxes = np.array(list(LEFT_HAND_TRAFFIC_BOXES.values()))
-    is_in_box = ((samples[:, None] >= boxes[:, :2]) & (samples[:, None] <= boxes[:, 2:])).all(axis=2)
-    return np.asarray(np.where(votes == 0, is_in_box.any(axis=1), votes > 0)[edge_cells], np.bool_)
+    is_within_limits = (samples[:, None] >= boxes[:, :2]) & (samples[:, None] <= boxes[:, 2:])
+    is_in_box = np.any(np.all(is_within_limits, axis=2), axis=1)
+    return np.asarray(np.where(votes == 0, is_in_box, votes > 0)[edge_cells], np.bool_)

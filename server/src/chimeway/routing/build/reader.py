@@ -13,6 +13,7 @@ from chimeway.routing.tags.profile import PROFILE_KEYS, is_network_way
 from chimeway.routing.tags.restrictions import Restriction, parse_restriction
 
 TagSet = tuple[tuple[str, str], ...]
+KEYS_BY_ENTITY = {NODE: ("barrier", "highway", "crossing"), WAY: ("highway", "route"), RELATION: ("type",)}
 NAME_KEYS = ("name", "is_sidepath:of:name", "street:name", "ref")
 
 
@@ -37,13 +38,11 @@ class OsmNetwork:
 
 def read_network(extract_path: Path) -> OsmNetwork:
     network = OsmNetwork()
-    osm_objects = (
-        osmium.FileProcessor(extract_path)
-        .with_locations()
-        .with_filter(osmium.filter.KeyFilter("barrier", "highway", "crossing").enable_for(NODE))
-        .with_filter(osmium.filter.KeyFilter("highway", "route").enable_for(WAY))
-        .with_filter(osmium.filter.KeyFilter("type").enable_for(RELATION))
-    )
+    osm_objects = osmium.FileProcessor(extract_path).with_locations()
+    for entity, keys in KEYS_BY_ENTITY.items():
+        key_filter = osmium.filter.KeyFilter(*keys)
+        key_filter.enable_for(entity)
+        osm_objects.with_filter(key_filter)
     for osm_object in osm_objects:
         if isinstance(osm_object, Way):
             _add_way(network, osm_object)

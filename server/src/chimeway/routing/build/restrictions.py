@@ -17,7 +17,7 @@ ArcSequence = tuple[int, ...]
 
 
 class _Arc(NamedTuple):
-    index: int
+    number: int
     tail_osm_id: int
     head_osm_id: int
 
@@ -116,12 +116,12 @@ def _trace_restriction(restriction: Restriction, arcs_by_way: dict[int, list[_Ar
             last_arc = path[-1]
             exits = [arc for arc in to_arcs if arc.tail_osm_id == last_arc.head_osm_id]
             if exits and (len(path) > 1 or not via_arcs):
-                yield from (tuple(arc.index for arc in (*path, exit_arc)) for exit_arc in exits)
+                yield from (tuple(arc.number for arc in (*path, exit_arc)) for exit_arc in exits)
                 break
             next_arcs = [
                 arc
                 for arc in via_arcs
-                if arc.tail_osm_id == last_arc.head_osm_id and arc.index != last_arc.index ^ 1
+                if arc.tail_osm_id == last_arc.head_osm_id and arc.number != last_arc.number ^ 1
             ]
             if not next_arcs:
                 break

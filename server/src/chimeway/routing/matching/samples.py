@@ -9,8 +9,9 @@ from chimeway.routing.geometry import measure_bearing, measure_distance, wrap_an
 from chimeway.routing.graph import Graph
 from chimeway.routing.grid import find_nearby_edges
 
-# Closer points add only noise, such as the scatter of a stop.
+# A point nearer than this to a recent sample adds only noise, such as the scatter of a stop.
 MIN_SPACING_M = 30
+RECENT_SAMPLE_COUNT = 4
 MAX_SPACING_M = 150
 # A long segment follows a way if, all along it, one is this near and this parallel.
 MAX_WAY_DISTANCE_M = 15
@@ -36,7 +37,9 @@ def list_samples(graph: Graph, coordinates: Float64Array) -> list[Sample]:
                 samples.append(previous)
             inner_samples = _sample_straight_way(graph, previous, point)
             samples += [*inner_samples, point._replace(follows_gap=not inner_samples)]
-        elif samples[-1].measure_distance_m(point) >= MIN_SPACING_M or point is points[-1]:
+        elif point is points[-1] or all(
+            sample.measure_distance_m(point) >= MIN_SPACING_M for sample in samples[-RECENT_SAMPLE_COUNT:]
+        ):
             samples.append(point)
     return samples
 

@@ -86,6 +86,14 @@ HIGHWAYS = {
 MINOR_SERVICES = {"driveway", "parking_aisle", "drive-through", "emergency_access"}
 MINOR_SERVICE_STRESS = 1.7
 TRACK_STRESS = 1.12
+CAR_FREE_STRESS = 1.05
+SHARED_PATH_STRESS = 1.08
+# 20 mph is slow, and 40 mph is not yet fast.
+MAX_SLOW_ROAD_KMH = 33
+MIN_FAST_ROAD_KMH = 66
+SLOW_ROAD_FACTOR = 0.85
+FAST_ROAD_FACTOR = 1.3
+MIN_FAST_ROAD_STRESS = 2.8
 # The part of a road's stress above 1 that remains with each facility.
 REMAINING_STRESS_BY_FACILITY = {"lane": 0.2, "share_busway": 0.55, "shoulder": 0.6, "shared_lane": 0.85}
 COST_FACTOR_BY_ACCESS = {Access.DESTINATION: 2.0, Access.PRIVATE: 2.0}
@@ -192,7 +200,9 @@ def _build_passage(tags: Tags, direction: Direction, is_left_hand_traffic: bool)
         return WALK
 
     if _is_designated_path(tags):
-        highway = HIGHWAYS["cycleway"]._replace(stress=1.0 if tags.get("segregated") == "yes" else 1.08)
+        highway = HIGHWAYS["cycleway"]._replace(
+            stress=1.0 if tags.get("segregated") == "yes" else SHARED_PATH_STRESS
+        )
     way_type, stress = _rate_traffic(tags, highway, get_facilities(tags, direction, is_left_hand_traffic))
     if access is Access.DISCOURAGED:
         stress = max(stress, DISCOURAGED_STRESS)
@@ -219,15 +229,15 @@ def _rate_traffic(tags: Tags, highway: Highway, facilities: set[str]) -> tuple[W
         return highway.way_type, MINOR_SERVICE_STRESS
     is_quiet = highway.way_type == "quietStreet"
     if is_quiet and find_access(tags, "motor_vehicle") in (Access.FORBIDDEN, Access.PRIVATE):
-        return highway.way_type, 1.05
+        return highway.way_type, CAR_FREE_STRESS
 
     way_type: WayType = highway.way_type
     stress = highway.stress
     max_speed_kmh = _parse_max_speed_kmh(tags.get("maxspeed", "")) or 50
-    if max_speed_kmh <= 33 and not is_quiet:
-        stress *= 0.85
-    elif max_speed_kmh > 65:
-        way_type, stress = "mainRoad", max(stress * 1.3, 2.5)
+    if max_speed_kmh <= MAX_SLOW_ROAD_KMH and not is_quiet:
+        stress *= SLOW_ROAD_FACTOR
+    elif max_speed_kmh >= MIN_FAST_ROAD_KMH:
+        way_type, stress = "mainRoad", max(stress * FAST_ROAD_FACTOR, MIN_FAST_ROAD_STRESS)
     if "lane" in facilities and way_type == "mainRoad":
         way_type = "cycleLane"
     remaining_stress = min(REMAINING_STRESS_BY_FACILITY.get(value, 1) for value in (*facilities, ""))
