@@ -80,6 +80,7 @@ export function Button({
       <AppText
         variant={size === 'riding' ? 'heading' : 'bodyStrong'}
         color={contentColor}
+        maxFontSizeMultiplier={size === 'riding' ? 1.3 : 2}
         align='center'
         style={styles.label}
       >
