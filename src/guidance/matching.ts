@@ -168,7 +168,8 @@ export function findRejoinOffsetM(
   position: Coordinate,
 ): number | null {
   const { route, status, keepsLine, offsetM, approachLengthM } = tracking;
-  if (status === 'joining' && tracking.requestOrigin) return offsetM;
+  const startsAtRider = tracking.requestOrigin !== null || !keepsLine;
+  if (status === 'joining' && startsAtRider) return offsetM;
   if (!keepsLine) return null;
 
   const line = getRouteLine(route);

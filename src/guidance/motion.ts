@@ -29,6 +29,12 @@ export const isStanding = ({ speedMps }: Fix): boolean =>
 export const getCourseDeg = (fix: Fix): number | null =>
   isStanding(fix) ? null : fix.courseDeg;
 
+/** Widens the accuracy of an old fix by the distance that the rider may have covered since. */
+export function ageFix(fix: Fix, nowMs: number): Fix {
+  const coveredM = ((fix.speedMps ?? 0) * (nowMs - fix.timestampMs)) / 1000;
+  return { ...fix, accuracyM: Math.max(fix.accuracyM, Math.round(coveredM)) };
+}
+
 function isJump(from: Fix, to: Fix): boolean {
   const distanceM = measureDistanceM(from, to);
   const elapsedS = (to.timestampMs - from.timestampMs) / 1000;

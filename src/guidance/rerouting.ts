@@ -61,15 +61,17 @@ export function requestRerouteIfDue(
 }
 
 export function createReroutedTracking(
-  { route, keepsLine }: Tracking,
+  { route, keepsLine, hazards }: Tracking,
   { origin, rejoinOffsetM, requestedAtMs }: PendingReroute,
   newRoute: Route,
 ): Tracking {
   const options = { keepsLine, requestOrigin: origin };
   if (rejoinOffsetM === null)
     return createTracking(newRoute, options, requestedAtMs);
+  // `hazards` includes the reports that arrived during the ride.
+  const savedRoute = { ...route, hazards: hazards.map(({ hazard }) => hazard) };
   return createTracking(
-    spliceRoute(newRoute, route, rejoinOffsetM),
+    spliceRoute(newRoute, savedRoute, rejoinOffsetM),
     { ...options, approachLengthM: getRouteLine(newRoute).lengthM },
     requestedAtMs,
   );

@@ -50,8 +50,8 @@ function dropRepeatedUTurns(
   cues: Cue[],
 ): GuidanceUpdate {
   const isRouteAccepted =
-    tracking.requestOrigin === null ||
-    (tracking.status === 'onRoute' &&
+    tracking.status === 'onRoute' &&
+    (tracking.requestOrigin === null ||
       tracking.offsetM > ACCEPTED_ROUTE_OFFSET_M);
   const isRepeat = state.hasDemandedUTurn && !isRouteAccepted;
   const demandsUTurn = cues.some(

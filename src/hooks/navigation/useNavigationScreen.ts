@@ -22,7 +22,7 @@ export function useNavigationScreen() {
   // Android's back button asks, as End Ride does.
   usePreventRemove(isRiding, () => setIsConfirmingEnd(true));
 
-  const endedRideId = isRiding ? undefined : ride?.id;
+  const endedRideId = ride?.isSummaryReady ? ride.id : null;
   const hasArrived = ride?.guidance.hasArrived ?? false;
   useEffect(() => {
     if (!endedRideId) return;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { useIsShortScreen } from '@/hooks/navigation/useIsShortScreen';
 import { useAppSelector } from '@/store/hooks';
 import { selectUnits } from '@/store/settings/settingsSlice';
 import { radius, shadows, spacing, useTheme, type ColorName } from '@/theme';
@@ -26,6 +27,7 @@ export function BannerFrame({
   children,
 }: BannerFrameProps) {
   const { colors } = useTheme();
+  const isShort = useIsShortScreen();
   return (
     <View
       accessible
@@ -33,7 +35,7 @@ export function BannerFrame({
       aria-label={label}
       style={[styles.frame, { backgroundColor: colors[background] }]}
     >
-      <View style={styles.main}>
+      <View style={[styles.main, isShort && styles.shortMain]}>
         <View style={styles.icon}>{icon}</View>
         <View style={styles.texts}>{children}</View>
       </View>
@@ -72,12 +74,13 @@ interface BannerTextProps extends PropsWithChildren {
 }
 
 export function BannerText({ variant, children }: BannerTextProps) {
+  const isShort = useIsShortScreen();
   return (
     <AppText
       variant={variant}
       color='onBanner'
       isNumeric
-      numberOfLines={2}
+      numberOfLines={isShort && variant === 'title' ? 1 : 2}
       maxFontSizeMultiplier={1.3}
       style={styles.text}
     >
@@ -96,6 +99,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  shortMain: { minHeight: 96, paddingVertical: spacing.sm },
   icon: { width: BANNER_ICON_SIZE, alignItems: 'center' },
   texts: { flex: 1 },
   text: { flexShrink: 1 },

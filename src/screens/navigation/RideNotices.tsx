@@ -10,6 +10,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { findHazardNotice, findTravelModeNotice } from '@/guidance/display';
 import type { GuidanceState } from '@/guidance/types';
 import { useDistanceFormat } from '@/hooks/common/useDistanceFormat';
+import { useIsShortScreen } from '@/hooks/navigation/useIsShortScreen';
 import { useServices } from '@/services/ServicesContext';
 import { selectBluetoothState } from '@/store/bell/bellSlice';
 import { useAppSelector } from '@/store/hooks';
@@ -46,7 +47,6 @@ function RoadPill({ icon, text, isHazard }: RoadPillProps) {
 function RoadNotice({ guidance }: { guidance: GuidanceState }) {
   const { t } = useTranslation();
   const formatDistance = useDistanceFormat();
-  if (guidance.isWaitingForGps) return null;
 
   const hazard = findHazardNotice(guidance);
   if (hazard) {
@@ -115,10 +115,15 @@ function DeviceNotice({ ride }: { ride: Ride }) {
 }
 
 export function RideNotices({ ride }: { ride: Ride }) {
+  const { guidance } = ride;
+  const hasRoadNotice =
+    !guidance.isWaitingForGps &&
+    (findHazardNotice(guidance) ?? findTravelModeNotice(guidance)) !== null;
+  const hasRoomForBoth = !useIsShortScreen();
   return (
     <>
-      <RoadNotice guidance={ride.guidance} />
-      <DeviceNotice ride={ride} />
+      {hasRoadNotice && <RoadNotice guidance={guidance} />}
+      {(hasRoomForBoth || !hasRoadNotice) && <DeviceNotice ride={ride} />}
     </>
   );
 }

@@ -30,7 +30,10 @@ function RideStats({ ride }: { ride: Ride }) {
       stats={[
         {
           label: t('navigation.stats.time'),
-          value: remaining ? formatDuration(remaining.durationS) : unknown,
+          value:
+            remaining && !guidance.hasArrived
+              ? formatDuration(remaining.durationS)
+              : unknown,
         },
         {
           label: t('navigation.stats.distance'),

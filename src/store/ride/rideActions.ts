@@ -6,6 +6,7 @@ import {
   createGuidance,
   type RideProgress,
 } from '@/guidance/guidance';
+import { ageFix } from '@/guidance/motion';
 import type {
   Conditions,
   GuidanceState,
@@ -24,6 +25,7 @@ import {
   rideChanged,
   rideStarted,
   selectActiveRide,
+  selectCurrentRide,
   selectInterruptedRide,
   type MarkOutcome,
   type Ride,
@@ -40,7 +42,6 @@ export interface RidePlan {
   savedRouteId?: string | null;
 }
 
-/** The ride is stored as ended by the time that the promise resolves. */
 export const endRide =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, { speech }) => {
@@ -51,9 +52,10 @@ export const endRide =
       speech.stop();
     }
     const endedAtMs = Date.now();
-    const saving = dispatch(saveRide({ ...ride, endedAtMs }));
     dispatch(rideChanged({ endedAtMs }));
-    await saving;
+    await dispatch(saveRide({ ...ride, endedAtMs }));
+    if (selectCurrentRide(getState())?.id === ride.id)
+      dispatch(rideChanged({ isSummaryReady: true }));
   };
 
 const fetchReroute =
@@ -101,6 +103,7 @@ const beginRide =
       startedAtMs: identity.startedAtMs,
       savedRouteId,
       endedAtMs: null,
+      isSummaryReady: false,
       guidance: createGuidance(
         { destination, route, keepsLine: savedRouteId !== null },
         Date.now(),
@@ -142,7 +145,8 @@ export const markHazard =
   async (dispatch, getState, { device }) => {
     const ride = selectActiveRide(getState());
     if (!ride) return;
-    const { fix } = ride.guidance.motion;
+    const { motion, tracking } = ride.guidance;
+    const fix = motion.fix && ageFix(motion.fix, Date.now());
     const outcome: MarkOutcome | 'ignored' = fix
       ? await dispatch(recordMark({ rideId: ride.id, fix, source })).catch(
           () => 'failed' as const,
@@ -152,7 +156,7 @@ export const markHazard =
     device.playHaptic(outcome === 'recorded' ? 'success' : 'warning');
     dispatch(rideChanged({ lastMark: { outcome, atMs: Date.now() } }));
     // A confirmation must not cut off the prompt for a turn that is close.
-    const stage = ride.guidance.tracking?.promptedStage;
+    const stage = tracking?.promptedStage;
     if (outcome !== 'recorded' || (stage !== 'near' && stage !== 'now'))
       dispatch(speakPhrases([i18n.t(`guidance.marks.${outcome}`)]));
   };

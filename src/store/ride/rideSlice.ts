@@ -11,6 +11,8 @@ export interface Ride {
   savedRouteId: string | null;
   startedAtMs: number;
   endedAtMs: number | null;
+  /** True once the last write has settled, because the summary reads the ride from the database. */
+  isSummaryReady: boolean;
   guidance: GuidanceState;
   /** The rider's choice on the Navigation screen. Null follows the voice setting. */
   voiceOverride: boolean | null;

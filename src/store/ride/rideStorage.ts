@@ -8,6 +8,7 @@ import {
   type RideRecord,
 } from '@/database/rideRepository';
 import { getRideProgress } from '@/guidance/guidance';
+import { createMutex } from '@/utils/mutex';
 
 import { addAppListener, type AppThunk } from '../effects';
 import {
@@ -24,6 +25,9 @@ const CHECKPOINT_INTERVAL_MS = 5000;
 const MAX_RESUMABLE_AGE_HOURS = 12;
 /** A ride is only read for its summary, and its marks expire after as many days. */
 const RETENTION_DAYS = 7;
+
+/** Keeps writes in order, so that a checkpoint never overwrites the end of its ride. */
+const runExclusively = createMutex();
 
 function toRideRecord(ride: Ride): RideRecord {
   const { id, savedRouteId, startedAtMs, endedAtMs, guidance } = ride;
@@ -44,7 +48,10 @@ function toRideRecord(ride: Ride): RideRecord {
 export const saveRide =
   (ride: Ride, write = writeRide): AppThunk<Promise<void>> =>
   async (dispatch, getState, { database }) => {
-    const hasSaveFailed = await write(database, toRideRecord(ride)).then(
+    const record = toRideRecord(ride);
+    const hasSaveFailed = await runExclusively(() =>
+      write(database, record),
+    ).then(
       () => false,
       () => true,
     );
