@@ -50,12 +50,12 @@ export async function saveMarks(
   );
 }
 
-/** Deletes the discarded and the expired marks of every owner. Tagged and queued marks never expire. */
-export async function pruneMarks(
+/** Deletes every owner's discarded and expired marks, and resolves to their count. */
+export function pruneMarks(
   database: Database,
   cutoffs: { pendingBeforeMs: number; submittedBeforeMs: number },
-): Promise<void> {
-  await database.runStatement(
+): Promise<number> {
+  return database.runStatement(
     `DELETE FROM hazard_mark
      WHERE state = 'discarded'
        OR (state = 'pending' AND marked_at_ms <= ?)

@@ -140,6 +140,7 @@ const createStyles = (colors: Palette) =>
     dropdown: {
       flex: 1,
       minHeight: sizes.button,
+      minWidth: 0,
       borderWidth: 0,
       fontSize: typography.body.fontSize,
       color: colors.textMuted,

@@ -56,7 +56,7 @@ export const hazards = {
     offlineTitle: 'You’re offline',
     offlineMessage: 'Reports are sent when you reconnect.',
     dailyLimitTitle: 'Daily limit of 30 reports reached',
-    dailyLimitMessage: 'The rest stay queued and are sent within a day.',
+    dailyLimitMessage: 'The rest stay queued until the limit resets.',
     retryingTitle: 'Can’t reach Chimeway',
     retryingMessage: 'Your reports stay queued.',
   },

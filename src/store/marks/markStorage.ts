@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+import type { Database } from '@/database/database';
 import {
   listMarks,
   pruneMarks,
@@ -54,21 +55,37 @@ export const changeMark =
     return marks.length > 0;
   };
 
-/** Drops expired marks and loads the visible ones. A signed-in account first claims those made signed out. */
+function pruneExpiredMarks(database: Database): Promise<number> {
+  const getCutoffMs = (days: number) => dayjs().subtract(days, 'day').valueOf();
+  return pruneMarks(database, {
+    pendingBeforeMs: getCutoffMs(PENDING_MARK_LIFETIME_DAYS),
+    submittedBeforeMs: getCutoffMs(SUBMITTED_MARK_LIFETIME_DAYS),
+  });
+}
+
+const loadMarks =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { database }) => {
+    const ownerId = selectLastUser(getState())?.id ?? null;
+    dispatch(marksLoaded(await listMarks(database, ownerId)));
+  };
+
+/** Loads the visible marks. A signed-in account first claims those that were made signed out. */
 export const restoreMarks =
   (): AppThunk<Promise<void>> =>
   (dispatch, getState, { database }) =>
     runMarkTask(async () => {
-      const getCutoffMs = (days: number) =>
-        dayjs().subtract(days, 'day').valueOf();
-      await pruneMarks(database, {
-        pendingBeforeMs: getCutoffMs(PENDING_MARK_LIFETIME_DAYS),
-        submittedBeforeMs: getCutoffMs(SUBMITTED_MARK_LIFETIME_DAYS),
-      });
+      await pruneExpiredMarks(database);
       const accountId = selectAccountId(getState());
       if (accountId) await claimUnownedRows(database, 'hazard_mark', accountId);
-      const ownerId = selectLastUser(getState())?.id ?? null;
-      dispatch(marksLoaded(await listMarks(database, ownerId)));
+      await dispatch(loadMarks());
+    });
+
+export const dropExpiredMarks =
+  (): AppThunk<Promise<void>> =>
+  (dispatch, _getState, { database }) =>
+    runMarkTask(async () => {
+      if ((await pruneExpiredMarks(database)) > 0) await dispatch(loadMarks());
     });
 
 export const deleteAccountMarks =

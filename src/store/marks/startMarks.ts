@@ -4,7 +4,11 @@ import { startAccountSync } from '../session/accountSync';
 import { accountDeleted, sessionLoaded } from '../session/sessionSlice';
 import { flushOutbox } from './flushOutbox';
 import { outboxFlushRequested } from './marksSlice';
-import { deleteAccountMarks, restoreMarks } from './markStorage';
+import {
+  deleteAccountMarks,
+  dropExpiredMarks,
+  restoreMarks,
+} from './markStorage';
 
 export const startMarks = (): AppThunk<Promise<void>> => async (dispatch) => {
   async function restoreAndFlush(): Promise<void> {
@@ -25,7 +29,7 @@ export const startMarks = (): AppThunk<Promise<void>> => async (dispatch) => {
   // The app can stay in memory for longer than a pending mark's lifetime.
   dispatch(
     watchSelector(selectIsForeground, async (isForeground) => {
-      if (isForeground) await dispatch(restoreMarks());
+      if (isForeground) await dispatch(dropExpiredMarks());
     }),
   );
   await restoreAndFlush();
