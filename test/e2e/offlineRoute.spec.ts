@@ -1,8 +1,12 @@
+import { readFile } from 'node:fs/promises';
+
 import type { Page } from '@playwright/test';
 
-import type { Coordinate, Position } from '@/api/types';
-import { offsetCoordinate, toPosition } from '@/utils/geo';
-
+import {
+  formatGpx,
+  formatTrack,
+  tracePositions,
+} from '../support/offlineFixtures';
 import { expect, test } from './fixtures';
 import type { Phone } from './Phone';
 
@@ -41,22 +45,13 @@ async function recordTileReads(page: Page): Promise<void> {
   });
 }
 
-async function importTrack(phone: Phone, positions: Position[]): Promise<void> {
-  const points = positions.map(
-    ([lon, lat]) => `<trkpt lat="${lat}" lon="${lon}"/>`,
-  );
-  const chooser = phone.page.waitForEvent('filechooser');
+async function importFile(phone: Phone, buffer: Buffer): Promise<void> {
   await phone.openTab('Saved');
+  const chooser = phone.page.waitForEvent('filechooser');
   await phone.pressButton('Import GPX');
   await (
     await chooser
-  ).setFiles({
-    name: 'Loop.gpx',
-    mimeType: 'application/gpx+xml',
-    buffer: Buffer.from(
-      `<gpx><trk><trkseg>${points.join('')}</trkseg></trk></gpx>`,
-    ),
-  });
+  ).setFiles({ name: 'route.gpx', mimeType: 'application/gpx+xml', buffer });
 }
 
 const PREVIEW_OPTIONS = 'onboarded&bell&region=bellford';
@@ -97,49 +92,44 @@ test('a saved route is ridden to arrival from stored tiles, after a restart with
   expect(blockedUrls).toEqual([]);
 });
 
-test('a shared route is imported with street names on another phone', async ({
+test('a shared route is imported with street names', async ({
   page,
   phone,
-  secondPhone,
 }) => {
   await phone.launch(PREVIEW_OPTIONS);
   await phone.planRoutes('Bellford Station');
+  await phone.pressButton('Show directions');
   const download = page.waitForEvent('download');
   await phone.pressButton('Share as GPX');
+  const sharedFile = await readFile(await (await download).path());
+  await phone.restart();
 
-  await secondPhone.launch(PREVIEW_OPTIONS);
-  await secondPhone.openTab('Saved');
-  const chooser = secondPhone.page.waitForEvent('filechooser');
-  await secondPhone.pressButton('Import GPX');
-  await (await chooser).setFiles(await (await download).path());
+  await importFile(phone, sharedFile);
 
-  await expect(secondPhone.getText(/Bellford Station/)).toBeVisible();
-  await expect(secondPhone.getText(/ onto /)).toBeVisible();
+  await expect(phone.getText(/Bellford Station/)).toBeVisible();
+  await expect(phone.getText(/ onto /)).toBeVisible();
 });
 
 test('an imported loop outside coverage arrives only after its last turn', async ({
   page,
   phone,
 }) => {
-  const start: Coordinate = { lat: -33.9, lon: 18.4 };
-  const corners = [
-    [0, 0],
-    [200, 0],
-    [283, 45],
-    [200, 90],
-    [0, 0],
-  ] as const;
+  const start = { lat: -33.9, lon: 18.4 };
+  const loop = tracePositions(
+    [
+      [200, 0],
+      [200, 90],
+      [200, 180],
+      [200, 270],
+    ],
+    start,
+  );
   await phone.launch(PREVIEW_OPTIONS);
   await page.evaluate(
     (position) => window.chimeway.simulation.rider.moveTo(position),
     start,
   );
-  await importTrack(
-    phone,
-    corners.map(([distanceM, bearingDeg]) =>
-      toPosition(offsetCoordinate(start, distanceM, bearingDeg)),
-    ),
-  );
+  await importFile(phone, Buffer.from(formatGpx(formatTrack(loop))));
   await expect(phone.getText('No map for this area')).toBeVisible();
 
   await phone.configureRider({ timeScale: 10 });

@@ -32,7 +32,7 @@ const NOTICES = {
     tone: 'warning',
     action: 'retry',
   },
-  diskFull: { icon: 'harddisk-remove', tone: 'danger', action: 'retry' },
+  diskFull: { icon: 'alert-circle-outline', tone: 'danger', action: 'retry' },
   cancelled: { icon: 'progress-download', tone: 'warning', action: 'resume' },
   partlyCovered: { icon: 'map-outline', tone: 'neutral', action: 'recheck' },
   uncovered: { icon: 'map-outline', tone: 'neutral', action: 'recheck' },

@@ -86,12 +86,12 @@ export function SavedRouteView({
             />
           }
         />
-        <View
-          style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
-        >
-          <LocationBanner />
-          <RouteActionBar savedRoute={savedRoute} layout='footer' />
-        </View>
+      </View>
+      <View
+        style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+      >
+        <LocationBanner />
+        <RouteActionBar savedRoute={savedRoute} layout='footer' />
       </View>
     </View>
   );
@@ -104,7 +104,7 @@ const renderStepPage = ({ item }: { item: Step[] }) => (
 const createStyles = (colors: Palette) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.surface },
-    map: { height: '46%' },
+    map: { flex: 1 },
     backButton: { position: 'absolute', left: spacing.lg },
     sheet: {
       flex: 1,
