@@ -80,8 +80,9 @@ function findNextStepIndex(route: Route, offsetM: number): number {
 /** Starts turn guidance at `offsetM`. A turn that is approached anew is prompted anew. */
 function joinLine(tracking: Tracking, fix: Fix, match: Projection): Tracking {
   const { offsetM, bearingDeg } = match;
+  // A first fix has no earlier ones to correct it, and can land beyond a turn near the start.
   const isAtStart =
-    tracking.status === 'joining' && offsetM <= 2 * fix.accuracyM;
+    tracking.status === 'joining' && offsetM <= 3 * fix.accuracyM;
   return {
     ...tracking,
     status: isHeadingAgainst(fix, bearingDeg) ? 'wrongWay' : 'onRoute',

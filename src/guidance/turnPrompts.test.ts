@@ -65,6 +65,13 @@ describe('turn prompts', () => {
     },
   );
 
+  it('cues a turn near the start when the first fix errs beyond it', () => {
+    const route = buildGridRoute([0, 0], [0, 25], [500, 25]);
+    const rider = new GuidanceRider(route, { start: [-200, 0] });
+    rider.jumpTo([12, 25], { accuracyM: 15 });
+    expect(rider.getPrompts()).toEqual(['turnRight now']);
+  });
+
   describe('three turns 15 m apart', () => {
     const route = buildGridRoute(
       [0, 0],
