@@ -12,6 +12,7 @@ import { createServer } from 'node:net';
 import { networkInterfaces, tmpdir } from 'node:os';
 import path from 'node:path';
 import { PassThrough } from 'node:stream';
+import { setTimeout } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
 import { concurrently } from 'concurrently';
@@ -24,6 +25,7 @@ const DEFAULT_PORTS = {
   APP_PORT: 8081,
 };
 const KILL_TIMEOUT_MS = 3000;
+const HEALTH_POLL_INTERVAL_MS = 250;
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
 const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
@@ -163,6 +165,18 @@ function createOutputUntilInterrupt(): PassThrough {
   return output;
 }
 
+async function printAppAddressWhenReady(host: string): Promise<void> {
+  const healthUrl = `http://${host}:${getPort('API_PORT')}/health`;
+  while (!(await fetch(healthUrl).catch(() => undefined))?.ok) {
+    await setTimeout(HEALTH_POLL_INTERVAL_MS, undefined, { ref: false });
+  }
+  console.log(
+    options.phone
+      ? `\nReady. Open http://${host}:${getPort('APP_PORT')} in the development build.\n`
+      : `\nReady. Open http://localhost:${getPort('APP_PORT')} in a browser.\n`,
+  );
+}
+
 async function runDevelopmentStack(): Promise<void> {
   const host = options.phone ? findLanAddress() : LOOPBACK_ADDRESS;
   await checkPortIsFree('API_PORT', host);
@@ -174,13 +188,7 @@ async function runDevelopmentStack(): Promise<void> {
   prepareBackend(serverEnvironment);
 
   const appCommands = options['backend-only'] ? [] : [createAppCommand(host)];
-  if (appCommands.length > 0) {
-    console.log(
-      options.phone
-        ? `Open http://${host}:${getPort('APP_PORT')} in the development build.`
-        : `Open http://localhost:${getPort('APP_PORT')} in a browser.`,
-    );
-  }
+  if (!options['backend-only']) void printAppAddressWhenReady(host);
   await concurrently(
     [...listBackendCommands(host, serverEnvironment), ...appCommands],
     {
