@@ -39,7 +39,7 @@ export function useGpxImport(): GpxImport {
 
   function describeError(error: unknown, fileName: string): string {
     if (!(error instanceof GpxError)) return t('gpx.errors.unexpected');
-    const { sizeBytes = 0, lengthM = 0, pointNumber } = error.details;
+    const { sizeBytes = 0, lengthM = 0, pointNumber = 0 } = error.details;
     return t(`gpx.errors.${error.code}`, {
       fileName,
       pointNumber,

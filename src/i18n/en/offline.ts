@@ -64,7 +64,7 @@ export const offline = {
       uncovered: 'No map for this area',
     },
     hints: {
-      waitingForNetwork: 'The rest of the map downloads when you’re online.',
+      waitingForNetwork: 'The map downloads once you’re online.',
       interrupted: 'Chimeway will keep trying.',
       diskFull: 'Free up space or delete a route to finish the map.',
       cancelled: 'Parts of the map will be blank offline.',

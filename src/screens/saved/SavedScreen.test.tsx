@@ -112,6 +112,18 @@ test('deleting an open route returns to the empty list', async () => {
   expect(screen.getByText('No offline routes yet')).toBeOnTheScreen();
 });
 
+test('a deletion that fails is shown, and keeps the route', async () => {
+  const { services } = await openWithRoute();
+  await advanceTime(5000);
+  jest
+    .spyOn(services.database, 'runStatement')
+    .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  await pressButton('Delete');
+  await pressButton('Delete route');
+  expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
+  expect(screen.getByText('Harbour ride')).toBeOnTheScreen();
+});
+
 test('a route is shared as a GPX file with its name', async () => {
   const { services } = await openWithRoute();
   await pressButton('Share as GPX');
