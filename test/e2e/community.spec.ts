@@ -123,3 +123,20 @@ test('favourites reach a second phone in their dragged order', async ({
 
   await expect.poll(() => getFavouriteLabels(secondPhone)).toEqual(expected);
 });
+
+test('a deleted account starts again without favourites', async ({ phone }) => {
+  const email = createEmail();
+  await phone.launch(LAUNCH_QUERY);
+  await addFavourite(phone, 'Handlebar Coffee');
+  await signIn(phone, email);
+
+  await phone.pressButton('Delete account');
+  await phone.pressButton('Delete my account');
+  await expect(phone.getText('Your account has been deleted')).toBeVisible();
+  const download = phone.page.waitForResponse('**/places');
+  await signIn(phone, email);
+  await phone.openTab('Saved');
+
+  expect(await (await download).json()).toMatchObject({ places: [] });
+  await expect(phone.getText('No favourites yet')).toBeVisible();
+});

@@ -1,5 +1,7 @@
 import type { BoundingBox } from '@/api/types';
 
+import { buildRoute } from '../../../dev/fixedData/buildRoute';
+import { FIXED_ORIGIN } from '../../../dev/fixedData/fixedLocations';
 import {
   buildHazard,
   flushPromises,
@@ -7,6 +9,7 @@ import {
   startPhone,
 } from '../../../test/support/communityPhone';
 import { foregroundChanged } from '../app/appSlice';
+import { startRide } from '../ride/rideActions';
 import { hazardsApi, MAX_MAP_HAZARD_COUNT } from './hazardsApi';
 import { selectLiveHazards, viewedBboxChanged } from './hazardsSlice';
 
@@ -30,6 +33,18 @@ test('the stream follows the view on one connection', async () => {
 
   expect(selectLiveHazards(store.getState())).toEqual([hazard]);
   expect(connect).not.toHaveBeenCalled();
+});
+
+test('during a ride, the stream follows the route instead of the view', async () => {
+  const { store, server } = await startViewingPhone();
+  const destination = { name: 'Far', address: '', lat: 52.5, lon: 5.12 };
+  const route = buildRoute([FIXED_ORIGIN, destination]);
+  const hazard = buildHazard({ lat: 52.4, lon: 5.1202 });
+
+  await store.dispatch(startRide({ destination, route }));
+  server.publishHazard(hazard);
+
+  expect(selectLiveHazards(store.getState())).toEqual([hazard]);
 });
 
 test('the stream is open only in the foreground', async () => {
