@@ -107,7 +107,7 @@ class Names(NamedTuple):
     utf8_bytes: ByteArray
 
     def get_name(self, index: int) -> str:
-        return self.utf8_bytes[self.offsets[index] : self.offsets[index + 1]].tobytes().decode()
+        return str(self.utf8_bytes.data[self.offsets.item(index) : self.offsets.item(index + 1)], "utf-8")
 
 
 class Graph(NamedTuple):

@@ -5,7 +5,7 @@ from typing import NamedTuple
 import numpy as np
 from numba import njit
 
-from chimeway.routing.arrays import ByteArray, Float64Array, Int32Array, Int64Array
+from chimeway.routing.arrays import BoolArray, ByteArray, Float32Array, Float64Array, Int32Array, Int64Array
 from chimeway.routing.geometry import (
     UNITS_PER_DEGREE,
     measure_distance,
@@ -50,15 +50,27 @@ def create_path(graph: Graph, arcs: Int32Array, start: ArcPosition, end: ArcPosi
 
 
 def drop_empty_parts(graph: Graph, path: Path) -> Path:
-    is_whole = path.end_fractions - path.start_fractions == 1
-    is_kept = is_whole | (path.measure_lengths_m(graph) >= MIN_PARTIAL_LENGTH_M)
-    if not is_kept.any():
-        is_kept[0] = True
-    return path._replace(
-        arcs=path.arcs[is_kept],
-        start_fractions=path.start_fractions[is_kept],
-        end_fractions=path.end_fractions[is_kept],
+    is_kept = _find_nonempty_parts(
+        graph.shapes.lengths_m, path.arcs, path.start_fractions, path.end_fractions
     )
+    return Path(
+        path.arcs[is_kept],
+        path.start_fractions[is_kept],
+        path.end_fractions[is_kept],
+        path.cost,
+        path.is_against_heading,
+    )
+
+
+@njit(cache=True, nogil=True)
+def _find_nonempty_parts(
+    lengths_m: Float32Array, arcs: Int32Array, start_fractions: Float64Array, end_fractions: Float64Array
+) -> BoolArray:
+    """A path of no length keeps its first part."""
+    fractions = end_fractions - start_fractions
+    is_kept: BoolArray = (fractions == 1) | (fractions * lengths_m[arcs // 2] >= MIN_PARTIAL_LENGTH_M)
+    is_kept[0] |= not is_kept.any()
+    return is_kept
 
 
 def trace_line(graph: Graph, path: Path) -> Line:

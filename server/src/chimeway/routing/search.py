@@ -44,6 +44,8 @@ class Limits(NamedTuple):
     stretch: float = 0.0
     min_slack: int = 0
     max_slack: int = 0
+    bound_correction: float = 0.0
+    """Within the slack, lower bounds are scaled up by this part of the error that they had at the start."""
 
 
 class Scratch(NamedTuple):
@@ -129,6 +131,7 @@ def search(
 
     best_label, best_cost = NO_LABEL, INFINITE_COST
     bucket = popped_count = 0
+    bound_error = 0.0
     while popped_count < end_index - 1:
         label = buckets[bucket]
         if label == NO_LABEL:
@@ -137,7 +140,10 @@ def search(
         buckets[bucket] = labels[label, LINK]
         popped_count += 1
         arc, cost = labels[label, ARC], labels[label, COST]
-        if label_indexes[arc] != label or min_key + bucket > max_key:
+        key = min_key + bucket
+        if label_indexes[arc] != label or key > max_key:
+            continue
+        if key > best_cost and key + (key - cost) * bound_error > max_key:
             continue
         labels[label, LINK] = SETTLED
         for index in range(len(goal_arcs)):
@@ -145,6 +151,7 @@ def search(
                 best_label, best_cost = label, cost + goal_costs[index]
                 slack = min(max(int(best_cost * limits.stretch), limits.min_slack), limits.max_slack)
                 max_key = min(max_key, best_cost + slack)
+                bound_error = limits.bound_correction * (best_cost / max(min_key, 1) - 1)
         for turn in range(offsets[arc], offsets[arc + 1]):
             next_arc, next_cost = adjacent_arcs[turn], cost + turn_costs[turn]
             if guide is not None:
