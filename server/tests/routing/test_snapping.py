@@ -30,6 +30,12 @@ def test_trip_within_one_long_edge_uses_only_the_part_between(network):
     assert network.list_positions(network.find_route((900, 10), (700, -10))) == [(900, 0), (700, 0)]
 
 
+def test_origin_on_a_bend_is_not_repeated_in_the_line(network):
+    network.add_way([(0, 0), (100, 30), (200, 0), (300, 30)], STREET)
+
+    assert network.list_positions(network.find_route((100, 30), (200, 0))) == [(100, 30), (200, 0)]
+
+
 def test_destination_behind_the_origin_on_a_one_way_is_reached_around_the_block(network):
     network.add_way([(0, 0), (300, 0), (300, 100), (0, 100), (0, 0)], STREET | {"oneway": "yes"})
 

@@ -55,7 +55,7 @@ class Grid(NamedTuple):
 class Edges(NamedTuple):
     name_indexes: Int32Array
     components: Int32Array
-    """Edges of one component reach each other. A larger component has a lower number."""
+    """Edges of one component reach each other."""
     roundabouts: Int32Array
     is_private: BoolArray
     is_off_ground: BoolArray

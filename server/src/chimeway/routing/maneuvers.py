@@ -13,12 +13,14 @@ from chimeway.routing.graph import NO_ROUNDABOUT, Decision, Graph
 from chimeway.routing.path import Line, look_up_decisions
 from chimeway.routing.schemas import Maneuver
 
+FORK_DECISIONS = (Decision.KEEP_LEFT, Decision.KEEP_RIGHT)
 BEARING_DISTANCE_M = 20
 # Decisions closer than this are made as one.
 MAX_MERGE_DISTANCE_M = 14
 # A fork this close before a turn is a slip lane of that turn.
-MAX_SLIP_LENGTH_M = 40
+MAX_SLIP_LENGTH_M = 35
 MAX_CLUSTER_LENGTH_M = 60
+MAX_JUNCTION_SIZE_M = 30
 # A cluster that ends in the same direction, shifted sideways by less than this, is a straight crossing.
 MAX_CROSSING_OFFSET_M = 13
 MAX_STRAIGHT_ANGLE_DEG = 25
@@ -26,6 +28,7 @@ MAX_SLIGHT_ANGLE_DEG = 50
 MIN_U_TURN_ANGLE_DEG = 155
 # Seen from a roundabout's centre, a cycleway joins and leaves this far from the road arm beside it.
 OUTER_EXIT_TOLERANCE_DEG = 30
+RING_EXIT_TOLERANCE_DEG = 0.5
 MIN_OUTER_SWEEP_DEG = 100
 
 
@@ -73,7 +76,9 @@ class ManeuverFinder:
         for position in positions:
             if clusters and position not in mode_changes:
                 cluster = clusters[-1]
-                is_slip = all(self._decisions[member] != Decision.TURN for member in cluster)
+                is_slip = self._decisions[position] == Decision.TURN and all(
+                    self._decisions[member] in FORK_DECISIONS for member in cluster
+                )
                 max_gap_m = MAX_SLIP_LENGTH_M if is_slip else MAX_MERGE_DISTANCE_M
                 if (
                     distances_m[position] - distances_m[cluster[-1]] <= max_gap_m
@@ -91,12 +96,12 @@ class ManeuverFinder:
             return "uTurn"
         if abs(angle) >= MAX_SLIGHT_ANGLE_DEG:
             return "turnRight" if angle > 0 else "turnLeft"
-        decisions = [self._decisions[position] for position in cluster]
-        if decisions[0] in (Decision.KEEP_LEFT, Decision.KEEP_RIGHT):
-            return "slightRight" if decisions[0] == Decision.KEEP_RIGHT else "slightLeft"
+        decision = self._decisions[cluster[0]]
+        if decision in FORK_DECISIONS:
+            return "slightRight" if decision == Decision.KEEP_RIGHT else "slightLeft"
         if abs(angle) >= MAX_STRAIGHT_ANGLE_DEG:
             return "slightRight" if angle > 0 else "slightLeft"
-        if decisions[0] == Decision.STRAIGHT:
+        if decision == Decision.STRAIGHT:
             return "straight"
         if abs(offset_m) < MAX_CROSSING_OFFSET_M:
             return None
@@ -132,7 +137,7 @@ class ManeuverFinder:
         sweep_deg = sum(wrap_angle(second - first) for first, second in pairwise(bearings))
         if not is_on_ring and abs(sweep_deg) < MIN_OUTER_SWEEP_DEG:
             return None
-        tolerance_deg = 0.5 if is_on_ring else OUTER_EXIT_TOLERANCE_DEG
+        tolerance_deg = RING_EXIT_TOLERANCE_DEG if is_on_ring else OUTER_EXIT_TOLERANCE_DEG
         rotation = 1 if sweep_deg > 0 else -1
         exits = exit_bearings[exit_offsets[roundabout] : exit_offsets[roundabout + 1]].tolist()
         return 1 + sum(
@@ -153,7 +158,7 @@ def _resolve_junctions(
         distance_m = arc_distances_m[position]
         angle, _ = _measure_turn(coordinates, distances_m, distance_m, distance_m)
         if abs(angle) >= MAX_SLIGHT_ANGLE_DEG:
-            is_near = np.abs(arc_distances_m - distance_m) <= 1.5 * BEARING_DISTANCE_M
+            is_near = np.abs(arc_distances_m - distance_m) <= MAX_JUNCTION_SIZE_M
             if not decisions[is_near].any():
                 decisions[position] = Decision.TURN.value
 

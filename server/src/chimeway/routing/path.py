@@ -95,25 +95,41 @@ def _trace_coordinates(
         end_m = end_fractions[position] * lengths_m[arc // 2] if end_fractions[position] < 1 else np.inf
         offset_m = 0.0
         for index in range(first, last, increment):
-            lon1, lat1 = points[index, 0] / UNITS_PER_DEGREE, points[index, 1] / UNITS_PER_DEGREE
-            lon2 = points[index + increment, 0] / UNITS_PER_DEGREE
-            lat2 = points[index + increment, 1] / UNITS_PER_DEGREE
-            length_m = max(measure_distance(lon1, lat1, lon2, lat2), 1e-9)
+            segment = (
+                points[index, 0] / UNITS_PER_DEGREE,
+                points[index, 1] / UNITS_PER_DEGREE,
+                points[index + increment, 0] / UNITS_PER_DEGREE,
+                points[index + increment, 1] / UNITS_PER_DEGREE,
+            )
+            length_m = max(measure_distance(*segment), 1e-9)
             if offset_m + length_m > start_m or index + increment == last:
                 # Only the first arc adds its start; each other one starts where the previous one ended.
-                for target_m in (start_m, end_m):
-                    if count == 0 or target_m == end_m:
-                        fraction = min(1.0, max(0.0, (target_m - offset_m) / length_m))
-                        coordinates[count, 0] = round(
-                            wrap_angle(lon1 + fraction * wrap_angle(lon2 - lon1)), 7
-                        )
-                        coordinates[count, 1] = round(lat1 + fraction * (lat2 - lat1), 7)
-                        count += 1
+                if count == 0:
+                    count = _append_point(coordinates, count, segment, (start_m - offset_m) / length_m)
+                count = _append_point(coordinates, count, segment, (end_m - offset_m) / length_m)
                 if offset_m + length_m >= end_m:
                     break
             offset_m += length_m
         arc_indexes[position + 1] = count - 1
+    if count == 1:
+        # A line needs two points, even for a trip of no length.
+        coordinates[1], arc_indexes[-1], count = coordinates[0], 1, 2
     return coordinates[:count], measure_distances_along(coordinates[:count]), arc_indexes
+
+
+@njit(cache=True, nogil=True)
+def _append_point(
+    coordinates: Float64Array, count: int, segment: tuple[float, float, float, float], fraction: float
+) -> int:
+    """Add the point at `fraction` of `segment` unless it repeats the last one, and return the new count."""
+    lon1, lat1, lon2, lat2 = segment
+    fraction = min(1.0, max(0.0, fraction))
+    lon = round(wrap_angle(lon1 + fraction * wrap_angle(lon2 - lon1)), 7)
+    lat = round(lat1 + fraction * (lat2 - lat1), 7)
+    if count > 0 and coordinates[count - 1, 0] == lon and coordinates[count - 1, 1] == lat:
+        return count
+    coordinates[count, 0], coordinates[count, 1] = lon, lat
+    return count + 1
 
 
 @njit(cache=True, nogil=True)

@@ -23,7 +23,8 @@ MAX_COST_ALLOWANCE = 150_000
 # The narrow corridor usually holds three routes; the wide one is searched when it does not.
 NARROW_CORRIDOR = Limits(0, stretch=0.12, min_slack=900, max_slack=3000, bound_correction=1.0)
 WIDE_CORRIDOR = Limits(0, stretch=0.3, min_slack=1200, max_slack=20_000)
-MAX_HAZARD_SEARCH_COUNT = 3
+# The second search avoids the reports that the first detour meets.
+MAX_HAZARD_SEARCH_COUNT = 2
 
 
 def plan_paths(
@@ -39,7 +40,7 @@ def plan_paths(
     max_cost = round(MAX_COST_PER_DIRECT_M * direct_distance_m) + MAX_COST_ALLOWANCE
     for origin_snap, destination_snap in _list_snap_pairs(workspace.graph, request, origins, destinations):
         trip = Trip(workspace, origin_snap.positions, destination_snap.positions)
-        if origin_snap.component > destination_snap.component and not trip.can_leave_origin(Limits(max_cost)):
+        if origin_snap.component != destination_snap.component and trip.has_trapped_end():
             continue
         narrow, wide = NARROW_CORRIDOR._replace(max_cost=max_cost), WIDE_CORRIDOR._replace(max_cost=max_cost)
         if path := trip.search_backward(narrow):

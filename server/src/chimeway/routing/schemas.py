@@ -41,7 +41,8 @@ class LineString(ApiModel):
 
 class Track(LineString):
     coordinates: Annotated[
-        list[tuple[Longitude, Latitude]], Field(min_length=2, max_length=MAX_TRACK_POINT_COUNT)
+        list[tuple[Longitude, Latitude]],
+        Field(min_length=2, max_length=MAX_TRACK_POINT_COUNT, fail_fast=True),
     ]
 
 

@@ -1,12 +1,12 @@
 """The searches between one origin and one destination."""
 
-from collections.abc import Sequence
+from collections.abc import Container, Iterable, Sequence
 from typing import NamedTuple
 
 import numpy as np
 
 from chimeway.routing.arrays import Float64Array, Int32Array
-from chimeway.routing.graph import Graph
+from chimeway.routing.graph import Graph, TurnTable
 from chimeway.routing.path import Path, create_path
 from chimeway.routing.search import (
     COST,
@@ -19,6 +19,8 @@ from chimeway.routing.search import (
 )
 from chimeway.routing.snapping import ArcPosition
 from chimeway.routing.workspace import Workspace
+
+MAX_ISLAND_ARC_COUNT = 3000
 
 
 class Penalties(NamedTuple):
@@ -42,7 +44,7 @@ class Penalties(NamedTuple):
 Terminal = tuple[ArcPosition, int]
 
 
-def list_departures(graph: Graph, origins: Sequence[ArcPosition]) -> dict[int, Terminal]:
+def _list_departures(graph: Graph, origins: Sequence[ArcPosition]) -> dict[int, Terminal]:
     """Return the arcs on which a path starts, with the cost up to their heads."""
     return {
         origin.arc: (origin, origin.cost + round(graph.arcs.costs.item(origin.arc) * (1 - origin.fraction)))
@@ -50,7 +52,7 @@ def list_departures(graph: Graph, origins: Sequence[ArcPosition]) -> dict[int, T
     }
 
 
-def list_arrivals(
+def _list_arrivals(
     graph: Graph, destinations: Sequence[ArcPosition], penalties: Penalties | None = None
 ) -> dict[int, Terminal]:
     """Return the arcs that lead onto a destination's arc, with the cost from their heads onward."""
@@ -70,7 +72,7 @@ def list_arrivals(
     return arrivals
 
 
-def to_terminals(terminals: dict[int, Terminal]) -> Terminals:
+def _to_terminals(terminals: dict[int, Terminal]) -> Terminals:
     costs = [cost for _, cost in terminals.values()]
     return Terminals(np.array(list(terminals), np.int32), np.array(costs, np.int32))
 
@@ -84,6 +86,22 @@ def _list_copies(graph: Graph, arcs: Int32Array) -> Int32Array:
     return np.array([arc_count + copy for copies in ranges for copy in copies], np.int32)
 
 
+def _is_trapped(table: TurnTable, source_arcs: Iterable[int], goal_arcs: Container[int]) -> bool:
+    """Return whether at most MAX_ISLAND_ARC_COUNT arcs are reachable, and no goal is among them."""
+    pending_arcs = list(source_arcs)
+    reached_arcs = set(pending_arcs)
+    while pending_arcs:
+        arc = pending_arcs.pop()
+        if arc in goal_arcs or len(reached_arcs) > MAX_ISLAND_ARC_COUNT:
+            return False
+        new_arcs = (
+            set(table.arcs[table.offsets.item(arc) : table.offsets.item(arc + 1)].tolist()) - reached_arcs
+        )
+        reached_arcs |= new_arcs
+        pending_arcs += new_arcs
+    return True
+
+
 class Trip:
     """`search_backward` comes first: its tree guides and bounds the other searches."""
 
@@ -94,25 +112,17 @@ class Trip:
         self.graph = workspace.graph
         self._origins = origins
         self._destinations = destinations
-        self._departures = list_departures(self.graph, origins)
-        self._arrivals = list_arrivals(self.graph, destinations)
-        self._sources = to_terminals(self._departures)
-        self._goals = to_terminals(self._arrivals)
+        self._departures = _list_departures(self.graph, origins)
+        self._arrivals = _list_arrivals(self.graph, destinations)
+        self._sources = _to_terminals(self._departures)
+        self._goals = _to_terminals(self._arrivals)
 
-    def can_leave_origin(self, limits: Limits) -> bool:
-        """Search forward, which fails faster than a backward search when the origin is on an island."""
-        workspace, graph = self.workspace, self.graph
-        label, _ = search(
-            workspace.forward_tree,
-            graph.forward,
-            graph.landmarks,
-            None,
-            workspace.scratch,
-            self._sources,
-            self._goals,
-            limits,
+    def has_trapped_end(self) -> bool:
+        """Return whether an end lies on a small island, which a search from the other end is slow to show."""
+        return self._find_direct_path(None) is None and (
+            _is_trapped(self.graph.forward, self._departures, self._arrivals)
+            or _is_trapped(self.graph.backward, self._arrivals, self._departures)
         )
-        return label != NO_LABEL or self._find_direct_path(None) is not None
 
     def search_backward(self, limits: Limits) -> Path | None:
         """Grow the backward tree, and return the cheapest path."""
@@ -150,14 +160,14 @@ class Trip:
             arc: (origin, cost + penalties.sum_between(arc, origin.fraction, 1))
             for arc, (origin, cost) in self._departures.items()
         }
-        arrivals = list_arrivals(self.graph, self._destinations, penalties)
+        arrivals = _list_arrivals(self.graph, self._destinations, penalties)
         arc_penalties = self.workspace.scratch.arc_penalties
         copies = _list_copies(self.graph, penalties.arcs)
         np.add.at(arc_penalties, penalties.arcs, penalties.costs)
         arc_penalties[copies] = arc_penalties[self.graph.turns.base_arcs[copies]]
         try:
             label, cost = self._search_guided(
-                to_terminals(departures), to_terminals(arrivals), Limits(max_cost)
+                _to_terminals(departures), _to_terminals(arrivals), Limits(max_cost)
             )
             arcs = trace_arcs(self.workspace.forward_tree.labels, label)[::-1]
             inner_penalty = int(arc_penalties[arcs[1:]].sum())

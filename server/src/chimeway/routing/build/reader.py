@@ -84,9 +84,9 @@ def _add_relation(network: OsmNetwork, relation: Relation) -> None:
 def parse_duration_s(value: str) -> int | None:
     """Parse a `duration` tag: mm, hh:mm, hh:mm:ss, or ISO 8601 such as PT1H30M."""
     match = (
-        re.fullmatch(r"(?:(\d+):)?(\d+)()", value)
-        or re.fullmatch(r"(\d+):(\d+):(\d+)", value)
-        or re.fullmatch(r"PT(?:(\d+)H)?(?:(\d+)M)?(?:(\d+)S)?", value)
+        re.fullmatch(r"(?:(\d{1,4}):)?(\d{1,4})()", value)
+        or re.fullmatch(r"(\d{1,4}):(\d{1,4}):(\d{1,4})", value)
+        or re.fullmatch(r"PT(?:(\d{1,4})H)?(?:(\d{1,4})M)?(?:(\d{1,4})S)?", value)
     )
     if not match:
         return None

@@ -19,7 +19,7 @@ from chimeway.routing.workspace import Workspace
 # The last radius serves via-points, which are placed by eye.
 CANDIDATE_RADII_M = (50, 200)
 MAX_CANDIDATE_EDGE_COUNT = 12
-# The cost of a candidate grows with its squared distance up to here, and linearly for outliers beyond.
+# The cost of a candidate grows quadratically with its distance up to here, and linearly for outliers.
 NOISE_RANGE_M = 20
 U_TURN_COST = 100
 # A position that trails the best one by this much is dropped.
@@ -101,8 +101,7 @@ def _list_candidates(graph: Graph, sample: Sample, radii_m: Sequence[float]) -> 
     projections.sort(key=lambda projection: projection.distance_m + get_handicap_m(graph, projection, None))
     positions = []
     for projection in projections[:MAX_CANDIDATE_EDGE_COUNT]:
-        near_m = min(projection.distance_m, NOISE_RANGE_M)
-        cost = near_m**2 / 20 + projection.distance_m
+        cost = projection.distance_m + min(projection.distance_m, NOISE_RANGE_M) ** 2 / NOISE_RANGE_M
         positions += list_arc_positions(graph, projection, round(cost))
     return positions
 
