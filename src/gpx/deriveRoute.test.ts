@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import type { Position } from '@/api/types';
 import { measureDistanceM, toCoordinate } from '@/utils/geo';
 
-import { tracePositions } from '../../test/support/offlineFixtures';
+import { tracePositions } from '../../test/support/routeFixtures';
 import { deriveRoute } from './deriveRoute';
 
 const listTurns = (positions: Position[]) =>

@@ -4,7 +4,7 @@ import {
   formatGpx,
   formatPoints,
   formatTrack,
-} from '../../test/support/offlineFixtures';
+} from '../../test/support/gpxFixtures';
 import { GpxError } from './gpxError';
 import { parseGpx } from './parseGpx';
 

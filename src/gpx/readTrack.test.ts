@@ -2,11 +2,8 @@ import { offsetCoordinate, toCoordinate, toPosition } from '@/utils/geo';
 
 import { FIXED_ORIGIN } from '../../dev/fixedData/fixedLocations';
 import { createPickedDocument } from '../../test/fakes/fakeFiles';
-import {
-  formatGpx,
-  formatTrack,
-  tracePositions,
-} from '../../test/support/offlineFixtures';
+import { formatGpx, formatTrack } from '../../test/support/gpxFixtures';
+import { tracePositions } from '../../test/support/routeFixtures';
 import { MAX_GPX_BYTES, readTrack } from './readTrack';
 import { measureLengthM } from './trackGeometry';
 

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import type { Coordinate } from '@/api/types';
 import { offsetCoordinate, toPosition } from '@/utils/geo';
 
-import { tracePositions } from '../../test/support/offlineFixtures';
+import { tracePositions } from '../../test/support/routeFixtures';
 import { listCorridorTileIds } from './corridor';
 import { decodeTileId, encodeTileId } from './tileId';
 

@@ -1,4 +1,4 @@
-import { tracePositions } from '../../test/support/offlineFixtures';
+import { tracePositions } from '../../test/support/routeFixtures';
 import { buildThumbnailPath, getPathEnds } from './thumbnailPath';
 
 test('a thumbnail is centred, north up, and keeps the ground proportions', () => {

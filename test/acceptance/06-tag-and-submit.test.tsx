@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { signInAs } from '../support/communityPhone';
-import { chooseCategory, finishRide } from '../support/communityScreens';
+import { signInAs } from '../support/accounts';
 import { openTab, pressButton, renderApp } from '../support/renderApp';
+import { chooseCategory, finishRide } from '../support/summarySteps';
 
 test('Acceptance check 6: Tag and submit', async () => {
   const phone = await renderApp();

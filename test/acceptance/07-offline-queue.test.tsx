@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { getMarkStates, setOnline, signInAs } from '../support/communityPhone';
-import { chooseCategory, finishRide } from '../support/communityScreens';
+import { signInAs } from '../support/accounts';
+import { getMarkStates } from '../support/marks';
 import { openTab, pressButton, renderApp } from '../support/renderApp';
+import { chooseCategory, finishRide } from '../support/summarySteps';
+import { setOnline } from '../support/testPhone';
 
 test('Acceptance check 7: Offline queue', async () => {
   const phone = await renderApp();

@@ -1,30 +1,20 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { selectIsRiding } from '@/store/ride/rideSlice';
 
 import { restartFakeServices } from '../fakes/fakeServices';
-import {
-  advanceTime,
-  openTab,
-  pressButton,
-  renderApp,
-} from '../support/renderApp';
+import { chooseDestination } from '../support/planning';
+import { openTab, pressButton, renderApp } from '../support/renderApp';
 
 test('Acceptance check 8: Offline route', async () => {
   const { services } = await renderApp();
-  await pressButton('Where to?');
-  fireEvent.changeText(
-    screen.getByLabelText('Search for a place or address'),
-    'Central',
-  );
-  await advanceTime(300);
-  await pressButton(/Central Station/);
+  await chooseDestination('Central Station');
   await pressButton('Save offline');
   screen.unmount();
   jest.clearAllTimers();
   const offlineServices = restartFakeServices(services);
   offlineServices.network.setOnline(false);
-  const sendRequest = jest.fn(offlineServices.api.adapter);
+  const sendRequest = jest.fn();
   offlineServices.http.defaults.adapter = sendRequest;
   const { store } = await renderApp({ services: offlineServices });
 

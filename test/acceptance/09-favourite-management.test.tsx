@@ -1,8 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { typeText } from '../support/communityScreens';
+import {
+  openTab,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../support/renderApp';
 import { chooseDestination } from '../support/planning';
-import { openTab, pressButton, renderApp } from '../support/renderApp';
 
 test('Acceptance check 9: Favourite management', async () => {
   await renderApp();

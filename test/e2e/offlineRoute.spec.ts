@@ -2,11 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import {
-  formatGpx,
-  formatTrack,
-  tracePositions,
-} from '../support/offlineFixtures';
+import { formatGpx, formatTrack } from '../support/gpxFixtures';
+import { tracePositions } from '../support/routeFixtures';
 import { expect, test } from './fixtures';
 import type { Phone } from './Phone';
 

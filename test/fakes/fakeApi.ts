@@ -5,6 +5,7 @@ import {
   type InternalAxiosRequestConfig,
 } from 'axios';
 
+import type { HazardStream } from '@/api/hazardStream';
 import type { Region, Schemas } from '@/api/types';
 import { containsCoordinate } from '@/utils/geo';
 
@@ -17,7 +18,7 @@ import { FakePlaces } from './fakeApiParts/fakePlaces';
 import { Refusal } from './fakeApiParts/refusal';
 import type { FakeNetwork } from './fakeNetwork';
 
-const TILE_SIZE_BYTES = 1000;
+export const TILE_BYTES = 1000;
 
 const sleep = (durationMs: number) =>
   new Promise((resolve) => setTimeout(resolve, durationMs));
@@ -35,27 +36,31 @@ export class FakeApi {
   /** Each request that reached the server, for example `PUT /places/{id}`. */
   readonly requests: string[] = [];
   readonly auth = new FakeAuth();
-  readonly hazards = new FakeHazards(() => this.isReachable());
-  readonly hazardStream = this.hazards.stream;
+  readonly hazards = new FakeHazards();
 
   private readonly placesByAccountId = new Map<string, FakePlaces>();
   private readonly nextRefusals = new Map<string, Refusal>();
 
-  constructor(readonly network: FakeNetwork) {}
+  /** The HTTP connection of the phone that is on `network`. */
+  createAdapter(network: FakeNetwork): AxiosAdapter {
+    return async (config) => {
+      if (!this.isReachable(network))
+        throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+      const response = this.createResponse(config);
 
-  adapter: AxiosAdapter = async (config) => {
-    if (!this.isReachable())
-      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
-    const response = this.createResponse(config);
+      const timeoutMs = config.timeout || Infinity;
+      const { replyDelayMs } = this;
+      if (replyDelayMs > 0) await sleep(Math.min(replyDelayMs, timeoutMs));
+      if (replyDelayMs >= timeoutMs)
+        throw new AxiosError('Timeout', AxiosError.ECONNABORTED, config);
+      if (response.status < 400) return response;
+      throw new AxiosError('Refused', undefined, config, null, response);
+    };
+  }
 
-    const timeoutMs = config.timeout || Infinity;
-    const { replyDelayMs } = this;
-    if (replyDelayMs > 0) await sleep(Math.min(replyDelayMs, timeoutMs));
-    if (replyDelayMs >= timeoutMs)
-      throw new AxiosError('Timeout', AxiosError.ECONNABORTED, config);
-    if (response.status < 400) return response;
-    throw new AxiosError('Refused', undefined, config, null, response);
-  };
+  createHazardStream(network: FakeNetwork): HazardStream {
+    return this.hazards.createStream(() => this.isReachable(network));
+  }
 
   /** Refuses the next request to `route`, which is written as in `requests`. */
   refuseOnce(
@@ -77,8 +82,8 @@ export class FakeApi {
     return places;
   }
 
-  private isReachable(): boolean {
-    return this.network.isConnected && !this.isOffline;
+  private isReachable(network: FakeNetwork): boolean {
+    return network.isConnected && !this.isOffline;
   }
 
   private createResponse(config: InternalAxiosRequestConfig): AxiosResponse {
@@ -112,7 +117,7 @@ export class FakeApi {
       case 'GET /regions':
         return { regions: this.regions } satisfies Schemas['RegionList'];
       case 'GET /tiles/{z}/{x}/{y}':
-        return new ArrayBuffer(TILE_SIZE_BYTES);
+        return new ArrayBuffer(TILE_BYTES);
       case 'POST /auth/request':
         return auth.issueCode(body);
       case 'POST /auth/verify':

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createApiServices } from '@/api/apiServices';
 import type { Services } from '@/services';
+import type { Units } from '@/utils/format';
 
 import {
   createFixedGeocodeClient,
@@ -16,18 +17,19 @@ import { FakeNetwork } from './fakeNetwork';
 import { createMemoryDatabase } from './memoryDatabase';
 
 /** One phone. Pass another phone's `api` to share a server with it. */
-export function createFakeServices(sharedApi?: FakeApi) {
-  const network = sharedApi?.network ?? new FakeNetwork();
-  const api = sharedApi ?? new FakeApi(network);
+export function createFakeServices(
+  api = new FakeApi(),
+  network = new FakeNetwork(),
+) {
   const apiServices = createApiServices('https://api.test');
-  apiServices.http.defaults.adapter = api.adapter;
+  apiServices.http.defaults.adapter = api.createAdapter(network);
   const routing = createFixedRoutingClient(network);
   const geocode = createFixedGeocodeClient(network);
   let token: string | null = null;
 
   const services = {
     ...apiServices,
-    hazardStream: api.hazardStream,
+    hazardStream: api.createHazardStream(network),
     routing: {
       planRoutes: jest.fn(routing.planRoutes),
       matchTrack: jest.fn(routing.matchTrack),
@@ -40,6 +42,7 @@ export function createFakeServices(sharedApi?: FakeApi) {
     database: createMemoryDatabase(),
     device: {
       createUuid: (): string => randomUUID(),
+      getLocaleUnits: jest.fn((): Units => 'km'),
       playHaptic: jest.fn(),
       setKeepAwake: jest.fn(),
       openAppSettings: jest.fn(),
@@ -63,7 +66,15 @@ export function createFakeServices(sharedApi?: FakeApi) {
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
 /** Returns the same phone after its app was killed: storage and server remain, subscriptions do not. */
-export function restartFakeServices(previous: FakeServices): FakeServices {
+export function restartFakeServices(
+  previous: FakeServices,
+  network = previous.network,
+): FakeServices {
   const { database, files, tokenStore } = previous;
-  return { ...createFakeServices(previous.api), database, files, tokenStore };
+  return {
+    ...createFakeServices(previous.api, network),
+    database,
+    files,
+    tokenStore,
+  };
 }

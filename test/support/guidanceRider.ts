@@ -22,6 +22,7 @@ import {
 
 import { buildRoute } from '../../dev/fixedData/buildRoute';
 import { FIXED_ORIGIN } from '../../dev/fixedData/fixedLocations';
+import { buildHazard } from './hazardFixtures';
 
 /** `[eastM, northM]` from FIXED_ORIGIN. */
 export type GridPoint = [number, number];
@@ -32,19 +33,15 @@ export const locateGridPoint = ([eastM, northM]: GridPoint): Coordinate =>
 export const buildGridRoute = (...points: GridPoint[]): Route =>
   buildRoute(points.map(locateGridPoint));
 
-export function buildGridHazard(
+export const buildGridHazard = (
   point: GridPoint,
   fields: Partial<Hazard> = {},
-): Hazard {
-  return {
+): Hazard =>
+  buildHazard({
     ...locateGridPoint(point),
     id: `hazard-${point.join('-')}`,
-    category: 'pothole',
-    note: null,
-    createdAt: new Date().toISOString(),
     ...fields,
-  };
-}
+  });
 
 export function getEndLocation({ geometry }: Route) {
   const end = toCoordinate(geometry.coordinates.at(-1) ?? [0, 0]);

@@ -6,7 +6,7 @@ import { settingsChanged } from '@/store/settings/settingsSlice';
 
 import { FAKE_BELL } from '../fakes/fakeBell';
 import type { FakeServices } from '../fakes/fakeServices';
-import { startTestStore, type TestPhone } from './startTestStore';
+import { startTestStore, type TestPhone } from './testPhone';
 
 interface RenderOptions {
   services?: FakeServices;
@@ -21,6 +21,12 @@ export async function advanceTime(durationMs: number): Promise<void> {
 
 export async function pressButton(name: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole('button', { name }));
+  await advanceTime(0);
+}
+
+export async function typeText(label: string, text: string): Promise<void> {
+  const [field] = (await screen.findAllByLabelText(label)).slice(-1);
+  if (field) fireEvent.changeText(field, text);
   await advanceTime(0);
 }
 

@@ -3,7 +3,7 @@ import type { Route } from '@/api/types';
 import { getEndLocation } from './guidanceRider';
 import { chooseDestination } from './planning';
 import { pressButton, renderApp } from './renderApp';
-import type { TestPhone } from './startTestStore';
+import type { TestPhone } from './testPhone';
 import { TEST_ROUTE } from './testRide';
 
 /** Renders the app with a connected bell, and starts `route` by way of Search and Route Options. */

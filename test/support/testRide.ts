@@ -15,7 +15,7 @@ import {
   type FixFields,
   type GridPoint,
 } from './guidanceRider';
-import { startTestStore, type TestPhone } from './startTestStore';
+import { startTestStore, type TestPhone } from './testPhone';
 
 /** 500 m north, then right onto Canal Path for 500 m. */
 export const TEST_ROUTE = buildGridRoute([0, 0], [0, 500], [500, 500]);

@@ -5,7 +5,7 @@ import { offsetCoordinate } from '@/utils/geo';
 
 import { FIXED_ORIGIN } from '../../../dev/fixedData/fixedLocations';
 import { createFakeServices } from '../../../test/fakes/fakeServices';
-import { buildHazard } from '../../../test/support/communityPhone';
+import { buildHazard } from '../../../test/support/hazardFixtures';
 import { advanceTime, renderApp } from '../../../test/support/renderApp';
 
 const DAY_MS = 86_400_000;

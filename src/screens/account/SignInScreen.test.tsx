@@ -1,15 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { FakeApi } from '../../../test/fakes/fakeApi';
-import { EMAIL, setOnline } from '../../../test/support/communityPhone';
-import { typeText } from '../../../test/support/communityScreens';
+import { EMAIL } from '../../../test/support/accounts';
 import {
   advanceTime,
   openTab,
   pressButton,
   renderApp,
+  typeText,
 } from '../../../test/support/renderApp';
-import type { TestPhone } from '../../../test/support/startTestStore';
+import { setOnline, type TestPhone } from '../../../test/support/testPhone';
 
 let phone: TestPhone;
 let api: FakeApi;

@@ -2,19 +2,15 @@ import { act, screen } from '@testing-library/react-native';
 
 import { selectAccountId } from '@/store/session/sessionSlice';
 
-import {
-  addMark,
-  buildHazard,
-  OTHER_EMAIL,
-  setOnline,
-  signInAs,
-  submitReport,
-} from '../../../test/support/communityPhone';
+import { OTHER_EMAIL, signInAs } from '../../../test/support/accounts';
+import { buildHazard } from '../../../test/support/hazardFixtures';
+import { addMark, submitReport } from '../../../test/support/marks';
 import {
   openTab,
   pressButton,
   renderApp,
 } from '../../../test/support/renderApp';
+import { setOnline } from '../../../test/support/testPhone';
 
 const DAY_MS = 86_400_000;
 

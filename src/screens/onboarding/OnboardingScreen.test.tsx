@@ -9,7 +9,7 @@ import {
   pressButton,
   renderApp,
 } from '../../../test/support/renderApp';
-import { startTestStore } from '../../../test/support/startTestStore';
+import { startTestStore } from '../../../test/support/testPhone';
 
 async function openLocationPage(promptAnswer: 'allow' | 'deny') {
   const services = createFakeServices();

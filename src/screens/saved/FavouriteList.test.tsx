@@ -4,14 +4,14 @@ import {
   addFavourites,
   createNames,
   getFavouriteNames,
-} from '../../../test/support/communityFavourites';
-import { typeText } from '../../../test/support/communityScreens';
-import { chooseDestination } from '../../../test/support/planning';
+} from '../../../test/support/favourites';
 import {
   openTab,
   pressButton,
   renderApp,
+  typeText,
 } from '../../../test/support/renderApp';
+import { chooseDestination } from '../../../test/support/planning';
 
 async function renderFavourites(...names: string[]) {
   const phone = await renderApp();

@@ -9,14 +9,14 @@ import {
   restartFakeServices,
   type FakeServices,
 } from '../../../test/fakes/fakeServices';
-import { buildRouteDetails } from '../../../test/support/offlineFixtures';
 import {
   advanceTime,
   openTab,
   pressButton,
   renderApp,
 } from '../../../test/support/renderApp';
-import { startTestStore } from '../../../test/support/startTestStore';
+import { buildRouteDetails } from '../../../test/support/routeFixtures';
+import { startTestStore } from '../../../test/support/testPhone';
 
 const locate = (northM: number, eastM = 0): Coordinate =>
   offsetCoordinate(offsetCoordinate(FIXED_ORIGIN, northM, 0), eastM, 90);

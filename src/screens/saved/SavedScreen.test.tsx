@@ -6,19 +6,18 @@ import { selectSavedRoutes } from '@/store/savedRoutes/savedRoutesSlice';
 
 import { createPickedDocument } from '../../../test/fakes/fakeFiles';
 import { createFakeServices } from '../../../test/fakes/fakeServices';
-import {
-  buildRouteDetails,
-  formatGpx,
-  formatTrack,
-  serveTiles,
-  tracePositions,
-} from '../../../test/support/offlineFixtures';
+import { serveTiles } from '../../../test/fakes/fakeTileServer';
+import { formatGpx, formatTrack } from '../../../test/support/gpxFixtures';
 import {
   advanceTime,
   openTab,
   pressButton,
   renderApp,
 } from '../../../test/support/renderApp';
+import {
+  buildRouteDetails,
+  tracePositions,
+} from '../../../test/support/routeFixtures';
 
 const DETAILS = buildRouteDetails([
   [1000, 0],

@@ -1,16 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { getMarkStates, signInAs } from '../../../test/support/communityPhone';
-import {
-  chooseCategory,
-  finishRide,
-  typeText,
-} from '../../../test/support/communityScreens';
+import { signInAs } from '../../../test/support/accounts';
+import { getMarkStates } from '../../../test/support/marks';
 import {
   openTab,
   pressButton,
   renderApp,
+  typeText,
 } from '../../../test/support/renderApp';
+import { chooseCategory, finishRide } from '../../../test/support/summarySteps';
 
 test('a ride without marks offers only Done', async () => {
   await finishRide(await renderApp(), 0);

@@ -1,13 +1,14 @@
+import { OTHER_EMAIL, signInAs } from '../../../test/support/accounts';
 import {
   addMark,
   getMarkStates,
-  OTHER_EMAIL,
+  submitReport,
+} from '../../../test/support/marks';
+import {
   restartPhone,
   setOnline,
-  signInAs,
-  startPhone,
-  submitReport,
-} from '../../../test/support/communityPhone';
+  startTestStore,
+} from '../../../test/support/testPhone';
 import { signOut } from '../session/sessionActions';
 import {
   discardMark,
@@ -21,7 +22,7 @@ const POST_HAZARDS = 'POST /hazards';
 const HOUR_MS = 3_600_000;
 
 async function startSignedInPhone() {
-  const phone = await startPhone();
+  const phone = await startTestStore();
   await signInAs(phone);
   return { phone, api: phone.services.api };
 }
@@ -38,7 +39,7 @@ test('a report made offline is sent on reconnect', async () => {
 });
 
 test('a report made signed out is sent on sign-in', async () => {
-  const phone = await startPhone();
+  const phone = await startTestStore();
   await submitReport(phone);
 
   await signInAs(phone);

@@ -1,12 +1,14 @@
 import { FIXED_ORIGIN } from '../../../dev/fixedData/fixedLocations';
 import {
   addMark,
-  flushPromises,
   getMarkStates,
-  restartPhone,
-  startPhone,
   submitReport,
-} from '../../../test/support/communityPhone';
+} from '../../../test/support/marks';
+import {
+  flushPromises,
+  restartPhone,
+  startTestStore,
+} from '../../../test/support/testPhone';
 import { foregroundChanged } from '../app/appSlice';
 import {
   discardMark,
@@ -41,7 +43,7 @@ test.each([
   [4999, 'ignored'],
   [5000, 'recorded'],
 ])('a ding %i ms after a mark is %s', async (delayMs, expected) => {
-  const { store } = await startPhone();
+  const { store } = await startTestStore();
   await store.dispatch(createDing());
 
   skipTime(delayMs);
@@ -50,7 +52,7 @@ test.each([
 });
 
 test('a ding and a button press at the same moment make one mark', async () => {
-  const { store } = await startPhone();
+  const { store } = await startTestStore();
 
   const results = await Promise.all([
     store.dispatch(createDing()),
@@ -61,7 +63,7 @@ test('a ding and a button press at the same moment make one mark', async () => {
 });
 
 test('a failed write rejects, and does not block the next ding', async () => {
-  const { services, store } = await startPhone();
+  const { services, store } = await startTestStore();
   jest
     .spyOn(services.database, 'runStatement')
     .mockRejectedValueOnce(new Error('disk full'));
@@ -77,14 +79,14 @@ test.each([
 ])(
   'a mark with an accuracy of %i m has imprecise = %s',
   async (accuracyM, expected) => {
-    expect(isImprecise(await addMark(await startPhone(), accuracyM))).toBe(
+    expect(isImprecise(await addMark(await startTestStore(), accuracyM))).toBe(
       expected,
     );
   },
 );
 
 test('a category and a note survive an app kill', async () => {
-  const phone = await startPhone();
+  const phone = await startTestStore();
   const mark = await addMark(phone);
   const note = `Gate's "stuck" 🚧'); --`;
   await phone.store.dispatch(setMarkCategory(mark.id, 'other'));
@@ -103,7 +105,7 @@ test.each([
 ])(
   'after %i ms, a start leaves the untagged marks %j',
   async (ageMs, expected) => {
-    const phone = await startPhone();
+    const phone = await startTestStore();
     await addMark(phone);
 
     skipTime(ageMs);
@@ -113,7 +115,7 @@ test.each([
 );
 
 test('an expired mark is dropped on return to the foreground', async () => {
-  const phone = await startPhone();
+  const phone = await startTestStore();
   await addMark(phone);
   phone.store.dispatch(foregroundChanged(false));
 
@@ -125,7 +127,7 @@ test('an expired mark is dropped on return to the foreground', async () => {
 });
 
 test('tagged and queued marks do not expire', async () => {
-  const phone = await startPhone();
+  const phone = await startTestStore();
   await phone.store.dispatch(
     setMarkCategory((await addMark(phone)).id, 'debris'),
   );
@@ -140,7 +142,7 @@ test('tagged and queued marks do not expire', async () => {
 });
 
 test('undoing a discard keeps the category', async () => {
-  const phone = await startPhone();
+  const phone = await startTestStore();
   const { id } = await addMark(phone);
   await phone.store.dispatch(setMarkCategory(id, 'debris'));
   await phone.store.dispatch(discardMark(id));
@@ -153,7 +155,7 @@ test('undoing a discard keeps the category', async () => {
 });
 
 test('an untagged mark is not queued', async () => {
-  const phone = await startPhone();
+  const phone = await startTestStore();
 
   await phone.store.dispatch(queueMarks([(await addMark(phone)).id]));
 

@@ -6,13 +6,13 @@ import {
   createNames,
   getFavouriteId,
   getFavouriteNames,
-} from '../../../test/support/communityFavourites';
-import { restartPhone, startPhone } from '../../../test/support/communityPhone';
+} from '../../../test/support/favourites';
+import { restartPhone, startTestStore } from '../../../test/support/testPhone';
 import { addFavourite, moveFavourite, renameFavourite } from './placeActions';
 import { makeNameUnique } from './placeRules';
 
 test('favourites keep their order after an app kill', async () => {
-  const phone = await startPhone();
+  const phone = await startTestStore();
   await addFavourites(phone, 'Home', 'Work', '007');
   await phone.store.dispatch(moveFavourite(getFavouriteId(phone, '007'), 0));
 
@@ -29,7 +29,7 @@ test.each([
   [' \n', 'nameEmpty'],
   ['Cafe', null],
 ])('adding %j beside "Café" gives %s', async (name, expected) => {
-  const phone = await startPhone();
+  const phone = await startTestStore();
   await addFavourites(phone, 'Café');
 
   expect(await phone.store.dispatch(addFavourite(buildLocation(name)))).toBe(
@@ -38,7 +38,7 @@ test.each([
 });
 
 test('a double tap on Save adds one favourite', async () => {
-  const phone = await startPhone();
+  const phone = await startTestStore();
 
   await Promise.all([
     addFavourites(phone, 'Home'),
@@ -49,7 +49,7 @@ test('a double tap on Save adds one favourite', async () => {
 });
 
 test('a favourite can be renamed to its own name in another case', async () => {
-  const phone = await startPhone();
+  const phone = await startTestStore();
   await addFavourites(phone, 'home');
 
   await phone.store.dispatch(
@@ -60,7 +60,7 @@ test('a favourite can be renamed to its own name in another case', async () => {
 });
 
 test('the 101st favourite is refused', async () => {
-  const phone = await startPhone();
+  const phone = await startTestStore();
   await addFavourites(phone, ...createNames('Place', 100));
 
   expect(await phone.store.dispatch(addFavourite(buildLocation('Extra')))).toBe(
@@ -69,7 +69,7 @@ test('the 101st favourite is refused', async () => {
 });
 
 test('a failed write rejects and leaves the list unchanged', async () => {
-  const phone = await startPhone();
+  const phone = await startTestStore();
   jest
     .spyOn(phone.services.database, 'runStatement')
     .mockRejectedValueOnce(new Error('disk full'));
@@ -80,7 +80,7 @@ test('a failed write rejects and leaves the list unchanged', async () => {
 });
 
 test('any sequence of moves gives the order of the same moves on an array', async () => {
-  const phone = await startPhone();
+  const phone = await startTestStore();
   const expected = createNames('Place', 5);
   await addFavourites(phone, ...expected);
   // The repeated move exhausts the gap between two sort orders.

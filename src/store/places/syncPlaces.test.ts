@@ -1,20 +1,20 @@
 import fc from 'fast-check';
 
+import { OTHER_EMAIL, signInAs } from '../../../test/support/accounts';
 import {
   addFavourites,
   createNames,
   getFavouriteId,
   getFavouriteNames,
-} from '../../../test/support/communityFavourites';
+} from '../../../test/support/favourites';
 import {
   flushPromises,
-  OTHER_EMAIL,
   restartPhone,
   setOnline,
-  signInAs,
-  startPhone,
-} from '../../../test/support/communityPhone';
-import type { TestPhone } from '../../../test/support/startTestStore';
+  startSecondPhone,
+  startTestStore,
+  type TestPhone,
+} from '../../../test/support/testPhone';
 import { signOut } from '../session/sessionActions';
 import { selectLastUser } from '../session/sessionSlice';
 import {
@@ -45,8 +45,8 @@ function getServerNames({ services, store }: TestPhone) {
 
 /** Returns two offline phones of one account, which both hold `names`. */
 async function startSyncedPhones(...names: string[]) {
-  const first = await startPhone();
-  const second = await startPhone(first.services.api);
+  const first = await startTestStore();
+  const second = await startSecondPhone(first);
   await addFavourites(first, ...names);
   for (const phone of [first, second]) {
     await signInAs(phone);

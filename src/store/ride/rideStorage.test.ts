@@ -11,7 +11,7 @@ import {
 import {
   startTestStore,
   type TestPhone,
-} from '../../../test/support/startTestStore';
+} from '../../../test/support/testPhone';
 import {
   createPlan,
   getRide,

@@ -9,7 +9,7 @@ import {
 import {
   startTestStore,
   type TestPhone,
-} from '../../../test/support/startTestStore';
+} from '../../../test/support/testPhone';
 import {
   createPlan,
   emitFixes,

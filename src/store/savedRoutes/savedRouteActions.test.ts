@@ -4,17 +4,16 @@ import { findRouteDetails } from '@/database/savedRouteRepository';
 import { MAX_SAVED_ROUTE_COUNT } from '@/offline/savedRoute';
 
 import { createPickedDocument } from '../../../test/fakes/fakeFiles';
+import { formatGpx, formatTrack } from '../../../test/support/gpxFixtures';
 import {
   buildRouteDetails,
-  formatGpx,
-  formatTrack,
   traceLegs,
   tracePositions,
-} from '../../../test/support/offlineFixtures';
+} from '../../../test/support/routeFixtures';
 import {
   startTestStore,
   type TestPhone,
-} from '../../../test/support/startTestStore';
+} from '../../../test/support/testPhone';
 import { importGpx } from './importGpx';
 import { saveRoute } from './savedRouteActions';
 import { selectSavedRoutes } from './savedRoutesSlice';

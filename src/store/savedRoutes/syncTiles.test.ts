@@ -8,13 +8,13 @@ import {
   createFakeServices,
   restartFakeServices,
 } from '../../../test/fakes/fakeServices';
+import { TILE_BYTES } from '../../../test/fakes/fakeApi';
 import {
-  buildRouteDetails,
   serveTiles,
-  TILE_BYTES,
   TILE_LATENCY_MS,
-} from '../../../test/support/offlineFixtures';
-import { startTestStore } from '../../../test/support/startTestStore';
+} from '../../../test/fakes/fakeTileServer';
+import { buildRouteDetails } from '../../../test/support/routeFixtures';
+import { startTestStore } from '../../../test/support/testPhone';
 import { foregroundChanged } from '../app/appSlice';
 import { selectDownloadState } from './downloadState';
 import {

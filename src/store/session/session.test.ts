@@ -1,17 +1,15 @@
+import { OTHER_EMAIL, signInAs } from '../../../test/support/accounts';
 import {
   addFavourites,
   getFavouriteNames,
-} from '../../../test/support/communityFavourites';
+} from '../../../test/support/favourites';
+import { getMarkStates, submitReport } from '../../../test/support/marks';
 import {
   flushPromises,
-  getMarkStates,
-  OTHER_EMAIL,
   restartPhone,
-  signInAs,
-  startPhone,
-  submitReport,
-} from '../../../test/support/communityPhone';
-import type { TestPhone } from '../../../test/support/startTestStore';
+  startTestStore,
+  type TestPhone,
+} from '../../../test/support/testPhone';
 import { createMemoryDatabase } from '../../../test/fakes/memoryDatabase';
 import { deleteAccount, signOut } from './sessionActions';
 import { selectIsSignedIn } from './sessionSlice';
@@ -21,7 +19,7 @@ const isSignedIn = ({ store }: TestPhone) => selectIsSignedIn(store.getState());
 let phone: TestPhone;
 
 beforeEach(async () => {
-  phone = await startPhone();
+  phone = await startTestStore();
   await signInAs(phone);
 });
 

@@ -3,8 +3,10 @@ import type { BoundingBox, Hazard, Schemas } from '@/api/types';
 import { containsCoordinate } from '@/utils/geo';
 
 import { Refusal } from './refusal';
+import { validateText } from './validateText';
 
 const MAX_REPORTS_PER_DAY = 30;
+const MAX_NOTE_LENGTH = 140;
 const PAGE_SIZE = 500;
 const DAY_MS = 86_400_000;
 
@@ -28,23 +30,23 @@ export class FakeHazards {
   readonly reports: Report[] = [];
   readonly subscribers = new Set<Subscriber>();
 
-  constructor(private readonly isReachable: () => boolean) {}
-
-  stream: HazardStream = {
-    connect: (listener) => {
-      const subscriber: Subscriber = { listener, bbox: null };
-      this.subscribers.add(subscriber);
-      void Promise.resolve().then(() => {
-        if (!this.subscribers.has(subscriber)) return;
-        if (this.isReachable()) listener.onOpen();
-        else this.dropSubscriber(subscriber);
-      });
-      return {
-        setBoundingBox: (bbox) => void (subscriber.bbox = bbox),
-        close: () => void this.subscribers.delete(subscriber),
-      };
-    },
-  };
+  createStream(isReachable: () => boolean): HazardStream {
+    return {
+      connect: (listener) => {
+        const subscriber: Subscriber = { listener, bbox: null };
+        this.subscribers.add(subscriber);
+        void Promise.resolve().then(() => {
+          if (!this.subscribers.has(subscriber)) return;
+          if (isReachable()) listener.onOpen();
+          else this.dropSubscriber(subscriber);
+        });
+        return {
+          setBoundingBox: (bbox) => void (subscriber.bbox = bbox),
+          close: () => void this.subscribers.delete(subscriber),
+        };
+      },
+    };
+  }
 
   dropSubscribers(): void {
     this.subscribers.forEach((subscriber) => this.dropSubscriber(subscriber));
@@ -59,6 +61,7 @@ export class FakeHazards {
   }
 
   submitHazard(accountId: string, body: Schemas['HazardSubmission']): Hazard {
+    const note = validateText(body.note ?? '', 0, MAX_NOTE_LENGTH) || null;
     const stored = this.reports.find(({ hazard }) => hazard.id === body.id);
     if (stored) return stored.hazard;
 
@@ -70,7 +73,7 @@ export class FakeHazards {
     );
     if (todayReports.length >= MAX_REPORTS_PER_DAY)
       throw createDailyLimitRefusal();
-    const hazard = { ...body, note: body.note ?? null, createdAt };
+    const hazard = { ...body, note, createdAt };
     this.publishHazard(hazard, accountId);
     return hazard;
   }

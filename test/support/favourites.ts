@@ -2,8 +2,7 @@ import { addFavourite } from '@/store/places/placeActions';
 import { selectFavourites } from '@/store/places/placesSlice';
 
 import { FIXED_ORIGIN } from '../../dev/fixedData/fixedLocations';
-import { flushPromises } from './communityPhone';
-import type { TestPhone } from './startTestStore';
+import { flushPromises, type TestPhone } from './testPhone';
 
 export const createNames = (prefix: string, count: number): string[] =>
   Array.from({ length: count }, (_, index) => `${prefix} ${index}`);

@@ -6,13 +6,7 @@ import type { HazardCategory } from '@/api/types';
 import { FIXED_ORIGIN } from '../../dev/fixedData/fixedLocations';
 import { chooseDestination } from './planning';
 import { advanceTime, pressButton } from './renderApp';
-import type { TestPhone } from './startTestStore';
-
-export async function typeText(label: string, text: string): Promise<void> {
-  const [field] = (await screen.findAllByLabelText(label)).slice(-1);
-  if (field) fireEvent.changeText(field, text);
-  await advanceTime(0);
-}
+import type { TestPhone } from './testPhone';
 
 /** Starts a ride, marks `markCount` hazards with the button, and ends it on Ride Summary. */
 export async function finishRide(
