@@ -27,6 +27,7 @@ export interface BellLink {
   /** Switches the link on, which shows the iOS permission prompt the first time. */
   activate(): Promise<BluetoothState>;
   scan(onDiscover: (bell: DiscoveredBell) => void): Unsubscribe;
+  /** Rejects when the bell drops, or when `disconnect` or another `connect` is called meanwhile. */
   connect(bellId: string): Promise<BellInfo>;
   disconnect(): Promise<void>;
   /** Resolves when the bell has acknowledged `bytes`. Callers make one write at a time. */

@@ -159,3 +159,46 @@ test('switching Bluetooth off is a drop, because iOS sends no disconnect event t
     { type: 'bluetoothState', state: 'off' },
   ]);
 });
+
+test('a bell that connects after disconnect is released again', async () => {
+  const { link, manager, device, listeners } = createLink();
+  manager.connectToDevice.mockImplementation(async () => {
+    await link.disconnect();
+    manager.cancelDeviceConnection.mockClear();
+    return device;
+  });
+
+  await expect(link.connect('bell')).rejects.toThrow('has ended');
+  expect(manager.cancelDeviceConnection).toHaveBeenCalledWith('bell');
+  expect(listeners.size).toBe(0);
+});
+
+test('the failure of a replaced attempt leaves the new connection open', async () => {
+  const { link, manager, listeners } = createLink();
+  manager.connectToDevice.mockImplementationOnce(async () => {
+    await link.connect('bell');
+    manager.cancelDeviceConnection.mockClear();
+    throw new Error('Operation was cancelled');
+  });
+
+  await expect(link.connect('bell')).rejects.toThrow('cancelled');
+  expect(manager.cancelDeviceConnection).not.toHaveBeenCalled();
+  expect(listeners.has(CHARACTERISTICS.event[1])).toBe(true);
+});
+
+test('a drop while the bell is being read fails the connect', async () => {
+  const { link, device, listeners } = createLink();
+  device.discoverAllServicesAndCharacteristics.mockImplementation(() =>
+    listeners.get('disconnected')?.(),
+  );
+
+  await expect(link.connect('bell')).rejects.toThrow('has ended');
+});
+
+test('a failed ding monitor is a drop', async () => {
+  const { link, listeners, onEvent } = createLink();
+  await link.connect('bell');
+  listeners.get(CHARACTERISTICS.event[1])?.(new Error('GATT error'), null);
+
+  expect(onEvent).toHaveBeenCalledWith({ type: 'disconnected' });
+});

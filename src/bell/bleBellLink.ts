@@ -40,12 +40,32 @@ const getBytes = (characteristic: Characteristic): Uint8Array =>
 const getBatteryPct = (characteristic: Characteristic): number =>
   Math.min(100, getBytes(characteristic)[0] ?? 0);
 
+async function readBellInfo(device: Device): Promise<BellInfo> {
+  await device.discoverAllServicesAndCharacteristics();
+  // The event characteristic needs encryption, so this read bonds the phone before any frame is sent.
+  await device.readCharacteristicForService(...CHARACTERISTICS.event);
+  const firmware = await device.readCharacteristicForService(
+    ...CHARACTERISTICS.firmwareRevision,
+  );
+  const battery = await device.readCharacteristicForService(
+    ...CHARACTERISTICS.batteryLevel,
+  );
+  return {
+    firmware: new TextDecoder().decode(getBytes(firmware)),
+    batteryPct: getBatteryPct(battery),
+  };
+}
+
+interface Connection {
+  bellId: string;
+  subscriptions: Subscription[];
+}
+
 export class BleBellLink implements BellLink {
   private readonly events = createEmitter<BellEvent>();
   private manager: BleManager | null = null;
-  /** The bell that is connected or being connected. */
-  private bellId: string | null = null;
-  private subscriptions: Subscription[] = [];
+  /** Set from the start of `connect` until the bell drops or is disconnected. */
+  private connection: Connection | null = null;
 
   subscribe = this.events.subscribe;
   requestPermission = requestBluetoothPermission;
@@ -83,49 +103,33 @@ export class BleBellLink implements BellLink {
   }
 
   async connect(bellId: string): Promise<BellInfo> {
-    await this.disconnect();
-    this.bellId = bellId;
+    const disconnecting = this.disconnect();
+    const connection: Connection = { bellId, subscriptions: [] };
+    this.connection = connection;
+    await disconnecting;
     try {
-      const device = await this.getManager().connectToDevice(bellId, {
-        timeout: CONNECT_TIMEOUT_MS,
-      });
-      this.subscriptions.push(
-        device.onDisconnected(() => this.handleDisconnect()),
-      );
-      await device.discoverAllServicesAndCharacteristics();
-      // The event characteristic needs encryption, so this read bonds the phone before any frame is sent.
-      await device.readCharacteristicForService(...CHARACTERISTICS.event);
-      const firmware = await device.readCharacteristicForService(
-        ...CHARACTERISTICS.firmwareRevision,
-      );
-      const battery = await device.readCharacteristicForService(
-        ...CHARACTERISTICS.batteryLevel,
-      );
-      this.monitorNotifications(device);
-      return {
-        firmware: new TextDecoder().decode(getBytes(firmware)),
-        batteryPct: getBatteryPct(battery),
-      };
+      return await this.openConnection(connection);
     } catch (error) {
-      if (this.bellId === bellId) await this.disconnect();
+      const isBellInUse =
+        this.connection !== connection && this.connection?.bellId === bellId;
+      if (this.connection === connection) this.releaseConnection();
+      // Also after `disconnect`, whose cancellation can reach Android before the connect request does.
+      if (!isBellInUse) await this.cancelConnection(bellId);
       throw error;
     }
   }
 
   async disconnect(): Promise<void> {
-    const { bellId } = this;
-    if (!bellId) return;
-    this.releaseBell();
-    // Rejects when the bell has already gone.
-    await this.getManager()
-      .cancelDeviceConnection(bellId)
-      .catch(() => undefined);
+    const { connection } = this;
+    if (!connection) return;
+    this.releaseConnection();
+    await this.cancelConnection(connection.bellId);
   }
 
   async write(bytes: Uint8Array): Promise<void> {
-    if (!this.bellId) throw new Error('write requires a connected bell');
+    if (!this.connection) throw new Error('write requires a connected bell');
     await this.getManager().writeCharacteristicWithResponseForDevice(
-      this.bellId,
+      this.connection.bellId,
       ...CHARACTERISTICS.command,
       fromByteArray(bytes),
     );
@@ -141,47 +145,81 @@ export class BleBellLink implements BellLink {
       });
       this.manager.onStateChange((nativeState) => {
         const state = SETTLED_STATES[nativeState];
-        if (state !== 'on' && this.bellId) this.handleDisconnect();
+        if (state !== 'on' && this.connection) this.handleDisconnect();
         if (state) this.events.emit({ type: 'bluetoothState', state });
       });
     }
     return this.manager;
   }
 
-  private monitorNotifications(device: Device): void {
-    this.subscriptions.push(
+  private async openConnection(connection: Connection): Promise<BellInfo> {
+    this.assertIsCurrent(connection);
+    const device = await this.getManager().connectToDevice(connection.bellId, {
+      timeout: CONNECT_TIMEOUT_MS,
+    });
+    this.assertIsCurrent(connection);
+    connection.subscriptions.push(
+      device.onDisconnected(() => this.handleDisconnect()),
+    );
+    const info = await readBellInfo(device);
+    this.assertIsCurrent(connection);
+    this.monitorCharacteristic(connection, device, 'event', (value) => ({
+      type: 'notification',
+      bytes: getBytes(value),
+    }));
+    this.monitorCharacteristic(connection, device, 'batteryLevel', (value) => ({
+      type: 'battery',
+      batteryPct: getBatteryPct(value),
+    }));
+    return info;
+  }
+
+  private assertIsCurrent(connection: Connection): void {
+    if (this.connection !== connection)
+      throw new Error(`The connection to bell ${connection.bellId} has ended`);
+  }
+
+  private monitorCharacteristic(
+    connection: Connection,
+    device: Device,
+    name: 'event' | 'batteryLevel',
+    toEvent: (characteristic: Characteristic) => BellEvent,
+  ): void {
+    const [serviceUuid, characteristicUuid] = CHARACTERISTICS[name];
+    connection.subscriptions.push(
       device.monitorCharacteristicForService(
-        ...CHARACTERISTICS.event,
+        serviceUuid,
+        characteristicUuid,
         (_error, characteristic) => {
-          if (characteristic)
-            this.events.emit({
-              type: 'notification',
-              bytes: getBytes(characteristic),
-            });
-        },
-      ),
-      device.monitorCharacteristicForService(
-        ...CHARACTERISTICS.batteryLevel,
-        (_error, characteristic) => {
-          if (characteristic)
-            this.events.emit({
-              type: 'battery',
-              batteryPct: getBatteryPct(characteristic),
-            });
+          // Removing a monitor calls it once more, with an error.
+          if (this.connection !== connection) return;
+          if (characteristic) {
+            this.events.emit(toEvent(characteristic));
+          } else if (name === 'event') {
+            // A failed monitor delivers no more dings, so the bell must reconnect.
+            void this.cancelConnection(connection.bellId);
+            this.handleDisconnect();
+          }
         },
       ),
     );
   }
 
+  private async cancelConnection(bellId: string): Promise<void> {
+    // Rejects when the bell has already gone.
+    await this.getManager()
+      .cancelDeviceConnection(bellId)
+      .catch(() => undefined);
+  }
+
   private handleDisconnect(): void {
-    this.releaseBell();
+    this.releaseConnection();
     this.events.emit({ type: 'disconnected' });
   }
 
-  private releaseBell(): void {
-    this.bellId = null;
-    this.subscriptions
-      .splice(0)
-      .forEach((subscription) => subscription.remove());
+  private releaseConnection(): void {
+    const subscriptions = this.connection?.subscriptions ?? [];
+    this.connection = null;
+    subscriptions.forEach((subscription) => subscription.remove());
   }
 }

@@ -7,7 +7,6 @@ import {
   bellDisconnected,
   bellForgotten,
   bluetoothStateChanged,
-  selectBellDevice,
 } from './bellSlice';
 
 export const RECONNECT_INTERVAL_MS = 5000;
@@ -29,27 +28,34 @@ export const requestBluetoothAccess =
     return dispatch(activateBluetooth());
   };
 
-/** Resolves to whether the bell connected. */
+/**
+ * Connects a bell and remembers it. Resolves to whether it connected. The result of an attempt that was
+ * replaced or abandoned meanwhile is ignored.
+ */
 export const pairBell =
-  ({ id, name }: DiscoveredBell): AppThunk<Promise<boolean>> =>
-  async (dispatch, _getState, { bell }) => {
+  ({
+    id,
+    name,
+  }: Pick<DiscoveredBell, 'id' | 'name'>): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState, { bell }) => {
     dispatch(bellConnecting({ nowMs: Date.now() }));
-    try {
-      const info = await bell.connect(id);
-      dispatch(
-        bellConnected({
-          id,
-          name,
-          ...info,
-          ...DEFAULT_OUTPUT_LEVELS,
-          lastSeenMs: Date.now(),
-        }),
-      );
-      return true;
-    } catch {
-      dispatch(bellDisconnected());
+    const { attemptId } = getState().bell;
+    const info = await bell.connect(id).catch(() => null);
+    const current = getState().bell;
+    if (current.attemptId !== attemptId || current.connection !== 'connecting')
       return false;
-    }
+    dispatch(
+      info
+        ? bellConnected({
+            ...(current.device ?? DEFAULT_OUTPUT_LEVELS),
+            ...info,
+            id,
+            name,
+            lastSeenMs: Date.now(),
+          })
+        : bellDisconnected(),
+    );
+    return info !== null;
   };
 
 export const forgetBell =
@@ -64,27 +70,11 @@ export const forgetBell =
  * fix, because Android pauses timers in the background.
  */
 export const reconnectBellIfDue =
-  (): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { bell }) => {
+  (): AppThunk<Promise<void>> => async (dispatch, getState) => {
     const { bluetooth, connection, device, lastAttemptMs } = getState().bell;
     const isDue =
       lastAttemptMs === null ||
       Date.now() - lastAttemptMs >= RECONNECT_INTERVAL_MS;
-    if (
-      !device ||
-      bluetooth !== 'on' ||
-      connection !== 'disconnected' ||
-      !isDue
-    )
-      return;
-
-    dispatch(bellConnecting({ nowMs: Date.now() }));
-    const info = await bell.connect(device.id).catch(() => null);
-    const pairedDevice = selectBellDevice(getState());
-    if (pairedDevice?.id !== device.id) return;
-    dispatch(
-      info
-        ? bellConnected({ ...pairedDevice, ...info, lastSeenMs: Date.now() })
-        : bellDisconnected(),
-    );
+    if (device && bluetooth === 'on' && connection === 'disconnected' && isDue)
+      await dispatch(pairBell(device));
   };

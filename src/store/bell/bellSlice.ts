@@ -22,6 +22,8 @@ interface BellState {
   /** The paired bell. */
   device: BellDevice | null;
   connection: 'disconnected' | 'connecting' | 'connected';
+  /** Identifies the latest connection attempt. */
+  attemptId: number;
   lastAttemptMs: number | null;
 }
 
@@ -29,6 +31,7 @@ const initialState: BellState = {
   bluetooth: 'undetermined',
   device: null,
   connection: 'disconnected',
+  attemptId: 0,
   lastAttemptMs: null,
 };
 
@@ -53,6 +56,7 @@ export const bellSlice = createSlice({
     },
     bellConnecting(state, action: PayloadAction<{ nowMs: number }>) {
       state.connection = 'connecting';
+      state.attemptId += 1;
       state.lastAttemptMs = action.payload.nowMs;
     },
     bellConnected(state, action: PayloadAction<BellDevice>) {

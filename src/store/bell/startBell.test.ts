@@ -2,7 +2,7 @@ import { encodeFrame } from '@/bell/frameCodec';
 
 import { FAKE_BELL } from '../../../test/fakes/fakeBell';
 import { restartFakeServices } from '../../../test/fakes/fakeServices';
-import { startTestStore } from '../../../test/support/startTestStore';
+import { startTestStore } from '../../../test/support/testPhone';
 import { foregroundChanged } from '../app/appSlice';
 import { addAppListener } from '../effects';
 import {
@@ -15,6 +15,7 @@ import {
   bellFrameRequested,
   bellRang,
   bellUpdated,
+  selectBellDevice,
   selectBluetoothState,
   selectIsBellConnected,
 } from './bellSlice';
@@ -117,4 +118,35 @@ test('notices a permission granted in the system settings', async () => {
   await jest.advanceTimersByTimeAsync(0);
 
   expect(selectBluetoothState(store.getState())).toBe('on');
+});
+
+describe('a reconnect that is still running', () => {
+  async function startSlowReconnect(outcome: 'succeeds' | 'fails') {
+    const { bell, store } = await startWithBell();
+    await bell.disconnect();
+    jest.spyOn(bell, 'connect').mockImplementationOnce(async () => {
+      await new Promise((resolve) => setTimeout(resolve, 3000));
+      if (outcome === 'fails') throw new Error('Operation was cancelled');
+      return { firmware: '1.0.0', batteryPct: 50 };
+    });
+    await jest.advanceTimersByTimeAsync(5000);
+    return store;
+  }
+
+  test('does not bring back a forgotten bell', async () => {
+    const store = await startSlowReconnect('succeeds');
+    await store.dispatch(forgetBell());
+    await jest.advanceTimersByTimeAsync(3000);
+
+    expect(selectBellDevice(store.getState())).toBeNull();
+  });
+
+  test('does not disconnect the bell that was paired again meanwhile', async () => {
+    const store = await startSlowReconnect('fails');
+    await store.dispatch(forgetBell());
+    await store.dispatch(pairBell(FAKE_BELL));
+    await jest.advanceTimersByTimeAsync(3000);
+
+    expect(selectIsBellConnected(store.getState())).toBe(true);
+  });
 });
