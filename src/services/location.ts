@@ -9,7 +9,7 @@ export interface Fix extends Coordinate {
   timestampMs: number;
 }
 
-/** `denied` can be requested again; `blocked` changes only in the system settings. */
+/** `denied` can be requested again; `blocked`, which includes an approximate position, needs the system settings. */
 export type LocationPermission =
   'undetermined' | 'denied' | 'blocked' | 'foreground' | 'background';
 

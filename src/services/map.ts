@@ -40,7 +40,7 @@ export interface MapViewProps extends PropsWithChildren {
   /** The covered edges. The camera's centre is the centre of the remaining area. */
   padding: MapPadding;
   isInteractive: boolean;
-  /** Fires once, when `moveCamera` starts to work. */
+  /** Fires when `moveCamera` starts to work. */
   onReady(): void;
   onViewportChange(viewport: Viewport): void;
   onPress?(): void;
@@ -53,7 +53,6 @@ export interface MapLineProps {
   color: string;
   width: number;
   zIndex: number;
-  isDashed?: boolean;
   onPress?(): void;
 }
 

@@ -14,7 +14,6 @@ export function BrowserMapLine({
   color,
   width,
   zIndex,
-  isDashed,
   onPress,
 }: MapLineProps) {
   const map = useLibreMap();
@@ -52,8 +51,7 @@ export function BrowserMapLine({
   useEffect(() => {
     map.setPaintProperty(id, 'line-color', color);
     map.setPaintProperty(id, 'line-width', width);
-    map.setPaintProperty(id, 'line-dasharray', isDashed ? [0, 2] : undefined);
-  }, [map, id, color, width, isDashed]);
+  }, [map, id, color, width]);
 
   return null;
 }

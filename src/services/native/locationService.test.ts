@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { Platform } from 'react-native';
 
 import { locationService } from './locationService';
 
@@ -97,6 +98,12 @@ describe('the ride task', () => {
     },
   );
 
+  it('does not read a missing Android course as north', async () => {
+    expect(
+      await deliverToTask([createLocation({ speed: 5, heading: 0 })]),
+    ).toMatchObject([{ speedMps: 5, courseDeg: null }]);
+  });
+
   it('delivers nothing for an error', async () => {
     expect(await deliverToTask(null)).toEqual([]);
   });
@@ -111,6 +118,30 @@ describe('the ride task', () => {
       );
     },
   );
+});
+
+describe('on Android, a task run', () => {
+  beforeEach(async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    await locationService.stopRideUpdates();
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  it('stays pending in a headless app until the updates stop', async () => {
+    const onFinish = jest.fn();
+    void deliverToTask([createLocation()]).then(onFinish);
+    await jest.advanceTimersByTimeAsync(60_000);
+    expect(onFinish).not.toHaveBeenCalled();
+
+    await locationService.stopRideUpdates();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(onFinish).toHaveBeenCalled();
+  });
+
+  it('finishes at once when the app has started the updates', async () => {
+    await locationService.startRideUpdates({ title: 'Title', body: 'Body' });
+    expect(await deliverToTask([createLocation()])).toHaveLength(1);
+  });
 });
 
 const { GRANTED, DENIED, UNDETERMINED } = Location.PermissionStatus;
@@ -129,6 +160,17 @@ it.each([
   location.getForegroundPermissionsAsync.mockResolvedValue(foreground);
   location.getBackgroundPermissionsAsync.mockResolvedValue(background);
   expect(await locationService.getPermission()).toBe(expected);
+});
+
+it.each<Partial<Location.LocationPermissionResponse>>([
+  { ios: { scope: 'whenInUse', accuracy: 'reduced' } },
+  { android: { accuracy: 'coarse' } },
+])('reads an approximate position as blocked: %j', async (details) => {
+  location.getForegroundPermissionsAsync.mockResolvedValue({
+    ...createPermission(GRANTED),
+    ...details,
+  });
+  expect(await locationService.getPermission()).toBe('blocked');
 });
 
 describe('watches', () => {

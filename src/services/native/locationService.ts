@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { Platform } from 'react-native';
 
 import type { Fix, LocationPermission, LocationService } from '../location';
 import { createEmitter, type Unsubscribe } from '../subscription';
@@ -15,19 +16,36 @@ const dropNegative = (value: number | null): number | null =>
   value !== null && value >= 0 ? value : null;
 
 function toFix({ coords, timestamp }: Location.LocationObject): Fix {
-  // Android reports a fix without speed and course as 0 for both.
-  const hasVelocity = coords.speed !== 0 || coords.heading !== 0;
+  // Android reports an unknown speed or course as 0. A speed of 0 that comes with a course is measured.
+  const hasCourse = coords.heading !== 0;
+  const hasSpeed = coords.speed !== 0 || hasCourse;
   return {
     lat: coords.latitude,
     lon: coords.longitude,
     accuracyM: dropNegative(coords.accuracy) ?? UNKNOWN_ACCURACY_M,
-    speedMps: hasVelocity ? dropNegative(coords.speed) : null,
-    courseDeg: hasVelocity ? dropNegative(coords.heading) : null,
+    speedMps: hasSpeed ? dropNegative(coords.speed) : null,
+    courseDeg: hasCourse ? dropNegative(coords.heading) : null,
     timestampMs: timestamp,
   };
 }
 
 const rideFixes = createEmitter<Fix>();
+
+/** False while the app runs only because the system has launched it for the task. */
+let hasStartedUpdates = false;
+let finishPendingRun: (() => void) | null = null;
+
+/**
+ * Android destroys an app without an activity 2 s after its last task run has finished, which would restart
+ * the ride on every few fixes. One run therefore stays pending until the updates stop.
+ */
+async function keepHeadlessAppAlive(): Promise<void> {
+  if (Platform.OS !== 'android' || hasStartedUpdates || finishPendingRun)
+    return;
+  await new Promise<void>((resolve) => {
+    finishPendingRun = resolve;
+  });
+}
 
 // Defined at module level, because the system may start the app for this task alone, with no screen.
 TaskManager.defineTask<{ locations: Location.LocationObject[] }>(
@@ -36,6 +54,7 @@ TaskManager.defineTask<{ locations: Location.LocationObject[] }>(
     // A failure means no fixes, which the ride shows as "Waiting for GPS".
     if (error) return;
     data.locations.map(toFix).forEach(rideFixes.emit);
+    await keepHeadlessAppAlive();
   },
 );
 
@@ -50,6 +69,12 @@ function toUnsubscribe(
 async function getPermission(): Promise<LocationPermission> {
   const foreground = await Location.getForegroundPermissionsAsync();
   if (foreground.granted) {
+    // An approximate position is off by kilometres, so a ride would wait for GPS forever.
+    if (
+      foreground.ios?.accuracy === 'reduced' ||
+      foreground.android?.accuracy === 'coarse'
+    )
+      return 'blocked';
     const background = await Location.getBackgroundPermissionsAsync();
     return background.granted ? 'background' : 'foreground';
   }
@@ -104,8 +129,8 @@ export const locationService: LocationService = {
       ),
     ),
 
-  startRideUpdates: ({ title, body }) =>
-    Location.startLocationUpdatesAsync(RIDE_TASK_NAME, {
+  async startRideUpdates({ title, body }) {
+    await Location.startLocationUpdatesAsync(RIDE_TASK_NAME, {
       accuracy: Location.Accuracy.BestForNavigation,
       activityType: Location.ActivityType.Fitness,
       timeInterval: FIX_INTERVAL_MS,
@@ -113,12 +138,17 @@ export const locationService: LocationService = {
       pausesUpdatesAutomatically: false,
       showsBackgroundLocationIndicator: true,
       foregroundService: { notificationTitle: title, notificationBody: body },
-    }),
+    });
+    hasStartedUpdates = true;
+  },
 
   async stopRideUpdates() {
     // Stopping a task that is not registered rejects.
     if (await Location.hasStartedLocationUpdatesAsync(RIDE_TASK_NAME))
       await Location.stopLocationUpdatesAsync(RIDE_TASK_NAME);
+    hasStartedUpdates = false;
+    finishPendingRun?.();
+    finishPendingRun = null;
   },
 
   subscribeToRideFixes: rideFixes.subscribe,

@@ -1,5 +1,6 @@
 import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
 
 import { speechService } from './speechService';
 
@@ -24,6 +25,8 @@ beforeEach(() => {
   speech.stop.mockResolvedValue();
   jest.mocked(setIsAudioActiveAsync).mockResolvedValue();
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 it('speaks in silent mode and in the background, over ducked music', async () => {
   await speakPhrases('Turn left.');
@@ -67,4 +70,10 @@ it('still speaks when the audio session is refused', async () => {
     .mockRejectedValue(new Error('Session is busy'));
   await speakPhrases('Turn left.');
   expect(speech.speak).toHaveBeenCalledTimes(1);
+});
+
+it('leaves the audio route alone on Android', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  await speakPhrases('Turn left.');
+  expect(setAudioModeAsync).not.toHaveBeenCalled();
 });

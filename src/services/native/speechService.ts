@@ -1,5 +1,6 @@
 import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
 
 import { i18n } from '@/i18n';
 
@@ -9,6 +10,8 @@ let latestPhraseId = 0;
 
 /** expo-speech sets no audio category, and iOS's default is silent when locked or switched to silent. */
 async function activateAudio(): Promise<void> {
+  // On Android the mode does not apply to speech, and setting it switches the speakerphone on.
+  if (Platform.OS !== 'ios') return;
   await setAudioModeAsync({
     playsInSilentMode: true,
     shouldPlayInBackground: true,

@@ -8,7 +8,6 @@ export function NativeMapLine({
   color,
   width,
   zIndex,
-  isDashed,
   onPress,
 }: MapLineProps) {
   const coordinates = useMemo(
@@ -22,7 +21,6 @@ export function NativeMapLine({
       strokeWidth={width}
       lineCap='round'
       lineJoin='round'
-      lineDashPattern={isDashed ? [1, 2 * width] : undefined}
       zIndex={zIndex}
       tappable={onPress !== undefined}
       onPress={onPress}

@@ -1,7 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
+import { useEffect } from 'react';
+import { View } from 'react-native';
 import { UrlTile } from 'react-native-maps';
 
-import type { TileSource } from '@/services/map';
+import type { MapViewProps, TileSource } from '@/services/map';
 
 import { NativeMapView } from './NativeMapView';
 
@@ -11,37 +13,61 @@ jest.mock('react-native-maps', () => ({
   UrlTile: 'UrlTile',
 }));
 
+const SERVER_TILES: TileSource = {
+  kind: 'server',
+  urlTemplate: 'https://api.test/{z}/{x}/{y}',
+};
+const STORED_TILES: TileSource = {
+  kind: 'stored',
+  directory: '/tiles/light',
+  maxZoom: 16,
+};
+
+const createMap = (props: Partial<MapViewProps>) => (
+  <NativeMapView
+    tiles={SERVER_TILES}
+    initialCamera={{ center: { lat: 52, lon: 5 }, zoom: 15 }}
+    scheme='light'
+    showsBaseMap={false}
+    padding={{ top: 0, bottom: 0 }}
+    isInteractive
+    onReady={jest.fn()}
+    onViewportChange={jest.fn()}
+    {...props}
+  />
+);
+
 function renderTileProps(tiles: TileSource) {
-  render(
-    <NativeMapView
-      tiles={tiles}
-      initialCamera={{ center: { lat: 52, lon: 5 }, zoom: 15 }}
-      scheme='light'
-      showsBaseMap={false}
-      padding={{ top: 0, bottom: 0 }}
-      isInteractive
-      onReady={jest.fn()}
-      onViewportChange={jest.fn()}
-    />,
-  );
+  render(createMap({ tiles }));
   return screen.UNSAFE_getByType(UrlTile).props;
 }
 
 test('server tiles are not written to the offline tile directory', () => {
-  expect(
-    renderTileProps({
-      kind: 'server',
-      urlTemplate: 'https://api.test/{z}/{x}/{y}',
-    }),
-  ).not.toHaveProperty('tileCachePath');
+  expect(renderTileProps(SERVER_TILES)).not.toHaveProperty('tileCachePath');
 });
 
 test('stored tiles are read offline and scaled up beyond their zoom', () => {
-  expect(
-    renderTileProps({ kind: 'stored', directory: '/tiles/light', maxZoom: 16 }),
-  ).toMatchObject({
+  expect(renderTileProps(STORED_TILES)).toMatchObject({
     tileCachePath: '/tiles/light',
     offlineMode: true,
     maximumNativeZ: 16,
   });
+});
+
+test('a line is mounted again after new tiles, which would cover it on iOS', () => {
+  const onMount = jest.fn();
+  function Line() {
+    useEffect(() => void onMount(), []);
+    return null;
+  }
+  render(createMap({ tiles: SERVER_TILES, children: <Line /> }));
+  screen.rerender(createMap({ tiles: STORED_TILES, children: <Line /> }));
+
+  expect(onMount).toHaveBeenCalledTimes(2);
+});
+
+test('a map that is not interactive sits in a view that takes no touches', () => {
+  render(createMap({ isInteractive: false }));
+
+  expect(screen.UNSAFE_getByType(View).props.pointerEvents).toBe('none');
 });

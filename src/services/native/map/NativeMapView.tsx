@@ -1,5 +1,5 @@
-import { useImperativeHandle, useRef, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Fragment, useImperativeHandle, useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { UrlTile, type Region } from 'react-native-maps';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -40,7 +40,6 @@ export function NativeMapView({
   const mapRef = useRef<MapView>(null);
   const cameraRef = useRef(initialCamera);
   const [viewHeight, setViewHeight] = useState(useSafeAreaFrame().height);
-  const [isReady, setIsReady] = useState(false);
   const [initialNativeCamera] = useState(() =>
     toNativeCamera(initialCamera, viewHeight),
   );
@@ -73,45 +72,48 @@ export function NativeMapView({
     onViewportChange(viewport);
   }
 
-  function handleReady(): void {
-    setIsReady(true);
-    onReady();
-  }
-
   return (
-    <MapView
-      ref={mapRef}
+    // Android's map view ignores pointerEvents, and would take the touches of a list around it.
+    <View
       style={StyleSheet.absoluteFill}
       pointerEvents={isInteractive ? 'auto' : 'none'}
-      initialCamera={initialNativeCamera}
-      mapType={Platform.OS === 'android' && !showsBaseMap ? 'none' : 'standard'}
-      // Android's map does not exist until it is ready, and padding it earlier throws.
-      mapPadding={isReady ? { ...padding, left: 0, right: 0 } : undefined}
-      userInterfaceStyle={scheme}
-      pitchEnabled={false}
-      toolbarEnabled={false}
-      showsCompass={false}
-      showsBuildings={false}
-      moveOnMarkerPress={false}
-      onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
-      onMapReady={handleReady}
-      onRegionChangeComplete={reportViewport}
-      onPanDrag={onPan}
-      onPress={({ nativeEvent }) =>
-        nativeEvent.action !== 'marker-press' && onPress?.()
-      }
-      onLongPress={({ nativeEvent }) =>
-        onLongPress?.(fromLatLng(nativeEvent.coordinate))
-      }
     >
-      <UrlTile
-        key={tileProps.urlTemplate}
-        {...tileProps}
-        tileSize={TILE_SIZE_PX}
-        shouldReplaceMapContent={!showsBaseMap}
-        zIndex={0}
-      />
-      {children}
-    </MapView>
+      <MapView
+        ref={mapRef}
+        style={StyleSheet.absoluteFill}
+        initialCamera={initialNativeCamera}
+        mapType={
+          Platform.OS === 'android' && !showsBaseMap ? 'none' : 'standard'
+        }
+        mapPadding={{ ...padding, left: 0, right: 0 }}
+        userInterfaceStyle={scheme}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        showsCompass={false}
+        showsBuildings={false}
+        moveOnMarkerPress={false}
+        onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
+        onMapReady={onReady}
+        onRegionChangeComplete={reportViewport}
+        onPanDrag={onPan}
+        onPress={({ nativeEvent }) =>
+          nativeEvent.action !== 'marker-press' && onPress?.()
+        }
+        onLongPress={({ nativeEvent }) =>
+          onLongPress?.(fromLatLng(nativeEvent.coordinate))
+        }
+      >
+        {/* Apple Maps draws the overlay that was added last on top, so the lines remount after new tiles. */}
+        <Fragment key={tileProps.urlTemplate}>
+          <UrlTile
+            {...tileProps}
+            tileSize={TILE_SIZE_PX}
+            shouldReplaceMapContent={!showsBaseMap}
+            zIndex={0}
+          />
+          {children}
+        </Fragment>
+      </MapView>
+    </View>
   );
 }
