@@ -5,7 +5,13 @@ import type { Fix } from '@/services/location';
 import { hasReachedDestination } from './arrival';
 import { createCompassCues, sendBearingIfDue } from './bearing';
 import { warnOfHazards } from './hazardWarnings';
-import { createMotion, getCourseDeg, isUsable, updateMotion } from './motion';
+import {
+  createMotion,
+  getCourseDeg,
+  isOutOfOrder,
+  isUsable,
+  updateMotion,
+} from './motion';
 import { createReroutedTracking, requestRerouteIfDue } from './rerouting';
 import { trackFix } from './routeCues';
 import { createTracking } from './tracking';
@@ -124,7 +130,8 @@ export function applyFix(
   fix: Fix,
   conditions: Conditions,
 ): GuidanceUpdate {
-  if (state.hasArrived) return { state, cues: [] };
+  if (state.hasArrived || isOutOfOrder(state.motion, fix))
+    return { state, cues: [] };
   const motion = updateMotion(state.motion, fix);
   if (motion.fix !== fix || !isUsable(fix)) {
     // Such a fix also breaks a run of consecutive off-route fixes.

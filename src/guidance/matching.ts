@@ -64,8 +64,8 @@ export function matchProgress(
     elapsedS <= MAX_PREDICTION_S
       ? fix.speedMps * elapsedS
       : null;
-  const windowM =
-    MIN_WINDOW_M + Math.max(movedM, MAX_PLAUSIBLE_SPEED_MPS * elapsedS);
+  const reachM = Math.max(movedM, MAX_PLAUSIBLE_SPEED_MPS * elapsedS);
+  const windowM = MIN_WINDOW_M + reachM;
 
   const getExpectedOffsetM = ({ bearingDeg }: Projection): number =>
     tracking.offsetM +
@@ -93,7 +93,13 @@ export function matchProgress(
     }),
     computeCost,
   );
-  if (!match || predictedM === null) return match ?? null;
+  if (!match) return null;
+  // An error across the inside of a sharp corner must not carry the offset past the turn in one fix.
+  if (predictedM === null)
+    return {
+      ...match,
+      offsetM: Math.min(match.offsetM, tracking.offsetM + reachM),
+    };
 
   const correctionM = clamp(
     (1 - SMOOTHING_GAIN) * (getExpectedOffsetM(match) - match.offsetM),

@@ -69,3 +69,17 @@ it('waits for GPS while fixes are too coarse to guide by', () => {
   expect(rider.state.isWaitingForGps).toBe(true);
   expect(rider.tracking.offsetM).toBe(0);
 });
+
+it.each([
+  { delayMs: 10_000, isAccepted: false },
+  { delayMs: 10_001, isAccepted: true },
+])(
+  'a fix dated $delayMs ms before the latest one is accepted: $isAccepted',
+  ({ delayMs, isAccepted }) => {
+    const rider = new GuidanceRider(NORTHWARD, { start: [0, 50] });
+    rider.jumpTo([0, 40], { timestampMs: rider.nowMs - delayMs });
+    expect(rider.state.motion.fix).toMatchObject(
+      locateGridPoint([0, isAccepted ? 40 : 50]),
+    );
+  },
+);

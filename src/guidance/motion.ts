@@ -9,6 +9,8 @@ const AGREEING_OUTLIER_COUNT = 3;
 const MIN_MOVING_SPEED_MPS = 1;
 const MAX_USABLE_ACCURACY_M = 50;
 const MIN_ODOMETER_STEP_M = 10;
+/** A longer step back in time is a change of the phone's clock. */
+const MAX_REORDER_DELAY_MS = 10_000;
 
 export const createMotion = (riddenDistanceM: number): Motion => ({
   fix: null,
@@ -33,6 +35,12 @@ export const getCourseDeg = (fix: Fix): number | null =>
 export function ageFix(fix: Fix, nowMs: number): Fix {
   const coveredM = ((fix.speedMps ?? 0) * (nowMs - fix.timestampMs)) / 1000;
   return { ...fix, accuracyM: Math.max(fix.accuracyM, Math.round(coveredM)) };
+}
+
+/** Android delivers each fix as a job of its own, and jobs can overtake each other. */
+export function isOutOfOrder({ fix: latestFix }: Motion, fix: Fix): boolean {
+  const delayMs = (latestFix ?? fix).timestampMs - fix.timestampMs;
+  return delayMs > 0 && delayMs <= MAX_REORDER_DELAY_MS;
 }
 
 function isJump(from: Fix, to: Fix): boolean {

@@ -12,7 +12,7 @@ import {
   matchProgress,
 } from './matching';
 import { getCourseDeg, isStanding } from './motion';
-import { getRouteLine, type Projection } from './routeLine';
+import { getRouteLine, locateOffset, type Projection } from './routeLine';
 import type { Tracking } from './types';
 
 const OFF_ROUTE_DISTANCE_M = 40;
@@ -98,6 +98,19 @@ function joinLine(tracking: Tracking, fix: Fix, match: Projection): Tracking {
   };
 }
 
+function isReversed(
+  { route, peakOffsetM }: Tracking,
+  fix: Fix,
+  { offsetM, bearingDeg }: Projection,
+): boolean {
+  const minDistanceM = WRONG_WAY_DISTANCE_M + 2 * fix.accuracyM;
+  if (peakOffsetM - offsetM <= minDistanceM || isStanding(fix)) return false;
+  if (getCourseDeg(fix) !== null) return isHeadingAgainst(fix, bearingDeg);
+  // Around a sharp corner, a small error in position is a large one in offset.
+  const peak = locateOffset(getRouteLine(route), peakOffsetM);
+  return measureDistanceM(peak, fix) > minDistanceM;
+}
+
 function followLine(previous: Tracking, fix: Fix, match: Projection): Tracking {
   const { offsetM } = match;
   const { peakOffsetM } = previous;
@@ -115,11 +128,9 @@ function followLine(previous: Tracking, fix: Fix, match: Projection): Tracking {
       : { ...tracking, peakOffsetM: Math.min(peakOffsetM, offsetM) };
   }
 
-  const isReversed =
-    peakOffsetM - offsetM > WRONG_WAY_DISTANCE_M + 2 * fix.accuracyM &&
-    !isStanding(fix) &&
-    (getCourseDeg(fix) === null || isHeadingAgainst(fix, match.bearingDeg));
-  const reversedFixCount = isReversed ? tracking.reversedFixCount + 1 : 0;
+  const reversedFixCount = isReversed(tracking, fix, match)
+    ? tracking.reversedFixCount + 1
+    : 0;
   return reversedFixCount >= WRONG_WAY_FIX_COUNT
     ? { ...tracking, status: 'wrongWay', peakOffsetM: offsetM }
     : {
