@@ -2,12 +2,12 @@ import type { BoundingBox } from '@/api/types';
 
 import { buildRoute } from '../../../dev/fixedData/buildRoute';
 import { FIXED_ORIGIN } from '../../../dev/fixedData/fixedLocations';
+import { buildHazard } from '../../../test/support/hazardFixtures';
 import {
-  buildHazard,
   flushPromises,
   setOnline,
-  startPhone,
-} from '../../../test/support/communityPhone';
+  startTestStore,
+} from '../../../test/support/testPhone';
 import { foregroundChanged } from '../app/appSlice';
 import { startRide } from '../ride/rideActions';
 import { hazardsApi, MAX_MAP_HAZARD_COUNT } from './hazardsApi';
@@ -16,7 +16,7 @@ import { selectLiveHazards, viewedBboxChanged } from './hazardsSlice';
 const BBOX: BoundingBox = [5, 52, 5.2, 52.2];
 
 async function startViewingPhone() {
-  const phone = await startPhone();
+  const phone = await startTestStore();
   phone.store.dispatch(viewedBboxChanged(BBOX));
   await flushPromises();
   return { ...phone, server: phone.services.api.hazards };
@@ -47,7 +47,7 @@ test('during a ride, the stream follows the route instead of the view', async ()
   expect(selectLiveHazards(store.getState())).toEqual([hazard]);
 });
 
-test('the stream is open only in the foreground', async () => {
+test('without a ride, the stream is open only in the foreground', async () => {
   const { store, server } = await startViewingPhone();
 
   store.dispatch(foregroundChanged(false));

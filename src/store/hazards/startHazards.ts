@@ -1,7 +1,8 @@
 import type { HazardStreamConnection } from '@/api/hazardStream';
 import { getBackoffDelayMs, MAX_BACKOFF_DELAY_MS } from '@/utils/backoff';
 
-import { watchSelector, type AppThunk } from '../effects';
+import { addAppListener, watchSelector, type AppThunk } from '../effects';
+import { rideChanged } from '../ride/rideSlice';
 import { hazardsApi } from './hazardsApi';
 import { hazardReceived } from './hazardsSlice';
 import { selectStreamBbox } from './streamBbox';
@@ -12,6 +13,7 @@ export const startHazards =
     let connection: HazardStreamConnection | null = null;
     let openedAtMs: number | null = null;
     let failureCount = 0;
+    let reconnectAtMs = 0;
     let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
     function disconnect(): void {
@@ -33,10 +35,9 @@ export const startHazards =
       if (openedAtMs !== null && Date.now() - openedAtMs > MAX_BACKOFF_DELAY_MS)
         failureCount = 0;
       disconnect();
-      reconnectTimer = setTimeout(
-        updateStream,
-        getBackoffDelayMs(failureCount++),
-      );
+      const delayMs = getBackoffDelayMs(failureCount++);
+      reconnectAtMs = Date.now() + delayMs;
+      reconnectTimer = setTimeout(updateStream, delayMs);
     }
 
     function updateStream(): void {
@@ -56,4 +57,13 @@ export const startHazards =
     }
 
     dispatch(watchSelector(selectStreamBbox, updateStream));
+    // Android pauses timers in the background, where a ride still changes with every fix.
+    dispatch(
+      addAppListener({
+        actionCreator: rideChanged,
+        effect: () => {
+          if (!connection && Date.now() >= reconnectAtMs) updateStream();
+        },
+      }),
+    );
   };

@@ -27,6 +27,9 @@ const selectRouteBbox = createSelector(
 
 /** The area to receive new reports for, or null while the stream must be closed. */
 export function selectStreamBbox(state: RootState): BoundingBox | null {
-  if (!selectIsOnline(state) || !selectIsForeground(state)) return null;
-  return selectRouteBbox(state) ?? selectViewedBbox(state);
+  if (!selectIsOnline(state)) return null;
+  return (
+    selectRouteBbox(state) ??
+    (selectIsForeground(state) ? selectViewedBbox(state) : null)
+  );
 }

@@ -58,16 +58,12 @@ const watchCompass =
       );
     });
 
-const startClockAndCompass = (): AppThunk<Unsubscribe> => (dispatch) => {
+const startClock = (): AppThunk<Unsubscribe> => (dispatch) => {
   const timer = setInterval(
     () => dispatch(advanceGuidance(applyTime)),
     TICK_INTERVAL_MS,
   );
-  const stopCompass = dispatch(watchCompass());
-  return () => {
-    clearInterval(timer);
-    stopCompass();
-  };
+  return () => clearInterval(timer);
 };
 
 const selectIsRidingInForeground = (state: RootState): boolean =>
@@ -76,13 +72,12 @@ const selectIsRidingInForeground = (state: RootState): boolean =>
 export const runSensorsDuringRides =
   (): AppThunk =>
   (dispatch, _getState, { device }) => {
-    let stopClockAndCompass: Unsubscribe | null = null;
+    let stopClock: Unsubscribe | null = null;
+    let stopCompass: Unsubscribe | null = null;
     dispatch(
       watchSelector(selectIsRiding, async (isRiding) => {
-        stopClockAndCompass?.();
-        stopClockAndCompass = isRiding
-          ? dispatch(startClockAndCompass())
-          : null;
+        stopClock?.();
+        stopClock = isRiding ? dispatch(startClock()) : null;
         if (!isRiding) await dispatch(syncRideUpdates());
       }),
     );
@@ -90,6 +85,9 @@ export const runSensorsDuringRides =
     dispatch(
       watchSelector(selectIsRidingInForeground, async (isVisible) => {
         device.setKeepAwake(isVisible);
+        // A phone in a pocket points anywhere, so a rider who stops keeps the last GPS course.
+        stopCompass?.();
+        stopCompass = isVisible ? dispatch(watchCompass()) : null;
         if (isVisible) await dispatch(syncRideUpdates());
       }),
     );

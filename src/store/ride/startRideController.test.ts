@@ -71,6 +71,33 @@ describe('with the screen locked and timers paused', () => {
     expect(selectActiveRoute(phone.store.getState())).toBe(NEW_ROUTE);
   });
 
+  it('ignores the compass of a phone in a pocket', async () => {
+    const phone = await startTestRide();
+    await rideThrough(phone, [0, 50]);
+    lockScreen(phone);
+    await emitFixes(phone, [{ ...locateGridPoint([0, 50]), speedMps: 0 }]);
+    phone.services.location.emitHeading(180);
+    expect(getRide(phone).guidance.motion.headingDeg).toBeCloseTo(0);
+  });
+
+  it('warns of a new report on the route', async () => {
+    const phone = await startTestRide();
+    lockScreen(phone);
+    await rideThrough(phone, [0, 10]);
+    phone.services.api.hazards.publishHazard(buildGridHazard([5, 100]));
+    await rideThrough(phone, [0, 100]);
+    expect(phone.services.bell.getFrames('hazardAhead')).toHaveLength(1);
+  });
+
+  it('reconnects the hazard stream after a drop', async () => {
+    const phone = await startTestRide();
+    const { hazards } = phone.services.api;
+    hazards.dropSubscribers();
+    lockScreen(phone);
+    await rideThrough(phone, [0, 25]);
+    expect(hazards.subscribers.size).toBe(1);
+  });
+
   it('marks a hazard at the last fix on a ding', async () => {
     const phone = await startTestRide();
     lockScreen(phone);
