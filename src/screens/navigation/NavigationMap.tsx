@@ -8,6 +8,7 @@ import { DestinationMarker } from '@/components/map/DestinationMarker';
 import { PositionMarker } from '@/components/map/PositionMarker';
 import type { RiderPose } from '@/guidance/display';
 import { getRouteLine, locateOffset } from '@/guidance/routeLine';
+import type { Tracking } from '@/guidance/types';
 import { RIDING_ZOOM } from '@/hooks/navigation/useFollowCamera';
 import type { Camera, MapHandle } from '@/services/map';
 import type { RootState } from '@/store';
@@ -38,6 +39,12 @@ function selectHasStoredTiles(
   const savedRoute = savedRouteId && selectSavedRoute(state, savedRouteId);
   return !!savedRoute && selectDownloadState(state, savedRoute) === 'complete';
 }
+
+/** Stored tiles cover only a corridor along the saved line. */
+const isAwayFromSavedLine = (tracking: Tracking | null): boolean =>
+  !tracking ||
+  tracking.rejoinOffsetM !== null ||
+  tracking.offsetM < tracking.approachLengthM;
 
 function getInitialCamera({ guidance }: Ride, pose: RiderPose | null): Camera {
   const { tracking, destination } = guidance;
@@ -81,7 +88,7 @@ export function NavigationMap({
         ref={ref}
         initialCamera={initialCamera}
         padding={padding}
-        prefersStoredTiles={hasStoredTiles}
+        prefersStoredTiles={hasStoredTiles && !isAwayFromSavedLine(tracking)}
         onPan={onPan}
       >
         {tracking && (

@@ -1,14 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
+import { i18n } from '@/i18n';
 import { selectMarks } from '@/store/marks/marksSlice';
+import { startRide } from '@/store/ride/rideActions';
 import { selectRideState } from '@/store/ride/rideSlice';
+import { selectSavedRoutes } from '@/store/savedRoutes/savedRoutesSlice';
 
 import { restartFakeServices } from '../../../test/fakes/fakeServices';
 import {
   buildGridHazard,
   buildGridRoute,
 } from '../../../test/support/guidanceRider';
+import { chooseDestination } from '../../../test/support/planning';
 import {
   advanceTime,
   pressButton,
@@ -16,6 +20,7 @@ import {
 } from '../../../test/support/renderApp';
 import { renderRide } from '../../../test/support/renderRide';
 import {
+  createPlan,
   repeatFix,
   rideThrough,
   startTestRide,
@@ -64,6 +69,18 @@ describe('notices', () => {
     expect(screen.getByText('Pothole in 50 m')).toBeOnTheScreen();
     await rideThrough(phone, [0, 110]);
     expect(screen.queryByText(/Pothole in/)).toBeNull();
+  });
+
+  it('show a lost bell together with a hazard', async () => {
+    const phone = await renderRide({
+      ...TEST_ROUTE,
+      hazards: [buildGridHazard([0, 50])],
+    });
+    act(() => phone.services.bell.setInRange(false));
+    expect(screen.getByText('Pothole in 50 m')).toBeOnTheScreen();
+    expect(
+      screen.getByText(i18n.t('navigation.notices.bellLost')),
+    ).toBeOnTheScreen();
   });
 
   it('show a ferry before and during the crossing', async () => {
@@ -155,6 +172,36 @@ it('resumes an interrupted ride from the Ride tab', async () => {
   expect(
     screen.getByLabelText('In 500 m, turn right onto Canal Path'),
   ).toBeOnTheScreen();
+});
+
+describe('the map of a saved route, while online,', () => {
+  async function rideSavedRoute() {
+    const phone = await renderApp();
+    phone.services.routing.planRoutes.mockResolvedValueOnce([TEST_ROUTE]);
+    await chooseDestination('Riverside Park');
+    await pressButton('Save offline');
+    await advanceTime(1000);
+    const [savedRoute] = selectSavedRoutes(phone.store.getState());
+    await pressButton('Start');
+    await act(() =>
+      phone.store.dispatch(
+        startRide({ ...createPlan(), savedRouteId: savedRoute?.id }),
+      ),
+    );
+    return phone;
+  }
+
+  it('uses the stored tiles on the line', async () => {
+    await rideSavedRoute();
+    expect(screen.getByTestId('map').props.tiles.kind).toBe('stored');
+  });
+
+  it('uses the server’s tiles away from the line', async () => {
+    const phone = await rideSavedRoute();
+    phone.services.routing.planRoutes.mockResolvedValue([]);
+    await repeatFix(phone, 3, [300, 100]);
+    expect(screen.getByTestId('map').props.tiles.kind).toBe('server');
+  });
 });
 
 it('redraws only the nearby piece of the line on a fix, and no marker', async () => {

@@ -69,8 +69,8 @@ function RoadNotice({ guidance }: { guidance: GuidanceState }) {
   return <RoadPill icon={TRAVEL_MODE_ICONS[travelMode]} text={text} />;
 }
 
-/** The most serious fault of the phone or the bell. */
-function DeviceNotice({ ride }: { ride: Ride }) {
+/** The most serious fault of the phone or the bell. `isCompact` leaves out its explanation. */
+function DeviceNotice({ ride, isCompact }: { ride: Ride; isCompact: boolean }) {
   const { t } = useTranslation();
   const { device } = useServices();
   const isBluetoothOn = useAppSelector(selectBluetoothState) === 'on';
@@ -97,9 +97,13 @@ function DeviceNotice({ ride }: { ride: Ride }) {
         isFloating
         icon='bell-off'
         title={t('navigation.notices.bellLost')}
-        message={t(
-          `navigation.notices.${bellLoss.isMuted ? 'bellLostMuted' : 'bellLostSpeaking'}`,
-        )}
+        message={
+          isCompact
+            ? undefined
+            : t(
+                `navigation.notices.${bellLoss.isMuted ? 'bellLostMuted' : 'bellLostSpeaking'}`,
+              )
+        }
       />
     );
   }
@@ -109,7 +113,9 @@ function DeviceNotice({ ride }: { ride: Ride }) {
       isFloating
       icon='database-alert-outline'
       title={t('navigation.notices.saveFailed')}
-      message={t('navigation.notices.saveFailedMessage')}
+      message={
+        isCompact ? undefined : t('navigation.notices.saveFailedMessage')
+      }
     />
   );
 }
@@ -119,11 +125,11 @@ export function RideNotices({ ride }: { ride: Ride }) {
   const hasRoadNotice =
     !guidance.isWaitingForGps &&
     (findHazardNotice(guidance) ?? findTravelModeNotice(guidance)) !== null;
-  const hasRoomForBoth = !useIsShortScreen();
+  const isShortScreen = useIsShortScreen();
   return (
     <>
       {hasRoadNotice && <RoadNotice guidance={guidance} />}
-      {(hasRoomForBoth || !hasRoadNotice) && <DeviceNotice ride={ride} />}
+      <DeviceNotice ride={ride} isCompact={isShortScreen && hasRoadNotice} />
     </>
   );
 }
