@@ -3,7 +3,8 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from chimeway.geocoding.geometry import METRES_PER_DEGREE, cluster_points, compute_distance_m, to_cartesian
+from chimeway.geocoding.clustering import cluster_points
+from chimeway.sphere import METRES_PER_DEGREE, compute_distance_m, to_cartesian
 
 latitudes = st.floats(-80, 80)
 longitudes = st.floats(-180, 180)

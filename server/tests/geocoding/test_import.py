@@ -129,3 +129,25 @@ def test_returns_a_street_of_overlapping_regions_once(import_file, search):
     import_file(create_file(), "search-east")
     import_file(create_file(), "search-west")
     assert list_values(search("Kowhai"), "name") == ["Kowhai Terrace"]
+
+
+def create_street_through_towns(*house_counts):
+    """One continuous street, with 500 m in each of the towns Alby and Bexley."""
+    osm_file = create_file()
+    for town, west_m, house_count in zip(("Alby", "Bexley"), (1_000, 1_500), house_counts, strict=True):
+        osm_file.add_way([(west_m, 0), (west_m + 500, 0)], {"highway": "primary", "name": "Long Road"})
+        for number in range(1, house_count + 1):
+            tags = {"addr:street": "Long Road", "addr:housenumber": str(number), "addr:city": town}
+            osm_file.add_node((west_m + 200 + 20 * number, 15), tags)
+    return osm_file
+
+
+@pytest.mark.parametrize("text", ["Long Road Bexley", "Long Road 8 Bexley"])
+def test_finds_the_part_of_a_street_in_the_typed_town(import_file, search, text):
+    import_file(create_street_through_towns(8, 5))
+    assert list_values(search(text), "address") == ["Bexley"]
+
+
+def test_keeps_a_street_whole_despite_a_few_houses_of_another_town(import_file, search):
+    import_file(create_street_through_towns(8, 2))
+    assert list_values(search("Long Road"), "address") == ["Alby"]

@@ -79,3 +79,16 @@ def test_does_not_repeat_a_town_name_as_its_address(search):
 
 def test_returns_nothing_for_an_unknown_name(search):
     assert search("Xylophonquartz") == []
+
+
+def test_merges_a_street_with_addresses_that_abbreviate_its_saint(search):
+    assert [result["name"] for result in search("Jacobsstraat")] == ["Sint Jacobsstraat"]
+
+
+@pytest.mark.parametrize("text", ["supermarket near me", "Supermarket nearby?"])
+def test_ignores_a_request_for_nearby_results(search, text):
+    assert search(text) == search("supermarket") != []
+
+
+def test_ignores_further_repeats_of_a_word(search):
+    assert search("Bornkamp " * 12)[0]["name"] == "Bornkamp"

@@ -41,6 +41,7 @@ add_street("улица Покровка", 2_000, ["10 с1", "10 с2"], tags={"na
 add_street("שדרות בן גוריון", 2_200, ["170"])
 add_street("清华东路", 2_400, ["17", "丁17"])
 add_street("Triq Għajn Tuffieħa", 2_600, tags={"alt_name": "Apple Spring Lane;Bay Drive"})
+add_street("Sint Jacobsstraat", 2_800, ["5"], address_tags={"addr:street": "St.-Jacobsstraat"})
 add_street("Lonely Lane", 6_000)
 for segment_index in range(40):
     TOWN.add_way(

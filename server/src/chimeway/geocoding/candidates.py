@@ -3,7 +3,6 @@
 import math
 from typing import NamedTuple
 
-from chimeway.geocoding.geometry import METRES_PER_DEGREE
 from chimeway.geocoding.house_numbers import get_base_number
 from chimeway.geocoding.index import SearchIndex
 from chimeway.geocoding.query import Query
@@ -14,6 +13,7 @@ from chimeway.geocoding.tsquery import (
     build_whole_name_tsquery,
 )
 from chimeway.schemas import Coordinate
+from chimeway.sphere import METRES_PER_DEGREE
 
 CANDIDATE_LIMIT = 40
 MAX_SHORT_QUERY_LENGTH = 2

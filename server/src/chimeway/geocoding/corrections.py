@@ -1,10 +1,13 @@
 """Finds the vocabulary terms that a mistyped word, or the middle of a word, can stand for."""
 
 from rapidfuzz.distance import OSA
+from sqlalchemy import ARRAY, Text, any_, bindparam
+from sqlmodel import col, func, select
 
 from chimeway.geocoding.abbreviations import STREET_TYPE_WORDS, list_expansions
 from chimeway.geocoding.index import SearchIndex
 from chimeway.geocoding.lexemes import TYPO_PREFIX_LENGTH, list_typo_keys
+from chimeway.geocoding.models import SearchTerm
 from chimeway.geocoding.query import LAST_PREFIX_COST, Query, Span
 from chimeway.geocoding.text import is_unspaced
 
@@ -20,37 +23,33 @@ MIN_DISTINCTIVE_LENGTH = 5
 MAX_CORRECTED_SPAN_COUNT = 8
 TERM_LIMIT = 25
 
-# IS TRUE keeps the planner from scanning the trigram index once per pattern.
-TYPO_SQL = """
-    SELECT term FROM search_term
-    WHERE version_id = ANY(%(version_ids)s) AND typo_keys && %(typo_keys)s::text[]
-        AND NOT starts_with(term, %(word)s) AND (term LIKE ANY(%(patterns)s)) IS TRUE
-    ORDER BY length(term) LIMIT %(limit)s
-"""
-SUBSTRING_SQL = """
-    SELECT term FROM search_term
-    WHERE version_id = ANY(%(version_ids)s) AND term LIKE %(pattern)s
-    ORDER BY length(term) LIMIT %(limit)s
-"""
+TERM = col(SearchTerm.term)
+TERM_QUERY = (
+    select(TERM)
+    .where(SearchTerm.version_id == any_(bindparam("version_ids")))
+    .order_by(func.length(TERM))
+    .limit(TERM_LIMIT)
+)
+TYPO_QUERY = TERM_QUERY.where(
+    col(SearchTerm.typo_keys).bool_op("&&")(bindparam("typo_keys")),
+    ~func.starts_with(TERM, bindparam("word")),
+    # IS TRUE keeps the planner from scanning the trigram index once per pattern.
+    TERM.like(any_(bindparam("patterns", type_=ARRAY(Text)))).is_(True),
+)
+SUBSTRING_QUERY = TERM_QUERY.where(TERM.like(bindparam("pattern")))
 
 
 def add_corrections(search_index: SearchIndex, query: Query) -> bool:
     """Extend the spans of `query` with further terms, and return whether any was found."""
     spans = [span for span in query.spans if _is_correctable(query, span)][:MAX_CORRECTED_SPAN_COUNT]
-    corrections = [
-        (span, term, cost)
-        for span in spans
-        for term, cost in _fetch_typo_costs(search_index, span.text).items()
-    ]
+    costs_by_text = {text: _fetch_typo_costs(search_index, text) for text in {span.text for span in spans}}
+    corrections = [(span, term, cost) for span in spans for term, cost in costs_by_text[span.text].items()]
     if len(query.words) == 1 and len(query.words[0]) >= MIN_SUBSTRING_LENGTH:
         (span,) = query.spans
-        parameters = {"pattern": f"_%{span.text}%", "limit": TERM_LIMIT}
-        corrections += [
-            (span, term, SUBSTRING_COST) for (term,) in search_index.fetch_rows(SUBSTRING_SQL, parameters)
-        ]
+        terms = search_index.fetch_values(SUBSTRING_QUERY, {"pattern": f"_%{span.text}%"})
+        corrections += [(span, term, SUBSTRING_COST) for term in terms]
     for span, term, cost in corrections:
-        if span.compute_cost(term) is None:
-            span.term_costs[term] = cost
+        query.add_term(span, term, cost)
     return bool(corrections)
 
 
@@ -82,11 +81,10 @@ def _fetch_typo_costs(search_index: SearchIndex, word: str) -> dict[str, float]:
         "patterns": [
             f"{edit}%" if len(word) >= TYPO_PREFIX_LENGTH else edit for edit in edits | ligature_edits
         ],
-        "limit": TERM_LIMIT,
     }
     spellings = {word, *list_expansions(word)}
     costs = {}
-    for (term,) in search_index.fetch_rows(TYPO_SQL, parameters):
+    for term in search_index.fetch_values(TYPO_QUERY, parameters):
         is_complete = term in ligature_edits or any(
             OSA.distance(spelling, term) == 1 for spelling in spellings
         )

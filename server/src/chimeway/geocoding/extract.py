@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Mapping
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from pathlib import Path
 
 import shapely
@@ -38,6 +38,7 @@ class Address:
     postcode: str = ""
     town: str = ""
     district: str = ""
+    country: str = ""
 
 
 @dataclass(slots=True)
@@ -120,6 +121,7 @@ def _read_address(tags: TagList | Mapping[str, str], point: LonLat) -> Address:
         postcode=clean_label(tags.get("addr:postcode") or ""),
         town=clean_label(tags.get("addr:city") or ""),
         district=clean_label(tags.get("addr:suburb") or ""),
+        country=clean_label(tags.get("addr:country") or "").upper(),
     )
 
 
@@ -128,9 +130,7 @@ def _add_addresses(extract: Extract, tags: TagList | Mapping[str, str], point: L
     if not extract.contains_point(*point) or not split_words(address.street):
         return
     extract.addresses.extend(
-        Address(
-            *point, address.street, house_number.strip(), address.postcode, address.town, address.district
-        )
+        replace(address, house_number=house_number.strip())
         for house_number in VALUE_SEPARATOR.split(address.house_number)
         if house_number.strip()
     )

@@ -10,12 +10,13 @@ from sqlmodel import SQLModel
 
 from chimeway.database import Connection, open_connection
 from chimeway.geocoding.abbreviations import STREET_TYPE_WORDS
+from chimeway.geocoding.address_format import format_locality, format_street_line
+from chimeway.geocoding.clustering import assign_group_ids, cluster_points, find_central_indexes
 from chimeway.geocoding.extract import Address, read_extract
 from chimeway.geocoding.features.areas import build_area_features
 from chimeway.geocoding.features.feature import Feature
 from chimeway.geocoding.features.places import build_place_features
 from chimeway.geocoding.features.streets import build_street_features
-from chimeway.geocoding.geometry import assign_group_ids, cluster_points, find_central_indexes
 from chimeway.geocoding.house_numbers import parse_house_key
 from chimeway.geocoding.lexemes import (
     CATEGORY_MARKER,
@@ -26,9 +27,9 @@ from chimeway.geocoding.lexemes import (
     list_name_terms,
     list_typo_keys,
 )
-from chimeway.geocoding.localities import assign_localities, get_lon_lats
+from chimeway.geocoding.localities import assign_countries, assign_localities, get_lon_lats
 from chimeway.geocoding.models import SearchAddress, SearchFeature, SearchShape, SearchTerm
-from chimeway.geocoding.text import Words, join_address, list_name_spellings
+from chimeway.geocoding.text import Words, list_name_spellings
 from chimeway.regions.build import RegionBuild, create_partition
 
 Row = tuple[object, ...]
@@ -42,6 +43,7 @@ def build_search_rows(build: RegionBuild) -> None:
     build.report_progress("Merging streets and places")
     named_addresses = [named_object.address for named_object in extract.streets + extract.places]
     assign_localities(extract, extract.addresses + named_addresses)
+    assign_countries(extract.addresses + named_addresses)
     streets = build_street_features(extract)
     features = streets + build_place_features(extract) + build_area_features(extract, streets)
 
@@ -119,13 +121,12 @@ def _build_address_rows(addresses: Sequence[Address], streets: Sequence[Feature]
     labels = cluster_points(lon_lats, group_ids, MAX_DUPLICATE_ADDRESS_GAP_M)
     searchable_indexes = set(find_central_indexes(lon_lats, labels).tolist())
     for index, (street_id, house_key, address) in enumerate(entries):
-        district = "" if address.district == address.town else address.district
         yield (
             index,
             street_id if index in searchable_indexes else None,
             house_key,
-            f"{address.street} {address.house_number}",
-            join_address(district, f"{address.postcode} {address.town}".strip()),
+            format_street_line(address),
+            format_locality(address),
             f"SRID=4326;POINT({address.lon:.7f} {address.lat:.7f})",
         )
 

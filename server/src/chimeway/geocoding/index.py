@@ -5,7 +5,7 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import Connection, Row
+from sqlalchemy import Connection, Executable, Row
 
 from chimeway.database import get_engine
 from chimeway.regions.catalog import list_regions
@@ -23,6 +23,10 @@ PLANNER_SETTINGS_SQL = """
 class SearchIndex:
     connection: Connection
     version_ids: list[int]
+
+    def fetch_values(self, statement: Executable, parameters: Mapping[str, object]) -> Sequence[Any]:
+        """Return the first column of `statement`, in which `version_ids` selects the served regions."""
+        return self.connection.scalars(statement, {**parameters, "version_ids": self.version_ids}).all()
 
     def fetch_rows(self, statement: str, parameters: Mapping[str, object]) -> Sequence[Row[*tuple[Any, ...]]]:
         """Run `statement`, in which `%(version_ids)s` selects the served regions."""

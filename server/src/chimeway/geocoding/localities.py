@@ -1,14 +1,15 @@
-"""Fills in the town and the district of addresses that lack them."""
+"""Fills in the town, the district and the country of addresses."""
 
-from collections import Counter
+from collections import Counter, defaultdict
 from collections.abc import Mapping, Sequence
 
 import numpy as np
 import shapely
 from scipy.spatial import KDTree
 
+from chimeway.geocoding.clustering import find_nearest_values
 from chimeway.geocoding.extract import Address, Boundary, Extract, NamedObject
-from chimeway.geocoding.geometry import FloatArray, find_nearest_values, to_cartesian
+from chimeway.sphere import FloatArray, to_cartesian
 
 # The distance up to which a place node of each category lends its name.
 TOWN_RADII_M = {"city": 10_000, "town": 4_000, "village": 2_500, "hamlet": 500}
@@ -64,6 +65,22 @@ def assign_localities(extract: Extract, addresses: Sequence[Address]) -> None:
         strict=True,
     ):
         address.district = boundary_name if boundary_name and boundary_name != address.town else place_name
+
+
+def assign_countries(addresses: Sequence[Address]) -> None:
+    """Set each `country` to the most common addr:country of its town, else of all `addresses`.
+
+    A city extract lacks its country's boundary, and only some addresses have the tag.
+    """
+    counts_by_town: defaultdict[str, Counter[str]] = defaultdict(Counter)
+    for address in addresses:
+        if address.country:
+            counts_by_town[address.town][address.country] += 1
+    countries_by_town = {town: counts.most_common(1)[0][0] for town, counts in counts_by_town.items()}
+    total_counts = Counter(address.country for address in addresses if address.country)
+    default_country = total_counts.most_common(1)[0][0] if total_counts else ""
+    for address in addresses:
+        address.country = countries_by_town.get(address.town, default_country)
 
 
 def _find_nearest_towns(sources: Sequence[Address], lon_lats: FloatArray, max_distance_m: float) -> list[str]:

@@ -7,7 +7,7 @@ from operator import itemgetter
 from chimeway.geocoding.abbreviations import STREET_TYPE_WORDS
 from chimeway.geocoding.house_numbers import HouseNumber
 from chimeway.geocoding.lexemes import list_name_terms
-from chimeway.geocoding.query import Query, Span
+from chimeway.geocoding.query import Query, SpanCost
 from chimeway.geocoding.text import Words
 
 CONTEXT_COST = 0.4
@@ -31,32 +31,28 @@ def compute_match_cost(
     house_number: HouseNumber | None = None,
 ) -> float:
     """Return the lowest cost over `names`, or infinity if a word outside `house_number` matches nothing."""
-    spans = query.spans
-    if house_number:
-        spans = [span for span in spans if span.end <= house_number.start or span.start >= house_number.end]
-    context_costs = [(span, cost) for span in spans if (cost := _match_context(span, context)) < math.inf]
+    context_costs = [
+        (span, CONTEXT_COST + cost)
+        for word in context
+        for span, cost in query.match_term(word)
+        if span.is_last or word in span.term_costs
+    ]
     category_costs = [
         (span, CATEGORY_COST + span.category_costs[category_key])
-        for span in spans
+        for span in query.spans
         if category_key in span.category_costs
     ]
     displayed_cost, *other_costs = (
-        _match_name(query, spans, name, context_costs, category_costs, house_number) for name in names
+        _match_name(query, name, context_costs, category_costs, house_number) for name in names
     )
     return min(displayed_cost, OTHER_NAME_COST + OTHER_NAME_FACTOR * min(other_costs, default=math.inf))
 
 
-def _match_context(span: Span, context: Sequence[str]) -> float:
-    costs = (span.compute_cost(word) for word in context if span.is_last or word in span.term_costs)
-    return CONTEXT_COST + min((cost for cost in costs if cost is not None), default=math.inf)
-
-
 def _match_name(
     query: Query,
-    spans: Sequence[Span],
     name: Words,
-    context_costs: Sequence[tuple[Span, float]],
-    category_costs: Sequence[tuple[Span, float]],
+    context_costs: Sequence[SpanCost],
+    category_costs: Sequence[SpanCost],
     house_number: HouseNumber | None,
 ) -> float:
     """Find the cheapest way to cover the query's words with spans, using each name word at most once."""
@@ -65,15 +61,17 @@ def _match_name(
     steps: list[list[tuple[int, float, int]]] = [[] for _ in query.words]
     substring_bit = category_bit << 1
     for term, start, end in list_name_terms(name):
-        for span in spans:
-            if (cost := span.compute_cost(term)) is not None:
-                steps[span.start].append((span.end, cost, (1 << end) - (1 << start) or substring_bit))
+        for span, cost in query.match_term(term):
+            steps[span.start].append((span.end, cost, (1 << end) - (1 << start) or substring_bit))
     for span, cost in category_costs:
         steps[span.start].append((span.end, cost, category_bit))
     for span, cost in context_costs:
         steps[span.start].append((span.end, cost, 0))
     if house_number:
-        steps[house_number.start].append((house_number.end, 0.0, 0))
+        # Every path must enter the house number at its start, and cross it in one step.
+        for index in range(house_number.start):
+            steps[index] = [step for step in steps[index] if step[0] <= house_number.start]
+        steps[house_number.start] = [(house_number.end, 0.0, 0)]
 
     costs_by_mask: list[dict[int, float]] = [{0: 0.0}, *({} for _ in query.words)]
     for index, index_steps in enumerate(steps):

@@ -1,6 +1,6 @@
 """Parses a query into spans of words, each with the index terms that it can stand for."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from functools import lru_cache
 from itertools import islice
 
@@ -48,11 +48,29 @@ class Span:
         return cost
 
 
+SpanCost = tuple[Span, float]
+
+
 @dataclass
 class Query:
     words: Words
     spans: list[Span]
     house_numbers: list[HouseNumber]
+    _span_costs_by_term: dict[str, list[SpanCost]] = field(default_factory=dict, init=False)
+
+    def match_term(self, term: str) -> list[SpanCost]:
+        """Return the spans that can stand for `term`. Cached, because candidates share most terms."""
+        if term not in self._span_costs_by_term:
+            self._span_costs_by_term[term] = [
+                (span, cost) for span in self.spans if (cost := span.compute_cost(term)) is not None
+            ]
+        return self._span_costs_by_term[term]
+
+    def add_term(self, span: Span, term: str, cost: float) -> None:
+        """Let `span` stand for `term` too, unless it already does."""
+        if span.compute_cost(term) is None:
+            span.term_costs[term] = cost
+            self._span_costs_by_term.pop(term, None)
 
 
 def parse_query(words: Words) -> Query:

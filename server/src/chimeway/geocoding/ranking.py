@@ -6,13 +6,13 @@ from dataclasses import dataclass
 
 from chimeway.geocoding.candidates import DISTANCE_SCALE_M, DISTANCE_WEIGHT, Candidate
 from chimeway.geocoding.categories import CATEGORIES
-from chimeway.geocoding.geometry import compute_distance_m
 from chimeway.geocoding.house_numbers import ADDRESSED_CATEGORY_KEYS, HouseNumber, get_base_number
 from chimeway.geocoding.matching import compute_match_cost
 from chimeway.geocoding.query import Query
 from chimeway.geocoding.schemas import FeatureType
 from chimeway.geocoding.text import split_words
 from chimeway.schemas import Coordinate
+from chimeway.sphere import compute_distance_m
 
 RESULT_LIMIT = 10
 ADDRESS_IMPORTANCE = 2.5

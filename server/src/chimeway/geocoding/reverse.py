@@ -2,10 +2,10 @@
 
 import math
 
-from chimeway.geocoding.geometry import METRES_PER_DEGREE
 from chimeway.geocoding.index import SearchIndex
 from chimeway.geocoding.schemas import NamedLocation
 from chimeway.schemas import Coordinate
+from chimeway.sphere import METRES_PER_DEGREE
 
 MAX_ADDRESS_DISTANCE_M = 100
 MAX_FEATURE_DISTANCE_M = 300

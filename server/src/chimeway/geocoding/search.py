@@ -15,6 +15,8 @@ from chimeway.geocoding.text import MAX_WORD_COUNT, Words, is_unspaced, join_add
 from chimeway.schemas import Coordinate
 
 MAX_ATTEMPT_COUNT = 3
+MAX_REPEAT_COUNT = 2
+NEARBY_SUFFIX = re.compile(r"(?<=\S)\s+(near me|nearby)\W*$", re.IGNORECASE)
 CHINESE_AREA_PREFIX = re.compile(r"^\s*(\w{2,}?[省市区县])+")
 # About 50 km. A match beyond it does not rule out a typing mistake in a nearer name.
 MAX_LOCAL_DISTANCE_COST = 2.6
@@ -23,7 +25,9 @@ MAX_LOCAL_DISTANCE_COST = 2.6
 def find_locations(search_index: SearchIndex, text: str, bias: Coordinate | None) -> list[SearchResult]:
     if point := parse_coordinates(text):
         return [_describe_point(search_index, point)]
-    attempts = (_find_matches(search_index, words, bias) for words in _list_attempts(text))
+    attempts = (
+        _find_matches(search_index, words, bias) for words in _list_attempts(NEARBY_SUFFIX.sub("", text))
+    )
     matches: list[Match] = next(filter(None, attempts), [])
     return [
         SearchResult(
@@ -66,7 +70,7 @@ def _find_matches(search_index: SearchIndex, words: Words, bias: Coordinate | No
 
 def _list_attempts(text: str) -> list[Words]:
     """Return the words of `text`, followed by shorter queries for the case that they match nothing."""
-    words = split_words(text)
+    words = _limit_words(split_words(text))
     attempts = (
         words,
         split_words(CHINESE_AREA_PREFIX.sub("", text)),
@@ -76,5 +80,14 @@ def _list_attempts(text: str) -> list[Words]:
         tuple(word for word in words if word not in STREET_TYPE_WORDS),
         words[:-1],
     )
-    distinct_attempts = dict.fromkeys(attempt[:MAX_WORD_COUNT] for attempt in attempts if attempt)
+    distinct_attempts = dict.fromkeys(_limit_words(attempt) for attempt in attempts if attempt)
     return list(distinct_attempts)[:MAX_ATTEMPT_COUNT]
+
+
+def _limit_words(words: Words) -> Words:
+    """Drop the words that only add work: late ones, and further repeats of any but a number (`1-1-1`)."""
+    return tuple(
+        word
+        for index, word in enumerate(words[:MAX_WORD_COUNT])
+        if word.isdigit() or words[:index].count(word) < MAX_REPEAT_COUNT
+    )

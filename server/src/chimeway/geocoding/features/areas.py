@@ -6,14 +6,10 @@ from collections.abc import Sequence
 import numpy as np
 
 from chimeway.geocoding.categories import CATEGORIES
+from chimeway.geocoding.clustering import assign_group_ids, cluster_points, find_central_indexes
 from chimeway.geocoding.extract import Address, Extract
 from chimeway.geocoding.features.feature import Feature, list_members
 from chimeway.geocoding.features.places import describe_town
-from chimeway.geocoding.geometry import (
-    assign_group_ids,
-    cluster_points,
-    find_central_indexes,
-)
 from chimeway.geocoding.localities import get_lon_lats
 from chimeway.geocoding.text import join_address, split_words
 

@@ -8,12 +8,9 @@ import numpy as np
 import shapely
 from shapely.geometry.base import BaseGeometry
 
+from chimeway.geocoding.clustering import IndexArray
 from chimeway.geocoding.extract import Address, NamedObject
-from chimeway.geocoding.geometry import (
-    METRES_PER_DEGREE,
-    FloatArray,
-    IndexArray,
-)
+from chimeway.sphere import METRES_PER_DEGREE, FloatArray
 
 SAMPLE_SPACING_DEG = 50 / METRES_PER_DEGREE
 

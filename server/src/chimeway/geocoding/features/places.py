@@ -6,7 +6,9 @@ from collections.abc import Sequence
 import numpy as np
 import shapely
 
+from chimeway.geocoding.address_format import format_street_line
 from chimeway.geocoding.categories import CATEGORIES
+from chimeway.geocoding.clustering import assign_group_ids, cluster_points, find_nearest_values
 from chimeway.geocoding.extract import Address, Extract, NamedObject
 from chimeway.geocoding.features.feature import (
     Feature,
@@ -14,14 +16,9 @@ from chimeway.geocoding.features.feature import (
     list_members,
     sample_geometries,
 )
-from chimeway.geocoding.geometry import (
-    METRES_PER_DEGREE,
-    assign_group_ids,
-    cluster_points,
-    find_nearest_values,
-)
 from chimeway.geocoding.localities import MUNICIPALITY_ADMIN_LEVEL, find_boundary_names, get_lon_lats
 from chimeway.geocoding.text import join_address, split_words
+from chimeway.sphere import METRES_PER_DEGREE
 
 MAX_PLACE_GAP_M = 60
 MAX_LARGE_PLACE_GAP_M = 500
@@ -67,9 +64,8 @@ def _merge_places(extract: Extract, places: list[NamedObject]) -> Feature:
     elif feature_type == "neighbourhood":
         description = address.town
     else:
-        street_line = f"{address.street} {address.house_number}".strip() if address.street else ""
         description = join_address(
-            *(part for part in (street_line, address.district) if part != name), address.town
+            *(part for part in (format_street_line(address), address.district) if part != name), address.town
         )
     geometries = [place.geometry for place in places]
     return Feature(

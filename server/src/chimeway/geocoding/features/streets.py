@@ -1,11 +1,13 @@
 """Builds one feature per street."""
 
+from collections import Counter
 from collections.abc import Sequence
 
 import numpy as np
 import shapely
 
 from chimeway.geocoding.categories import CATEGORIES
+from chimeway.geocoding.clustering import IndexArray, assign_group_ids, cluster_points, find_central_indexes
 from chimeway.geocoding.extract import Address, Extract
 from chimeway.geocoding.features.feature import (
     Feature,
@@ -14,22 +16,20 @@ from chimeway.geocoding.features.feature import (
     list_members,
     sample_geometries,
 )
-from chimeway.geocoding.geometry import (
-    assign_group_ids,
-    cluster_points,
-    find_central_indexes,
-)
 from chimeway.geocoding.localities import get_lon_lats
 from chimeway.geocoding.text import join_address, split_words
 
 MAX_STREET_GAP_M = 600
+# Fewer addresses of another town are more likely border houses, or a different spelling of the town.
+MIN_TOWN_ADDRESS_COUNT = 5
+SAINT_WORDS = frozenset({"saint", "sankt", "sint"})
 
 
 def build_street_features(extract: Extract) -> list[Feature]:
     """Merge the nearby ways and addresses of one street name. A street's `street_id` is its list index."""
     way_lon_lats, way_indexes = sample_geometries(extract.streets)
     group_ids = assign_group_ids(
-        "".join(split_words(name))
+        _build_street_key(name)
         for name in [way.names[0] for way in extract.streets]
         + [address.street for address in extract.addresses]
     )
@@ -37,6 +37,8 @@ def build_street_features(extract: Extract) -> list[Feature]:
     member_indexes = np.concatenate([way_indexes, way_count + np.arange(len(extract.addresses))])
     lon_lats = np.concatenate([way_lon_lats, get_lon_lats(extract.addresses)])
     labels = cluster_points(lon_lats, group_ids[member_indexes], MAX_STREET_GAP_M)
+    way_towns = [extract.streets[index].address.town for index in way_indexes.tolist()]
+    labels = _split_by_town(labels, way_towns, [address.town for address in extract.addresses])
     # The street's point lies on one of its ways, if it has any.
     is_eligible = (member_indexes < way_count) | ~np.isin(labels, labels[: len(way_indexes)])
     centers = lon_lats[is_eligible][find_central_indexes(lon_lats[is_eligible], labels[is_eligible])]
@@ -64,6 +66,22 @@ def build_street_features(extract: Extract) -> list[Feature]:
             )
         )
     return features
+
+
+def _build_street_key(name: str) -> str:
+    """Ignore spacing, and the abbreviation in which a way and its addresses most often differ."""
+    return "".join("st" if word in SAINT_WORDS else word for word in split_words(name))
+
+
+def _split_by_town(labels: IndexArray, way_towns: list[str], address_towns: list[str]) -> IndexArray:
+    """Give each town its own part of a street. `labels` has the points of ways, then those of addresses."""
+    keys = list(zip(labels.tolist(), way_towns + address_towns, strict=True))
+    address_counts = Counter(keys[len(way_towns) :])
+    main_towns = dict(key for key, _ in reversed(address_counts.most_common()))
+    return assign_group_ids(
+        (label, town if address_counts[label, town] >= MIN_TOWN_ADDRESS_COUNT else main_towns.get(label))
+        for label, town in keys
+    )
 
 
 def _describe_area(addresses: Sequence[Address], name: str) -> str:

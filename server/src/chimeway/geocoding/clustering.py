@@ -1,6 +1,5 @@
-"""Distances and clustering on the sphere."""
+"""Groups nearby points, and finds nearest neighbours."""
 
-import math
 from collections.abc import Hashable, Iterable
 
 import numpy as np
@@ -9,20 +8,9 @@ from scipy.sparse import coo_array
 from scipy.sparse.csgraph import connected_components
 from scipy.spatial import KDTree
 
-FloatArray = NDArray[np.float64]
+from chimeway.sphere import FloatArray, to_cartesian
+
 IndexArray = NDArray[np.intp]
-
-EARTH_RADIUS_M = 6_371_000
-METRES_PER_DEGREE = math.radians(EARTH_RADIUS_M)
-
-
-def to_cartesian(lon_lats: FloatArray) -> FloatArray:
-    """Convert (lon, lat) rows to Earth-centred metres, in which short distances hold at any latitude."""
-    lon, lat = np.radians(lon_lats.reshape(-1, 2)).T
-    unit_vectors: FloatArray = np.column_stack(
-        [np.cos(lat) * np.cos(lon), np.cos(lat) * np.sin(lon), np.sin(lat)]
-    )
-    return EARTH_RADIUS_M * unit_vectors
 
 
 def assign_group_ids(keys: Iterable[Hashable]) -> IndexArray:
@@ -61,14 +49,3 @@ def find_nearest_values(
     _, indexes = tree.query(to_cartesian(lon_lats), distance_upper_bound=max_distance_m)
     values = [*source_values, ""]
     return [values[index] for index in np.atleast_1d(indexes).tolist()]
-
-
-def compute_distance_m(lat: float, lon: float, other_lat: float, other_lon: float) -> float:
-    """Return the great-circle distance."""
-    haversine = (
-        math.sin(math.radians(other_lat - lat) / 2) ** 2
-        + math.cos(math.radians(lat))
-        * math.cos(math.radians(other_lat))
-        * math.sin(math.radians(other_lon - lon) / 2) ** 2
-    )
-    return 2 * EARTH_RADIUS_M * math.asin(min(1.0, math.sqrt(haversine)))
