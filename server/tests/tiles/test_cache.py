@@ -2,7 +2,7 @@ import os
 
 from chimeway.regions.models import get_version_directory
 from chimeway.regions.versions import remove_region
-from chimeway.tiles.cache import prune_cache, render_into_cache
+from chimeway.tiles.cache import DISK_BLOCK_BYTES, prune_cache, render_into_cache
 from chimeway.tiles.tasks import prerender_tiles
 from chimeway.tiles.themes import Theme
 from tests.tiles.support import create_job
@@ -18,6 +18,16 @@ def test_pruning_deletes_the_least_recently_used_tiles(town, override_settings, 
         os.utime(path, (age_rank, age_rank))
     prune_cache()
     assert [path.exists() for path in paths] == [False, False, False, True, True]
+
+
+def test_pruning_counts_a_small_tile_as_one_disk_block(override_settings, tmp_path):
+    override_settings(tile_cache_size_mb=1, data_directory=tmp_path)
+    column_directory = get_version_directory(1) / "tiles/key/19/0"
+    column_directory.mkdir(parents=True)
+    for y in range(300):
+        (column_directory / f"{y}.png").write_bytes(bytes(500))
+    prune_cache()
+    assert 0 < len(list(column_directory.iterdir())) * DISK_BLOCK_BYTES <= 1024**2
 
 
 def test_pruning_keeps_the_other_files_of_a_version(override_settings, tmp_path):

@@ -1,6 +1,7 @@
 """The disk cache of rendered tiles, shared by the API's processes and the Celery workers."""
 
 import logging
+import math
 import os
 import uuid
 from contextlib import suppress
@@ -18,6 +19,7 @@ logger = logging.getLogger(__name__)
 PRUNED_SIZE_RATIO = 0.8
 """Pruning leaves this share of the limit, so that the tiles written before the next pruning still fit."""
 PRUNE_INTERVAL_RATIO = 0.02
+DISK_BLOCK_BYTES = 4096
 
 
 class PruneSchedule:
@@ -28,7 +30,7 @@ class PruneSchedule:
 
     def record_write(self, size: int) -> bool:
         """Return whether pruning is due."""
-        self._remaining_size -= size
+        self._remaining_size -= _round_to_blocks(size)
         if self._remaining_size > 0:
             return False
         self._remaining_size = PRUNE_INTERVAL_RATIO * _get_size_limit()
@@ -66,6 +68,11 @@ def _get_size_limit() -> int:
     return get_settings().tile_cache_size_mb * 1024**2
 
 
+def _round_to_blocks(size: int) -> int:
+    """Return the disk space of a file. A tile of plain sea or land is a fraction of one block."""
+    return DISK_BLOCK_BYTES * math.ceil(size / DISK_BLOCK_BYTES)
+
+
 def prune_cache() -> None:
     """Delete the least recently used tiles, down to PRUNED_SIZE_RATIO of the size limit."""
     files: list[tuple[os.stat_result, Path]] = []
@@ -74,9 +81,10 @@ def prune_cache() -> None:
         for path in get_version_directory(0).parent.glob("*/tiles/*/*/*/*"):
             with suppress(FileNotFoundError):
                 files.append((path.stat(), path))
-    excess_size = sum(status.st_size for status, _ in files) - PRUNED_SIZE_RATIO * _get_size_limit()
+    total_size = sum(_round_to_blocks(status.st_size) for status, _ in files)
+    excess_size = total_size - PRUNED_SIZE_RATIO * _get_size_limit()
     for status, path in sorted(files, key=lambda file: max(file[0].st_atime, file[0].st_mtime)):
         if excess_size <= 0:
             break
         path.unlink(missing_ok=True)
-        excess_size -= status.st_size
+        excess_size -= _round_to_blocks(status.st_size)

@@ -4,7 +4,8 @@ import numpy as np
 import shapely
 from shapely.ops import nearest_points
 
-from chimeway.tiles.grid import Bounds, FloatArray
+from chimeway.sphere import FloatArray
+from chimeway.tiles.grid import Bounds
 from chimeway.tiles.polygons import GeometryArray
 
 SIDE_OFFSET_M = 0.05

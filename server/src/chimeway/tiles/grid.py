@@ -5,18 +5,17 @@ from collections.abc import Iterator
 from typing import NamedTuple, Self
 
 import numpy as np
-from numpy.typing import NDArray
+
+from chimeway.sphere import FloatArray
 
 SRID = 3857
-EARTH_RADIUS_M = 6_378_137
-WORLD_SIZE_M = 2 * math.pi * EARTH_RADIUS_M
+EQUATORIAL_RADIUS_M = 6_378_137
+WORLD_SIZE_M = 2 * math.pi * EQUATORIAL_RADIUS_M
 MAX_LATITUDE = 85.0511
 MAX_ZOOM = 19
 TILE_SIZE_PT = 256
 TILE_SIZE_PX = 512
 COVERAGE_MARGIN_M = 1000
-
-FloatArray = NDArray[np.float64]
 
 
 class Bounds(NamedTuple):
@@ -76,7 +75,9 @@ def get_metres_per_point(zoom: int) -> float:
 def project_coordinates(lon_lat: FloatArray) -> FloatArray:
     longitudes = np.radians(lon_lat[:, 0])
     latitudes = np.radians(np.clip(lon_lat[:, 1], -MAX_LATITUDE, MAX_LATITUDE))
-    return np.column_stack([EARTH_RADIUS_M * longitudes, EARTH_RADIUS_M * np.arcsinh(np.tan(latitudes))])
+    return np.column_stack(
+        [EQUATORIAL_RADIUS_M * longitudes, EQUATORIAL_RADIUS_M * np.arcsinh(np.tan(latitudes))]
+    )
 
 
 def get_coverage(bbox: tuple[float, float, float, float]) -> Bounds:

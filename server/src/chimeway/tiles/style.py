@@ -6,7 +6,7 @@ import numpy as np
 
 from chimeway.tiles.grid import MAX_ZOOM
 
-STYLE_VERSION = 3
+STYLE_VERSION = 4
 """Part of each tile's cache key and ETag. Increment it when a change alters the rendered image."""
 
 BRIDGE_MIN_ZOOM = 15
@@ -93,7 +93,7 @@ NETWORK = (
     Stroke("primary_cycle_lane", "cycle_lane", _widen(PRIMARY_WIDTHS), is_road_marking=True),
     Stroke("driveway", "street", {17: 3, 19: 9}, "street_casing"),
     Stroke("service", "street", {14: 1, 15: 1.8, 16: 3.2, 17: 5.5, 19: 15}, "street_casing"),
-    Stroke("pedestrian", "plaza", {14: 1.6, 15: 3, 17: 8, 19: 20}, "street_casing"),
+    Stroke("pedestrian", "pedestrian", {14: 1.6, 15: 3, 17: 8, 19: 20}, "street_casing"),
     Stroke("street", "street", STREET_WIDTHS, max_zoom=13),
     Stroke("street", "street", STREET_WIDTHS, "street_casing", min_zoom=14),
     Stroke("main_link", "main_road", LINK_WIDTHS, "main_road_casing"),

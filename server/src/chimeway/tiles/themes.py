@@ -29,6 +29,7 @@ _COLORS = {
     "rail": (0xBFC1C6, 0x48505C),
     "tram": (0xD3D3D5, 0x363D48),
     "footway": (0xBDB6A8, 0x535C68),
+    "pedestrian": (0xFAF9F7, 0x343C47),
     "street": (0xFFFFFF, 0x39414C),
     "street_casing": (0xDAD6CD, 0x15191F),
     "tertiary": (0xFFFFFF, 0x454E5A),

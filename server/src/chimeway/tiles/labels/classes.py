@@ -27,7 +27,7 @@ class LabelClass(NamedTuple):
 
 # In priority order: a label is dropped where it would collide with one of an earlier class.
 LABEL_CLASSES = {
-    "city": LabelClass(4, 13, 14, "place_text", "Bold", padding_pt=8),
+    "city": LabelClass(4, 14, 14, "place_text", "Bold", padding_pt=8),
     "town": LabelClass(8, 14, 11.5, "place_text", padding_pt=10),
     "suburb": LabelClass(11, 14, 10.5, "district_text", padding_pt=12),
     "village": LabelClass(11, 15, 10.5, "place_text", padding_pt=10),

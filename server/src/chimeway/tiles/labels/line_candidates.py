@@ -4,7 +4,7 @@ import numpy as np
 import shapely
 from numpy.typing import NDArray
 
-from chimeway.tiles.grid import FloatArray
+from chimeway.sphere import FloatArray
 from chimeway.tiles.polygons import GeometryArray
 
 SAMPLE_COUNT = 7

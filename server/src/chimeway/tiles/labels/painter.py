@@ -8,7 +8,8 @@ import numpy as np
 import shapely
 import skia
 
-from chimeway.tiles.grid import FloatArray, Tile
+from chimeway.sphere import FloatArray
+from chimeway.tiles.grid import Tile
 from chimeway.tiles.labels.label import Label
 from chimeway.tiles.labels.symbols import SYMBOL_PAINTERS
 from chimeway.tiles.labels.text import Face, Glyph, shape_text
