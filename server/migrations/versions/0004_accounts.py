@@ -70,7 +70,8 @@ def create_hazard_table() -> None:
     op.create_index("hazard_report_account", "hazard_report", ["account_id", "created_at"])
     op.create_index("hazard_report_time", "hazard_report", ["created_at"])
     op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
+    # The first key groups the reports by age, so that the newest ones of a dense box lie on few pages.
     op.execute(
         "CREATE INDEX hazard_report_point ON hazard_report"
-        " USING gist (point(lon, lat), sequence_number, created_at)"
+        " USING gist ((sequence_number / 32768), point(lon, lat), sequence_number, created_at)"
     )

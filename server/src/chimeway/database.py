@@ -7,7 +7,7 @@ from typing import Any
 
 import psycopg
 from psycopg.rows import TupleRow
-from sqlalchemy import Engine, Row, make_url
+from sqlalchemy import Engine, Executable, Row, make_url
 from sqlmodel import Session, create_engine
 
 from chimeway.settings import get_settings
@@ -43,12 +43,14 @@ def get_engine() -> Engine:
 
 
 def fetch_rows(
-    statement: str, parameters: Mapping[str, object] | None = None
+    statement: Executable | str, parameters: Mapping[str, object] | None = None
 ) -> Sequence[Row[*tuple[Any, ...]]]:
-    """Run one query with `%(name)s` placeholders, without the round trips of BEGIN and ROLLBACK."""
+    """Run one query without the round trips of BEGIN and ROLLBACK. Raw SQL has `%(name)s` placeholders."""
     with get_engine().connect() as connection:
         connection.execution_options(isolation_level="AUTOCOMMIT")
-        return connection.exec_driver_sql(statement, parameters).all()
+        if isinstance(statement, str):
+            return connection.exec_driver_sql(statement, parameters).all()
+        return connection.execute(statement, parameters).all()
 
 
 def open_connection() -> Connection:

@@ -3,6 +3,7 @@
 from typing import Literal
 
 from fastapi import APIRouter
+from sqlmodel import select
 
 from chimeway.database import fetch_rows
 from chimeway.schemas import ApiModel
@@ -17,5 +18,5 @@ class Health(ApiModel):
 @router.get("/health")
 def get_health() -> Health:
     """Check PostgreSQL. Redis is not checked, because the server works without it."""
-    fetch_rows("SELECT 1")
+    fetch_rows(select(1))
     return Health(status="ok")

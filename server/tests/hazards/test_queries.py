@@ -109,3 +109,10 @@ def test_invalid_parameter_is_named_in_the_refusal(params, client):
 
     assert response.status_code == 422
     assert response.json()["message"].startswith(f"query.{next(iter(params))}")
+
+
+@pytest.mark.parametrize("note", [None, 'A "deep" hole \\ 坑 🚲\n</script>'])
+def test_listed_report_equals_the_submitted_one(note, submit_report, get_hazards):
+    hazard = submit_report(note=note).json()
+
+    assert get_hazards() == [hazard]

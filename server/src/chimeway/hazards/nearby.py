@@ -14,11 +14,12 @@ from threading import Lock
 
 import numpy as np
 from numpy.typing import NDArray
+from sqlalchemy import ARRAY, BigInteger, any_, bindparam
+from sqlmodel import func, select
 
 from chimeway.database import fetch_rows
 from chimeway.hazards.bounding_box import BoundingBox
-from chimeway.hazards.models import MAX_REPORT_AGE
-from chimeway.hazards.pages import SELECT_HAZARDS
+from chimeway.hazards.models import MAX_REPORT_AGE, HazardReport
 from chimeway.hazards.schemas import Hazard
 
 CELLS_PER_DEGREE = 10
@@ -39,6 +40,11 @@ TABLE_QUERY = f"""
     )
     FROM hazard_report WHERE {{condition}} GROUP BY 1, 2
 """
+HAZARD_QUERY = select(HazardReport).where(
+    HazardReport.sequence_number == any_(bindparam("numbers", type_=ARRAY(BigInteger)))
+)
+NUMBER_RANGE_QUERY = select(func.min(HazardReport.sequence_number), func.max(HazardReport.sequence_number))
+
 Table = NDArray[np.float64]
 Cell = tuple[int, int]
 EMPTY_TABLE: Table = np.empty((FIELD_COUNT, 0))
@@ -61,10 +67,7 @@ class NearbyHazards:
         index_by_number = {int(self.sequence_numbers[index]): int(index) for index in indices}
         if not index_by_number:
             return {}
-        rows = fetch_rows(
-            f"{SELECT_HAZARDS} WHERE sequence_number = ANY(%(numbers)s::bigint[])",
-            {"numbers": list(index_by_number)},
-        )
+        rows = fetch_rows(HAZARD_QUERY, {"numbers": list(index_by_number)})
         return {index_by_number[row.sequence_number]: Hazard.model_validate(row._asdict()) for row in rows}
 
 
@@ -97,9 +100,7 @@ class CellCache:
         min_x, min_y = _get_cell(box.south, box.west)
         max_x, max_y = _get_cell(box.north, box.east)
         cells = [(x, y) for x in range(min_x, max_x + 1) for y in range(min_y, max_y + 1)]
-        [(first_number, last_number)] = fetch_rows(
-            "SELECT min(sequence_number), max(sequence_number) FROM hazard_report"
-        )
+        [(first_number, last_number)] = fetch_rows(NUMBER_RANGE_QUERY)
         if last_number is None:
             return []
         with self._lock:

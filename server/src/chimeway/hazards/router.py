@@ -10,7 +10,7 @@ from chimeway.database import create_session
 from chimeway.errors import ApiError
 from chimeway.hazards.bounding_box import BoundingBox, ValidBoundingBox
 from chimeway.hazards.broadcast import publish_hazard
-from chimeway.hazards.pages import CURSOR_PATTERN, MAX_PAGE_SIZE, list_account_hazards, list_hazards_in_box
+from chimeway.hazards.pages import CURSOR_PATTERN, MAX_PAGE_SIZE, load_account_page, load_box_page
 from chimeway.hazards.reports import store_report
 from chimeway.hazards.schemas import Hazard, HazardPage, HazardSubmission
 from chimeway.schemas import Timestamp
@@ -44,24 +44,24 @@ def submit_hazard(submission: HazardSubmission, account_id: AccountId, response:
     return hazard
 
 
-@router.get("/hazards")
+@router.get("/hazards", response_model=HazardPage)
 def get_hazards(
     bbox: BoxText, since: Timestamp | None = None, cursor: Cursor = None, limit: PageSize = MAX_PAGE_SIZE
-) -> HazardPage:
+) -> Response:
     """List the reports of the last 90 days in a box."""
     try:
         box = BOX_ADAPTER.validate_python(bbox)
     except ValidationError as error:
         message = f"query.bbox must be west,south,east,north in degrees: {error.errors()[0]['msg']}"
         raise ApiError(422, "invalid_request", message) from error
-    with create_session() as session:
-        return list_hazards_in_box(session, box, since, cursor, limit)
+    with create_session() as session, session.begin():
+        return Response(load_box_page(session, box, since, cursor, limit), media_type="application/json")
 
 
-@router.get("/account/hazards")
+@router.get("/account/hazards", response_model=HazardPage)
 def get_account_hazards(
     account_id: AccountId, cursor: Cursor = None, limit: PageSize = MAX_PAGE_SIZE
-) -> HazardPage:
+) -> Response:
     """List the caller's reports."""
     with open_account_transaction(account_id) as session:
-        return list_account_hazards(session, account_id, cursor, limit)
+        return Response(load_account_page(session, account_id, cursor, limit), media_type="application/json")
