@@ -70,7 +70,12 @@ def generate_candidates(street: Way, random: Random) -> Iterator[Feature]:
             offset_m = side * (style.setback_m + depth_m / 2)
             center = ((x1 + x2) / 2 - offset_m * math.sin(angle), (y1 + y2) / 2 + offset_m * math.cos(angle))
             width_m = style.plot_width_m - style.gap_m * random.uniform(1, 1.4)
-            tags = {"building": "yes", "addr:street": street.tags["name"], "addr:city": TOWN_NAME}
+            tags = {
+                "building": "yes",
+                "addr:street": street.tags["name"],
+                "addr:city": TOWN_NAME,
+                "addr:country": "GB",
+            }
             yield Feature(create_rectangle(center, angle, width_m, depth_m), tags)
 
 

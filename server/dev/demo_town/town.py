@@ -8,6 +8,7 @@ import osmium
 import shapely
 from osmium.osm.mutable import Node, Way
 
+from chimeway.sphere import METRES_PER_DEGREE
 from dev.demo_town import layout, network
 from dev.demo_town.blocks import StreetPlan
 from dev.demo_town.buildings import create_houses
@@ -17,7 +18,6 @@ from dev.demo_town.land_use import create_land_use, create_site_details, is_hous
 SEED = 7
 CENTER_LAT = 52.9
 CENTER_LON = -0.3
-METRES_PER_DEGREE = 111_195
 
 
 def create_features() -> list[Feature]:
