@@ -1,9 +1,12 @@
 import type { Maneuver, Position, Route, Step } from '@/api/types';
 import {
+  findSegmentIndex,
   getRouteLine,
   locateOffset,
   measureLineBearingDeg,
   measureTurnDeg,
+  sliceLine,
+  type OffsetRange,
   type RouteLine,
 } from '@/guidance/routeLine';
 import { classifyTurn } from '@/guidance/spliceRoute';
@@ -16,6 +19,15 @@ const MIN_TURN_SPACING_M = 45;
 /** A line cannot tell a bend from a fork, so gentler changes of heading get no step. */
 const MIN_TURN_DEG = 35;
 
+const EMPTY_ROUTE: Omit<Route, 'geometry'> = {
+  distanceM: 0,
+  durationS: 0,
+  cycleSharePct: 0,
+  steps: [],
+  sections: [],
+  hazards: [],
+};
+
 interface Vertex {
   geometryIndex: number;
   offsetM: number;
@@ -25,12 +37,13 @@ interface Corner extends Vertex {
   turnDeg: number;
 }
 
-/** Leaves out both ends of the line, where a recording wanders about. */
-function findCorners(line: RouteLine): Corner[] {
+/** Returns the corners in `range`, but none at the ends of the line, where a recording wanders about. */
+function findCorners(line: RouteLine, range: OffsetRange): Corner[] {
   return line.segments.flatMap(({ startOffsetM: offsetM }, geometryIndex) => {
     const fromM = offsetM - HEADING_SPAN_M;
     const toM = offsetM + HEADING_SPAN_M;
-    if (fromM < 0 || toM > line.lengthM) return [];
+    const isInRange = range.fromM < offsetM && offsetM < range.toM;
+    if (!isInRange || fromM < 0 || toM > line.lengthM) return [];
     const turnDeg = measureTurnDeg(
       measureLineBearingDeg(line, { fromM, toM: offsetM }),
       measureLineBearingDeg(line, { fromM: offsetM, toM }),
@@ -65,18 +78,23 @@ function mergeCorners(corners: Corner[]): Corner[] {
   return turns;
 }
 
-function buildSteps(line: RouteLine): Step[] {
+function buildSteps(
+  line: RouteLine,
+  range: OffsetRange,
+  endIndex: number,
+): Step[] {
+  const startIndex = findSegmentIndex(line, range.fromM);
+  const turns = mergeCorners(findCorners(line, range)).map(
+    ({ geometryIndex, offsetM, turnDeg }) => ({
+      maneuver: classifyTurn(turnDeg),
+      geometryIndex: geometryIndex - startIndex,
+      offsetM,
+    }),
+  );
   const vertices: (Vertex & { maneuver: Maneuver })[] = [
-    { maneuver: 'depart', geometryIndex: 0, offsetM: 0 },
-    ...mergeCorners(findCorners(line)).map((turn) => ({
-      ...turn,
-      maneuver: classifyTurn(turn.turnDeg),
-    })),
-    {
-      maneuver: 'arrive',
-      geometryIndex: line.segments.length - 1,
-      offsetM: line.lengthM,
-    },
+    { maneuver: 'depart', geometryIndex: 0, offsetM: range.fromM },
+    ...turns,
+    { maneuver: 'arrive', geometryIndex: endIndex, offsetM: range.toM },
   ];
   return vertices.map(({ maneuver, geometryIndex, offsetM }, index) => {
     const endOffsetM = vertices[index + 1]?.offsetM ?? offsetM;
@@ -93,22 +111,23 @@ function buildSteps(line: RouteLine): Step[] {
   });
 }
 
-/** Builds a route from a line's shape alone, so it has no street names and no `sections`. */
-export function deriveRoute(positions: Position[]): Route {
-  const shape: Route = {
-    distanceM: 0,
-    durationS: 0,
-    cycleSharePct: 0,
-    geometry: { type: 'LineString', coordinates: positions },
-    steps: [],
-    sections: [],
-    hazards: [],
-  };
-  const line = getRouteLine(shape);
+/** Builds a route along `range` of `line` from its shape alone, so it has no street names and no `sections`. */
+export function derivePartialRoute(line: RouteLine, range: OffsetRange): Route {
+  const coordinates = sliceLine(line, range);
+  const lengthM = range.toM - range.fromM;
   return {
-    ...shape,
-    distanceM: Math.round(line.lengthM),
-    durationS: Math.round(line.lengthM / CYCLING_SPEED_MPS),
-    steps: buildSteps(line),
+    ...EMPTY_ROUTE,
+    distanceM: Math.round(lengthM),
+    durationS: Math.round(lengthM / CYCLING_SPEED_MPS),
+    geometry: { type: 'LineString', coordinates },
+    steps: buildSteps(line, range, coordinates.length - 1),
   };
+}
+
+export function deriveRoute(coordinates: Position[]): Route {
+  const line = getRouteLine({
+    ...EMPTY_ROUTE,
+    geometry: { type: 'LineString', coordinates },
+  });
+  return derivePartialRoute(line, { fromM: 0, toM: line.lengthM });
 }

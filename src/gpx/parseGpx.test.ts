@@ -118,6 +118,14 @@ test.each([
     formatGpx('<a>'.repeat(500) + '</a>'.repeat(500)),
     'damaged',
   ],
+  [
+    'an entity declaration',
+    PLAIN.replace(
+      '<gpx',
+      '<!DOCTYPE gpx [<!ENTITY a "b"><!ENTITY c "&a;&a;">]><gpx',
+    ),
+    'damaged',
+  ],
   ['only waypoints', formatGpx(formatPoints('wpt', POSITIONS)), 'noLine'],
   ['one track point', formatGpx(formatTrack([[5, 52]])), 'noLine'],
   ['no content', '<gpx/>', 'noLine'],

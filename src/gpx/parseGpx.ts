@@ -20,17 +20,16 @@ export interface GpxDocument {
 }
 
 function parseXml(text: string): XmlNode {
-  // The parser alone accepts a truncated file, which would import half a route. XMLValidator's successor,
-  // fast-xml-validator, throws at import on a phone, where TextDecoder has no windows-1252.
-  if (XMLValidator.validate(text.trim()) !== true)
-    throw new GpxError('damaged');
+  // GPX declares no entities, so a file that does is refused before any can expand.
+  if (text.includes('<!ENTITY')) throw new GpxError('damaged');
+  let root: XmlNode;
   try {
-    return new XMLParser({
+    root = new XMLParser({
       ignoreAttributes: false,
       removeNSPrefix: true,
       parseTagValue: false,
       jPath: false,
-      entityDecoder: new EntityDecoder({ limit: { maxExpandedLength: 1e5 } }),
+      entityDecoder: new EntityDecoder(),
       isArray: (_name, _path, _isLeaf, isAttribute) => !isAttribute,
       // Times and sensor data are most of a recorded track, and only a point's attributes are needed.
       stopNodes: ['gpx.trk.trkseg.trkpt'],
@@ -38,6 +37,11 @@ function parseXml(text: string): XmlNode {
   } catch {
     throw new GpxError('damaged');
   }
+  // The parser refuses deep nesting at once, but accepts a truncated file, which would import half a route.
+  // XMLValidator's successor, fast-xml-validator, throws at import on a phone, where TextDecoder has only UTF-8.
+  if (XMLValidator.validate(text.trim()) !== true)
+    throw new GpxError('damaged');
+  return root;
 }
 
 function getChildren(node: XmlNode, name: string): XmlNode[] {

@@ -34,8 +34,8 @@ test('a track with no name takes the name of its file', async () => {
 });
 
 test('a name with undecodable bytes gives way to the name of the file', async () => {
-  expect((await readContent(formatTrack(NORTHWARD, 'M\uFFFDhle'))).name).toBe(
-    'Sunday ride',
+  expect(await readContent(formatTrack(NORTHWARD, 'M\uFFFDhle'))).toMatchObject(
+    { name: 'Sunday ride', hasGarbledName: true },
   );
 });
 
@@ -54,6 +54,39 @@ test('of unconnected tracks, the longest is read', async () => {
       formatTrack(tracePositions([[3000, 90]]), 'Long'),
   );
   expect(track).toMatchObject({ name: 'Long', tourCount: 2 });
+});
+
+test('of two loops from one start, the longer is read', async () => {
+  const traceSquare = (sideM: number) =>
+    tracePositions([
+      [sideM, 0],
+      [sideM, 90],
+      [sideM, 180],
+      [sideM, 270],
+    ]);
+  const track = await readContent(
+    formatTrack(traceSquare(500), 'Short') +
+      formatTrack(traceSquare(900), 'Long'),
+  );
+  expect(track).toMatchObject({ name: 'Long', tourCount: 2 });
+});
+
+test.each([0, 50, 101])(
+  'an outlier at index %d adds no length',
+  async (index) => {
+    const positions = tracePositions(Array(100).fill([10, 0]));
+    positions.splice(index, 0, [-94.7, 39]);
+    const track = await readContent(formatTrack(positions));
+    expect(measureLengthM(track.positions)).toBeCloseTo(1000);
+  },
+);
+
+test('a corner between two long, straight roads is no outlier', async () => {
+  const town = Array(50).fill([10, 0]);
+  const track = await readContent(
+    formatTrack(tracePositions([...town, [8000, 0], [8000, 90], ...town])),
+  );
+  expect(measureLengthM(track.positions)).toBeCloseTo(17_000);
 });
 
 test('the scatter of a stop adds no length', async () => {

@@ -1,9 +1,9 @@
-import type { Position } from '@/api/types';
 import { normalizeRouteName } from '@/offline/savedRoute';
 import type { PickedDocument } from '@/services/files';
 
 import { GpxError } from './gpxError';
 import { parseGpx, type GpxLine } from './parseGpx';
+import { dropClosePositions, dropOutliers } from './recordingNoise';
 import { measureGapM, measureLengthM, simplifyLine } from './trackGeometry';
 
 export const MAX_GPX_BYTES = 10_000_000;
@@ -12,25 +12,26 @@ export const MAX_TRACK_LENGTH_M = 1_000_000;
 
 /** A line that starts within this distance of the previous line's end is the next stage of one tour. */
 const MAX_STAGE_GAP_M = 1000;
-/** Removes the scatter that a receiver records while it stands still. */
-const MIN_POINT_SPACING_M = 8;
+/** A tour that ends within this distance of its start is complete, so the next line is a variant of it. */
+const MAX_LOOP_GAP_M = 200;
 const SIMPLIFY_TOLERANCE_M = 3;
 
 export interface Track extends GpxLine {
   /** The number of unconnected tours in the file, of which this is the longest. */
   tourCount: number;
+  /** Whether `name` is the file's, because the name in the file is not Unicode. */
+  hasGarbledName: boolean;
 }
 
-function dropClosePositions(positions: Position[]): Position[] {
-  let lastKept: Position | null = null;
-  return positions.filter((position, index) => {
-    const isClose =
-      lastKept !== null &&
-      measureGapM(lastKept, position) < MIN_POINT_SPACING_M;
-    if (isClose && index < positions.length - 1) return false;
-    lastKept = position;
-    return true;
-  });
+function continuesTour(tour: GpxLine[], line: GpxLine): boolean {
+  const tourStart = tour[0]?.positions[0];
+  const tourEnd = tour.at(-1)?.positions.at(-1);
+  const [lineStart] = line.positions;
+  if (!tourStart || !tourEnd || !lineStart) return false;
+  return (
+    measureGapM(tourStart, tourEnd) > MAX_LOOP_GAP_M &&
+    measureGapM(tourEnd, lineStart) <= MAX_STAGE_GAP_M
+  );
 }
 
 /** Groups consecutive lines that continue each other. */
@@ -38,13 +39,8 @@ function groupStages(lines: GpxLine[]): GpxLine[][] {
   const tours: GpxLine[][] = [];
   for (const line of lines) {
     const tour = tours.at(-1);
-    const tourEnd = tour?.at(-1)?.positions.at(-1);
-    const [start] = line.positions;
-    if (tourEnd && start && measureGapM(tourEnd, start) <= MAX_STAGE_GAP_M) {
-      tour?.push(line);
-    } else {
-      tours.push([line]);
-    }
+    if (tour && continuesTour(tour, line)) tour.push(line);
+    else tours.push([line]);
   }
   return tours;
 }
@@ -55,7 +51,11 @@ export async function readTrack(document: PickedDocument): Promise<Track> {
     throw new GpxError('tooLarge', { sizeBytes: document.sizeBytes });
   }
   const gpx = parseGpx(await document.readBytes());
-  const tours = groupStages(gpx.lines).map((stages) => {
+  const lines = gpx.lines.map((line) => ({
+    ...line,
+    positions: dropOutliers(line.positions),
+  }));
+  const tours = groupStages(lines).map((stages) => {
     const positions = dropClosePositions(
       stages.flatMap((stage) => stage.positions),
     );
@@ -70,12 +70,13 @@ export async function readTrack(document: PickedDocument): Promise<Track> {
   const stageName = stages[0]?.name ?? '';
   const names =
     stages.length > 1 ? [gpx.name, stageName] : [stageName, gpx.name];
-  // U+FFFD marks bytes that are not UTF-8.
-  const name = names
-    .map(normalizeRouteName)
-    .find((candidate) => candidate && !candidate.includes('\uFFFD'));
+  const name = names.map(normalizeRouteName).find(Boolean);
+  // U+FFFD replaces the bytes that could not be decoded.
+  const hasGarbledName = name?.includes('\uFFFD') ?? false;
+  const fileName = normalizeRouteName(document.name.replace(/(.)\.\w+$/, '$1'));
   return {
-    name: name ?? normalizeRouteName(document.name.replace(/(.)\.\w+$/, '$1')),
+    name: name && !hasGarbledName ? name : fileName,
+    hasGarbledName,
     positions: simplifyLine(positions, SIMPLIFY_TOLERANCE_M),
     tourCount: tours.length,
   };

@@ -60,10 +60,11 @@ export function useGpxImport(): GpxImport {
       });
       return;
     }
-    const { outcome, savedRoute, stepSource, tourCount } = result;
+    const { outcome, savedRoute, tourCount } = result;
     const notes = [
       tourCount > 1 && t('gpx.longestOfSeveral', { count: tourCount }),
-      stepSource === 'unreachable' && t('gpx.serverUnreachable'),
+      result.hasGarbledName && t('gpx.garbledName'),
+      result.wasServerUnreachable && t('gpx.serverUnreachable'),
     ].filter(Boolean);
     const title =
       outcome === 'saved'

@@ -7,6 +7,8 @@ export const gpx = {
   imported: 'Route imported',
   serverUnreachable:
     'It has no street names, because Chimeway couldn’t be reached. To get them, import it again later.',
+  garbledName:
+    'Its name is in an old text format, so it has the file’s name instead. You can rename it.',
   longestOfSeveral:
     'This file holds {{count}} separate routes. The longest was imported.',
   failedTitle: 'Couldn’t import this file',

@@ -1,4 +1,5 @@
-import type { Region, Schemas } from '@/api/types';
+import { fetchRegions } from '@/api/regionsClient';
+import type { Region } from '@/api/types';
 
 import { selectIsOnline } from '../app/appSlice';
 import { baseApi } from '../baseApi';
@@ -9,8 +10,8 @@ const regionsApi = baseApi.injectEndpoints({
     getRegions: build.query<Region[], void>({
       query:
         () =>
-        async ({ http }) =>
-          (await http.get<Schemas['RegionList']>('/regions')).data.regions,
+        ({ http }) =>
+          fetchRegions(http),
     }),
   }),
 });
