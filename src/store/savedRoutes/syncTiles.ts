@@ -1,5 +1,9 @@
 import { findRouteDetails } from '@/database/savedRouteRepository';
-import { insertRouteTiles, updateTileTotals } from '@/database/tileRepository';
+import {
+  insertRouteTiles,
+  resetUncoveredTiles,
+  updateTileTotals,
+} from '@/database/tileRepository';
 import { listCorridorTileIds } from '@/offline/corridor';
 import { getDownloadFraction, type SavedRoute } from '@/offline/savedRoute';
 import { deleteUnusedTiles } from '@/offline/tileCleanup';
@@ -27,6 +31,8 @@ const refreshIncompleteRoutes =
       if (details) {
         const tileIds = listCorridorTileIds(details.route.geometry.coordinates);
         await insertRouteTiles(database, id, tileIds);
+        // The server may have gained a region since another route found these tiles uncovered.
+        await resetUncoveredTiles(database, id);
       }
       await updateTileTotals(database, id);
     }
