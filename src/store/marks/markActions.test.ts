@@ -62,6 +62,19 @@ test('a ding and a button press at the same moment make one mark', async () => {
   expect(results).toEqual(['recorded', 'ignored']);
 });
 
+test('the app starts with its marks when the disk is full', async () => {
+  const phone = await startTestStore();
+  await addMark(phone);
+  jest
+    .spyOn(phone.services.database, 'runStatement')
+    .mockRejectedValue(new Error('disk full'));
+
+  const restarted = await restartPhone(phone);
+
+  expect(restarted.store.getState().app.status).toBe('ready');
+  expect(getMarkStates(restarted)).toEqual(['pending']);
+});
+
 test('a failed write rejects, and does not block the next ding', async () => {
   const { services, store } = await startTestStore();
   jest

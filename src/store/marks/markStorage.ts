@@ -75,7 +75,8 @@ export const restoreMarks =
   (): AppThunk<Promise<void>> =>
   (dispatch, getState, { database }) =>
     runMarkTask(async () => {
-      await pruneExpiredMarks(database);
+      // A full disk must not prevent the start. The next return to the foreground prunes again.
+      await pruneExpiredMarks(database).catch(() => undefined);
       const accountId = selectAccountId(getState());
       if (accountId) await claimUnownedRows(database, 'hazard_mark', accountId);
       await dispatch(loadMarks());

@@ -101,10 +101,11 @@ export const endInterruptedRide =
 export const restoreInterruptedRide =
   (): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { database }) => {
+    // A full disk must not prevent the start.
     await deleteRidesBefore(
       database,
       dayjs().subtract(RETENTION_DAYS, 'day').valueOf(),
-    );
+    ).catch(() => undefined);
     const record = await findUnfinishedRide(database);
     if (
       record &&
