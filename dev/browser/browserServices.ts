@@ -48,6 +48,7 @@ export function createBrowserServices(simulation: Simulation): Services {
     database: openSqliteDatabase(),
     device: {
       createUuid: randomUUID,
+      getLocaleUnits: () => 'km',
       playHaptic: () => undefined,
       setKeepAwake: () => undefined,
       openAppSettings: showSettingsHint,

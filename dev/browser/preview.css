@@ -38,6 +38,15 @@ textarea {
   outline: none;
 }
 
+/* On a phone a multiline field grows with its text, and a picker uses the system font. */
+textarea {
+  field-sizing: content;
+}
+select {
+  font-family:
+    -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif !important;
+}
+
 /* React Native Web ignores `thumbColor` while a switch is on. */
 div:has(> input[role='switch']) > div:nth-child(2) {
   background: #fff !important;

@@ -1,11 +1,12 @@
-import type { Coordinate, Schemas } from '@/api/types';
+import { fetchRegions } from '@/api/regionsClient';
+import type { Coordinate } from '@/api/types';
 import type { Services } from '@/services';
-import { createAppStore, type AppStore } from '@/store';
+import { createAppStore, type AppStore, type RootState } from '@/store';
 import { startApp } from '@/store/app/startApp';
 import { activateBluetooth, pairBell } from '@/store/bell/bellActions';
 import { selectBellDevice } from '@/store/bell/bellSlice';
 import { watchSelector } from '@/store/effects';
-import { selectActiveRoute } from '@/store/ride/rideSlice';
+import { selectActiveRide, selectActiveRoute } from '@/store/ride/rideSlice';
 import { settingsChanged } from '@/store/settings/settingsSlice';
 
 import { FAKE_BELL } from '../../test/fakes/fakeBell';
@@ -23,9 +24,7 @@ async function findStartPosition(
   if (storedPosition) return storedPosition;
   if (previewOptions.usesFixedData) return FIXED_ORIGIN;
   try {
-    const { regions } = (
-      await services.http.get<Schemas['RegionList']>('/regions')
-    ).data;
+    const regions = await fetchRegions(services.http);
     const region =
       regions.find(({ name }) => name === previewOptions.regionName) ??
       regions[0];
@@ -48,11 +47,17 @@ async function applyOptions(store: AppStore): Promise<void> {
   }
 }
 
-export function startPreview(): {
-  simulation: Simulation;
-  services: Services;
-  store: AppStore;
-} {
+/** The active route, or the destination of a ride by compass. */
+const selectRideTarget = (state: RootState) =>
+  selectActiveRoute(state) ?? selectActiveRide(state)?.guidance.destination;
+
+export function startPreview(): Window['chimeway'] {
+  // Fast Refresh calls this again after an edit to the store or a service. A second app must not start, because
+  // expo-sqlite's worker corrupts its state when it gets a second open request during its own start.
+  if (window.chimeway) {
+    window.location.reload();
+    return window.chimeway;
+  }
   const simulation = new Simulation();
   persistSimulation(simulation);
   const services = createBrowserServices(simulation);
@@ -60,9 +65,11 @@ export function startPreview(): {
   const { rider } = simulation;
 
   store.dispatch(
-    watchSelector(selectActiveRoute, (route) =>
-      route ? rider.followRoute(route) : rider.stopRiding(),
-    ),
+    watchSelector(selectRideTarget, (target) => {
+      if (!target) rider.stopRiding();
+      else if ('geometry' in target) rider.followRoute(target);
+      else rider.rideStraightTo(target);
+    }),
   );
   void store.dispatch(startApp()).then(() => applyOptions(store));
   void findStartPosition(services, rider.position).then((position) => {
@@ -70,6 +77,6 @@ export function startPreview(): {
     rider.start();
   });
 
-  window.chimeway = { simulation, store };
-  return { simulation, services, store };
+  window.chimeway = { simulation, services, store };
+  return window.chimeway;
 }

@@ -105,11 +105,11 @@ export class RideSimulator {
     );
   }
 
-  private isMoving(): boolean {
+  isMoving(): boolean {
     return !this.isPaused && this.waypoints.length > 0;
   }
 
-  private advanceOneSecond(): void {
+  advanceOneSecond(): void {
     const speedMps = this.isMoving() ? this.speedKmh / 3.6 : 0;
     let remainingM = speedMps;
     while (remainingM > 0 && this.position && this.waypoints[0]) {

@@ -5,7 +5,7 @@ import type { NamedLocation } from '@/api/types';
 
 export type TabParamList = {
   Ride: undefined;
-  Saved: undefined;
+  Saved: { section: 'favourites' | 'routes' } | undefined;
   Hazards: undefined;
   Settings: undefined;
 };

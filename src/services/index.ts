@@ -1,6 +1,7 @@
 import type { ApiServices } from '@/api/apiServices';
 import type { BellLink } from '@/bell/bellLink';
 import type { Database } from '@/database/database';
+import type { Units } from '@/utils/format';
 
 import type { DocumentService, FileStore } from './files';
 import type { LocationService } from './location';
@@ -26,6 +27,8 @@ export interface TokenStore {
 
 export interface DeviceService {
   createUuid(): string;
+  /** The road distance units of the phone's region settings. */
+  getLocaleUnits(): Units;
   playHaptic(kind: 'selection' | 'success' | 'warning'): void;
   setKeepAwake(isEnabled: boolean): void;
   openAppSettings(): void;

@@ -41,6 +41,11 @@ const COLOR_PAIRS: [ColorName, ColorName][] = [
   ['onPrimary', 'primary'],
   ['onBanner', 'banner'],
   ['onBanner', 'bannerDeep'],
+  ['onBanner', 'bannerNeutral'],
+  ['onBanner', 'bannerSuccess'],
+  ['surface', 'success'],
+  ['textMuted', 'warningSoft'],
+  ['textMuted', 'dangerSoft'],
   ['onHazard', 'hazard'],
   ['surface', 'danger'],
 ];

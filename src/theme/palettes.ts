@@ -8,6 +8,7 @@ const bellColors = {
   bellLedOff: '#3C4552',
   bellLight: '#5CA0FF',
   bellLightSuccess: '#3FD98F',
+  bellLightReroute: '#B58CFF',
 };
 
 const light = {

@@ -13,6 +13,6 @@ test('Acceptance check 11: Location denied', async () => {
 
   expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
   expect(
-    screen.getByText('Chimeway needs your position to start a ride.'),
+    screen.getByText('Chimeway needs precise location to start a ride.'),
   ).toBeOnTheScreen();
 });

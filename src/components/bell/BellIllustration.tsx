@@ -14,6 +14,7 @@ const LED_RING_RADIUS = 40;
 
 const LIT_LEDS = {
   off: [],
+  bearing: [1],
   turn: [2, 3, 4],
   all: [...Array(LED_COUNT).keys()],
 } satisfies Record<string, number[]>;

@@ -34,6 +34,8 @@ export function Banner({
 }: BannerProps) {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
+  // Over a map, larger text would cover the rider and the controls.
+  const maxTextScale = isFloating ? 1.25 : 1.6;
   return (
     <View
       role='alert'
@@ -46,14 +48,14 @@ export function Banner({
       <View style={styles.content}>
         <Icon name={icon} size={22} color={foreground} />
         <View style={styles.texts}>
-          <AppText variant='label' maxFontSizeMultiplier={1.6}>
+          <AppText variant='label' maxFontSizeMultiplier={maxTextScale}>
             {title}
           </AppText>
           {message && (
             <AppText
               variant='caption'
               color='textMuted'
-              maxFontSizeMultiplier={1.6}
+              maxFontSizeMultiplier={maxTextScale}
             >
               {message}
             </AppText>
@@ -65,7 +67,7 @@ export function Banner({
           <AppText
             variant='label'
             color={tone === 'neutral' ? 'primary' : foreground}
-            maxFontSizeMultiplier={1.6}
+            maxFontSizeMultiplier={maxTextScale}
           >
             {action.label}
           </AppText>
@@ -85,7 +87,7 @@ const styles = StyleSheet.create({
   },
   content: {
     flexGrow: 1,
-    flexBasis: 200,
+    flexBasis: 216,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -97,6 +99,7 @@ const styles = StyleSheet.create({
   action: {
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
     paddingLeft: spacing.xs,
     paddingRight: spacing.lg,
   },

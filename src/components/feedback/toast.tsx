@@ -42,12 +42,21 @@ function ToastMessage({
   return (
     <View role='alert' aria-hidden={!isVisible} style={styles.toast}>
       <Icon name={icon} size={22} color='background' />
-      <AppText variant='label' color='background' style={styles.message}>
+      <AppText
+        variant='label'
+        color='background'
+        maxFontSizeMultiplier={1.5}
+        style={styles.message}
+      >
         {message}
       </AppText>
       {action && (
         <Touchable onPress={handleAction} style={styles.action}>
-          <AppText variant='bodyStrong' color='background'>
+          <AppText
+            variant='bodyStrong'
+            color='background'
+            maxFontSizeMultiplier={1.5}
+          >
             {action.label}
           </AppText>
         </Touchable>
@@ -64,7 +73,9 @@ const toastConfig: ToastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
+  // Below the header, so that Back and the search bar stay within reach.
+  const topOffset = insets.top + sizes.button + spacing.lg;
+  return <Toast config={toastConfig} topOffset={topOffset} />;
 }
 
 const createStyles = (colors: Palette) =>

@@ -54,10 +54,8 @@ function NativePicker({
 }
 
 function CategoryIcon({ category }: Pick<CategoryPickerProps, 'category'>) {
-  return category ? (
-    <Icon name={HAZARD_ICONS[category]} size={22} color='warning' />
-  ) : (
-    <Icon name='help-circle-outline' size={22} color='textMuted' />
+  return (
+    category && <Icon name={HAZARD_ICONS[category]} size={22} color='warning' />
   );
 }
 

@@ -5,7 +5,8 @@ import type { Coordinate } from '@/api/types';
 import { useServices } from '@/services/ServicesContext';
 import { radius, useStyles, type Palette } from '@/theme';
 
-const SHADOW_MARGIN = 6;
+/** Holds the shadow, and brings the touch target to 48 points. */
+const SHADOW_MARGIN = 8;
 
 interface HazardPinProps extends PropsWithChildren {
   coordinate: Coordinate;

@@ -5,6 +5,7 @@ import type { NamedLocation } from '@/api/types';
 import { NameDialog } from '@/components/feedback/NameDialog';
 import { showToast } from '@/components/feedback/toast';
 import { IconButton } from '@/components/ui/IconButton';
+import { useServices } from '@/services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { addFavourite } from '@/store/places/placeActions';
 import {
@@ -22,6 +23,7 @@ const SAME_PLACE_RADIUS_M = 2;
 /** Adds `location` to the favourites, or removes it when it is one. */
 export function FavouriteButton({ location }: { location: NamedLocation }) {
   const { t } = useTranslation();
+  const { device } = useServices();
   const dispatch = useAppDispatch();
   const favourites = useAppSelector(selectFavourites);
   const [dialog, setDialog] = useState<'add' | 'delete' | null>(null);
@@ -38,6 +40,7 @@ export function FavouriteButton({ location }: { location: NamedLocation }) {
   async function saveFavourite(name: string): Promise<string | null> {
     const error = await dispatch(addFavourite({ ...location, name }));
     if (error) return t(`places.errors.${error}`);
+    device.playHaptic('success');
     showToast({ message: t('places.added', { name: cleanName(name) }) });
     return null;
   }

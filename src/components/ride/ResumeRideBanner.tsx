@@ -48,7 +48,7 @@ export function ResumeRideBanner() {
           <Button
             size='compact'
             variant='secondary'
-            label={t('navigation.resume.end')}
+            label={t('navigation.endRide')}
             onPress={() => void end()}
             style={styles.action}
           />

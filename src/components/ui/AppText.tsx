@@ -2,6 +2,13 @@ import { Text, type TextProps } from 'react-native';
 
 import { typography, useTheme, type ColorName } from '@/theme';
 
+/** Titles are large already and scale less, as the system's own do. */
+const MAX_TEXT_SCALES: Partial<Record<keyof typeof typography, number>> = {
+  hero: 1.1,
+  display: 1.4,
+  title: 1.6,
+};
+
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
   color?: ColorName;
@@ -21,7 +28,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_TEXT_SCALES[variant] ?? 2}
       {...props}
       style={[
         typography[variant],

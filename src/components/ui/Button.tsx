@@ -40,6 +40,8 @@ interface ButtonProps {
   size?: keyof typeof HEIGHTS;
   isDisabled?: boolean;
   isLoading?: boolean;
+  /** Limits text scaling where the button cannot grow. */
+  maxTextScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -52,6 +54,7 @@ export function Button({
   size = 'regular',
   isDisabled,
   isLoading,
+  maxTextScale = size === 'riding' ? 1.3 : 2,
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
@@ -69,6 +72,7 @@ export function Button({
         background && {
           backgroundColor: colors[isDisabled ? 'surfaceAlt' : background],
         },
+        isDisabled && styles.disabled,
         style,
       ]}
     >
@@ -80,7 +84,7 @@ export function Button({
       <AppText
         variant={size === 'riding' ? 'heading' : 'bodyStrong'}
         color={contentColor}
-        maxFontSizeMultiplier={size === 'riding' ? 1.3 : 2}
+        maxFontSizeMultiplier={maxTextScale}
         align='center'
         style={styles.label}
       >
@@ -100,5 +104,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.lg,
   },
+  disabled: { opacity: 0.6 },
   label: { flexShrink: 1 },
 });

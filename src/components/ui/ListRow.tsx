@@ -13,10 +13,14 @@ interface ListRowProps {
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
+  /** Takes the place of `icon`. */
+  picture?: ReactNode;
   /** Content at the row's end that is part of its touch target. */
   detail?: ReactNode;
   /** A separate control at the row's end. */
   control?: ReactNode;
+  /** Makes the whole row a switch, which `onPress` toggles. */
+  isChecked?: boolean;
   onPress?(): void;
   onLongPress?(): void;
 }
@@ -26,14 +30,16 @@ export function ListRow({
   subtitle,
   icon,
   tone,
+  picture,
   detail,
   control,
+  isChecked,
   onPress,
   onLongPress,
 }: ListRowProps) {
   const content = (
     <>
-      {icon && <IconCircle name={icon} tone={tone} />}
+      {icon ? <IconCircle name={icon} tone={tone} /> : picture}
       <View style={styles.texts}>
         <AppText
           variant='bodyStrong'
@@ -59,6 +65,8 @@ export function ListRow({
     <View style={styles.row}>
       {onPress ? (
         <Touchable
+          role={isChecked === undefined ? 'button' : 'switch'}
+          aria-checked={isChecked}
           onPress={() => onPress()}
           onLongPress={onLongPress}
           style={styles.content}
@@ -74,9 +82,16 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  // A wide control moves below the texts instead of squeezing them.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 180,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -1,6 +1,8 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler } from 'react-native';
 
 import type { Coordinate, NamedLocation } from '@/api/types';
 import { useServices } from '@/services/ServicesContext';
@@ -13,6 +15,21 @@ export function useDroppedPin() {
   const [coordinate, setCoordinate] = useState<Coordinate | null>(null);
   const { currentData: nearby, isFetching } = useReverseGeocodeQuery(
     coordinate ?? skipToken,
+  );
+
+  // Android's back button removes the pin before it leaves the app.
+  useFocusEffect(
+    useCallback(() => {
+      if (!coordinate) return;
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          setCoordinate(null);
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }, [coordinate]),
   );
 
   const pin: NamedLocation | null = coordinate && {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import type { Coordinate } from '@/api/types';
 import type { RouteOption } from '@/guidance/routeScore';
+import { useReconnectHandler } from '@/hooks/common/useReconnectHandler';
 import { selectIsOnline } from '@/store/app/appSlice';
 import { useAppSelector } from '@/store/hooks';
 import { usePlanRoutesQuery } from '@/store/planning/planningApi';
@@ -47,6 +48,10 @@ export function useRouteOptions(
   );
 
   const finalFailure = FINAL_FAILURES.find((code) => code === error?.code);
+  useReconnectHandler(() => {
+    if (error && !finalFailure) void refetch();
+  });
+
   return {
     routes,
     selectedRoute: routes[selectedIndex] ?? routes[0],

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import type { Coordinate, SearchResult } from '@/api/types';
+import { useReconnectHandler } from '@/hooks/common/useReconnectHandler';
 import { useLazySearchLocationsQuery } from '@/store/planning/planningApi';
 
 const DEBOUNCE_MS = 300;
@@ -34,6 +35,10 @@ export function useLocationSearch(
   }, [search, query, bias, isSearchable]);
 
   const retry = (): void => void search({ query, bias });
+  useReconnectHandler(() => {
+    if (error && isSearchable) retry();
+  });
+
   const isAborted =
     error !== undefined && 'name' in error && error.name === 'AbortError';
   if (!isSearchable) return { status: 'idle', results: [], retry };

@@ -11,7 +11,7 @@ export const navigation = {
     wrongWay: { title: 'Turn around', message: 'The route is behind you' },
     waitingForGps: {
       title: 'Waiting for GPS',
-      message: 'Guidance continues when there’s a signal',
+      message: 'Guidance resumes with a signal',
     },
     arrived: { title: 'You have arrived', message: '{{name}}' },
   },
@@ -75,6 +75,5 @@ export const navigation = {
     running: 'Your ride is still going',
     resume: 'Resume ride',
     open: 'Back to ride',
-    end: 'End ride',
   },
 } as const;

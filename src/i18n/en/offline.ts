@@ -73,7 +73,7 @@ export const offline = {
     },
     cancel: 'Cancel download',
     resume: 'Resume',
-    retry: 'Retry',
+    retry: 'Try again',
     recheck: 'Check again',
   },
   storage: {

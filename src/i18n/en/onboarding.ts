@@ -12,7 +12,8 @@ export const onboarding = {
     message:
       'Your position starts each route and times each turn. Your rides stay on your phone.',
     action: 'Allow location',
-    denied: 'You can search and plan, but you can’t start a ride without it.',
+    denied: 'You can search and plan, but a ride needs precise location.',
+    blocked: 'To start rides, allow precise location in your phone’s settings.',
   },
   background: {
     title: 'Put your phone away',

@@ -1,12 +1,14 @@
 export const places = {
   add: 'Add to favourites',
+  addAnother: 'Add a place',
   added: '“{{name}}” added to favourites',
   remove: 'Remove from favourites',
   nameLabel: 'Name',
   renameTitle: 'Rename favourite',
   deleteTitle: 'Delete “{{name}}”?',
-  deleteMessage: 'It is removed from your favourites.',
-  deleteSyncedMessage: 'It is removed from your favourites on all your phones.',
+  deleteMessage: 'It will be removed from your favourites.',
+  deleteSyncedMessage:
+    'It will be removed from your favourites on all your phones.',
   options: 'Options for {{name}}',
   moveUp: 'Move up',
   moveDown: 'Move down',

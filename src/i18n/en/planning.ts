@@ -1,7 +1,7 @@
 export const planning = {
   locationOff: {
     title: 'Location is off',
-    message: 'Chimeway needs your position to start a ride.',
+    message: 'Chimeway needs precise location to start a ride.',
     allow: 'Allow',
   },
   map: {
@@ -10,7 +10,7 @@ export const planning = {
     locating: 'Finding your position…',
     offline: {
       title: 'You’re offline',
-      message: 'Saved routes and the compass still work.',
+      message: 'Offline routes and the compass still work.',
       action: 'View',
     },
     outsideCoverage: {

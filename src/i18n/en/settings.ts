@@ -1,5 +1,5 @@
 export const settings = {
-  riding: 'Riding',
+  preferences: 'Preferences',
   voice: { title: 'Voice prompts', message: 'Your phone speaks each turn' },
   units: { title: 'Units', km: 'Kilometres', mi: 'Miles' },
   theme: {
@@ -12,8 +12,9 @@ export const settings = {
     title: 'Location',
     background: 'Allowed all the time',
     foreground: 'Allowed while using the app',
-    off: 'Off. Tap to allow it.',
+    off: 'Off. Tap to allow precise location.',
   },
+  account: 'Account',
   phone: 'On this phone',
   about: {
     title: 'About Chimeway',

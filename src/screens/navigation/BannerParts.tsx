@@ -52,13 +52,7 @@ export function BannerDistance({ distanceM }: { distanceM: number }) {
   const { t } = useTranslation();
   const { value, unit } = roundDistance(distanceM, useAppSelector(selectUnits));
   return (
-    <AppText
-      variant='hero'
-      color='onBanner'
-      isNumeric
-      numberOfLines={1}
-      maxFontSizeMultiplier={1.1}
-    >
+    <AppText variant='hero' color='onBanner' isNumeric numberOfLines={1}>
       {value === 0 ? t('navigation.now') : value}
       {value > 0 && (
         <AppText variant='display' color='onBanner' maxFontSizeMultiplier={1.1}>
@@ -81,7 +75,7 @@ export function BannerText({ variant, children }: BannerTextProps) {
       color='onBanner'
       isNumeric
       numberOfLines={isShort && variant === 'title' ? 1 : 2}
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={1.2}
       style={styles.text}
     >
       {children}
@@ -107,7 +101,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.sm,
     paddingVertical: spacing.sm,
   },
 });

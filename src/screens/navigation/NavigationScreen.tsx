@@ -61,7 +61,6 @@ export function NavigationScreen() {
         {!isFollowing && (
           <Button
             size='riding'
-            icon='navigation'
             label={t('navigation.recentre')}
             onPress={recentre}
             style={[styles.floating, styles.recentre]}

@@ -30,7 +30,7 @@ export function IllustratedText({
           {children}
         </Svg>
       </View>
-      <AppText role='heading' variant='display' maxFontSizeMultiplier={1.5}>
+      <AppText role='heading' variant='display'>
         {title}
       </AppText>
       <AppText color='textMuted'>{message}</AppText>

@@ -79,7 +79,11 @@ export function OnboardingScreen() {
             <Banner
               icon='map-marker-off-outline'
               title={t('planning.locationOff.title')}
-              message={t('onboarding.location.denied')}
+              message={t(
+                permission === 'blocked'
+                  ? 'onboarding.location.blocked'
+                  : 'onboarding.location.denied',
+              )}
             />
           )}
         </OnboardingPage>

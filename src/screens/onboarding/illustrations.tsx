@@ -9,17 +9,34 @@ const STREETS =
 const ROUTE =
   'M-107.5 100L-103.5 47L-10 54C25 45 -15 -15 30 -30S85 -20 104 -52L106 -80';
 
+const TREES = [
+  [14, -44],
+  [30, -46],
+  [42, 46],
+  [80, 47],
+  [84, -4],
+  [70, -10],
+  [-124, 66],
+  [-138, 84],
+  [-126, 112],
+];
+
+/** Four houses in each block between STREETS, in coordinates that are aligned with them. */
+const BUILDINGS = [-290, -195, -100, -5, 98, 198]
+  .flatMap((x) =>
+    [-265, -162, -58, 54, 148].map(
+      (y) =>
+        `M${x + 15} ${y + 16}h28v30h-28Zm35 0h31v22h-31Zm0 29h31v38h-31Zm-35 8h28v30h-28Z`,
+    ),
+  )
+  .join('');
+
 function TownDrawing() {
   const { colors } = useTheme();
   return (
     <G fill='none' strokeLinecap='round' strokeLinejoin='round'>
-      <Rect
-        x={-330}
-        y={-330}
-        width={660}
-        height={660}
-        fill={colors.mapBuilding}
-      />
+      <Rect x={-330} y={-330} width={660} height={660} fill={colors.mapLand} />
+      <Path d={BUILDINGS} transform='rotate(4.3)' fill={colors.mapBuilding} />
       <Path
         d='M-1 -60L104 -52L95 62L-10 54ZM-197 40L-103 47L-111 142L-205 135Z'
         fill={colors.mapGreen}
@@ -30,6 +47,10 @@ function TownDrawing() {
         strokeWidth={34}
       />
       <Circle cx={58} cy={20} r={19} fill={colors.mapWater} />
+      {TREES.map(([x, y]) => (
+        <Circle key={x} cx={x} cy={y} r={6} fill={colors.wayQuietStreet} />
+      ))}
+      <Path d={STREETS} stroke={colors.mapBuilding} strokeWidth={13} />
       <Path d={STREETS} stroke={colors.mapStreet} strokeWidth={11} />
     </G>
   );
@@ -65,6 +86,10 @@ export function RouteDrawing() {
       <Path d={ROUTE} stroke={colors.routeCasing} strokeWidth={12} />
       <Path d={ROUTE} stroke={colors.primary} strokeWidth={7} />
       <PositionDrawing x={-107.5} y={100} />
+      <G transform='translate(-72 -62) scale(0.9)'>
+        <Circle r={56} fill={colors.surface} />
+        <BellDrawing pattern='turn' />
+      </G>
       <G transform='translate(106 -80)'>
         <Path
           d='M0 0C-7 -9 -16 -17 -16 -28a16 16 0 0 1 32 0C16 -17 7 -9 0 0Z'

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { BluetoothBanner } from '@/components/bell/BluetoothBanner';
 import { Banner } from '@/components/feedback/Banner';
 import { LocationBanner } from '@/components/location/LocationBanner';
+import { useOpenOfflineRoutes } from '@/hooks/common/useOpenOfflineRoutes';
 import { selectIsOnline } from '@/store/app/appSlice';
 import { selectBellDevice, selectBluetoothState } from '@/store/bell/bellSlice';
 import { useAppSelector } from '@/store/hooks';
@@ -17,7 +17,7 @@ interface MapNoticeProps {
 /** Shows only the most important notice, so that the map stays visible. */
 export function MapNotice({ isLocating, isOutsideCoverage }: MapNoticeProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openOfflineRoutes = useOpenOfflineRoutes();
   const isLocationAllowed = useAppSelector(selectIsLocationAllowed);
   const isOnline = useAppSelector(selectIsOnline);
   const isBellUnreachable = useAppSelector(
@@ -38,7 +38,7 @@ export function MapNotice({ isLocating, isOutsideCoverage }: MapNoticeProps) {
         message={t('planning.map.offline.message')}
         action={{
           label: t('planning.map.offline.action'),
-          onPress: () => navigation.navigate('Tabs', { screen: 'Saved' }),
+          onPress: openOfflineRoutes,
         }}
       />
     );

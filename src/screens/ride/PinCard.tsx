@@ -27,10 +27,19 @@ export function PinCard({
     <Card style={shadows.floating}>
       <View style={styles.row}>
         <View aria-live='polite' style={styles.fill}>
-          <AppText variant='heading' numberOfLines={2}>
+          <AppText
+            variant='heading'
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
             {pin.name}
           </AppText>
-          <AppText variant='caption' color='textMuted' numberOfLines={2}>
+          <AppText
+            variant='caption'
+            color='textMuted'
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
             {isFindingAddress ? t('planning.pin.loading') : pin.address}
           </AppText>
         </View>
@@ -44,7 +53,6 @@ export function PinCard({
       <View style={styles.row}>
         <FavouriteButton location={pin} />
         <Button
-          icon='bike'
           label={t('planning.pin.showRoutes')}
           onPress={onShowRoutes}
           style={styles.fill}

@@ -49,3 +49,11 @@ test('the map switches to stored tiles while offline', async () => {
 
   expect(screen.getByTestId('map').props.tiles.kind).toBe('stored');
 });
+
+test('the offline banner opens the offline routes', async () => {
+  const { services } = await renderApp();
+  act(() => services.network.setOnline(false));
+  await pressButton('View');
+
+  expect(screen.getByText('No offline routes yet')).toBeOnTheScreen();
+});

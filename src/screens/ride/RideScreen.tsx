@@ -15,6 +15,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useOpenRouteOptions } from '@/hooks/common/useOpenRouteOptions';
 import { useDroppedPin } from '@/hooks/ride/useDroppedPin';
 import { useRideMap } from '@/hooks/ride/useRideMap';
+import { useAppSelector } from '@/store/hooks';
+import { selectInterruptedRide, selectIsRiding } from '@/store/ride/rideSlice';
 import { sizes, spacing } from '@/theme';
 
 import { FavouriteShortcuts } from './FavouriteShortcuts';
@@ -28,6 +30,9 @@ export function RideScreen() {
   const openRouteOptions = useOpenRouteOptions();
   const { mapRef, ...map } = useRideMap();
   const { pin, isFindingAddress, dropPin, removePin } = useDroppedPin();
+  const hasUnfinishedRide = useAppSelector(
+    (state) => selectIsRiding(state) || selectInterruptedRide(state) !== null,
+  );
   const [selectedHazard, setSelectedHazard] = useState<Hazard | null>(null);
 
   return (
@@ -77,6 +82,7 @@ export function RideScreen() {
             onPress={map.showPosition}
           />
         </View>
+        {/* One card at a time, so that the map stays visible. */}
         {pin ? (
           <PinCard
             pin={pin}
@@ -84,11 +90,10 @@ export function RideScreen() {
             onShowRoutes={() => openRouteOptions(pin)}
             onClose={removePin}
           />
+        ) : hasUnfinishedRide ? (
+          <ResumeRideBanner />
         ) : (
-          <>
-            <ResumeRideBanner />
-            <PendingMarksBanner />
-          </>
+          <PendingMarksBanner />
         )}
       </View>
       {selectedHazard && (

@@ -81,3 +81,13 @@ test('warns of a low bell battery before the ride', async () => {
 
   expect(screen.getByText('Bell battery is low (12%)')).toBeOnTheScreen();
 });
+
+test('a failed request is retried when the network returns', async () => {
+  const { services } = await renderApp();
+  services.routing.planRoutes.mockRejectedValueOnce(new Error('Network Error'));
+  await chooseDestination('Riverside Park');
+  act(() => services.network.setOnline(false));
+  act(() => services.network.setOnline(true));
+
+  expect(await screen.findAllByRole('radio')).toHaveLength(3);
+});

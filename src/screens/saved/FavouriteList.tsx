@@ -22,6 +22,9 @@ import { spacing } from '@/theme';
 import { FavouriteOptions } from './FavouriteOptions';
 import { FavouriteRow } from './FavouriteRow';
 
+/** The default is translucent, which mixes the dragged row's text with the row below it. */
+const DRAGGED_CELL_STYLE = { opacity: 1 };
+
 function EmptyFavourites() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -61,6 +64,23 @@ function BackupPrompt() {
   );
 }
 
+function ListFooter() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+  return (
+    <>
+      <Button
+        variant='text'
+        icon='plus'
+        label={t('places.addAnother')}
+        onPress={() => navigation.navigate('Search')}
+      />
+      {!isSignedIn && <BackupPrompt />}
+    </>
+  );
+}
+
 /** Merging two phones can exceed the limit, and then nothing is deleted. */
 function OverLimitNotice({ excessCount }: { excessCount: number }) {
   const { t } = useTranslation();
@@ -77,7 +97,7 @@ function OverLimitNotice({ excessCount }: { excessCount: number }) {
 
 export function FavouriteList() {
   const { favourites, reorderFavourites } = useFavouriteOrder();
-  const isSignedIn = useAppSelector(selectIsSignedIn);
+
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const renderRow = useCallback<ListRenderItem<Place>>(
     ({ item }) => <FavouriteRow place={item} onOpenOptions={setSelectedId} />,
@@ -97,7 +117,8 @@ export function FavouriteList() {
         keyExtractor={({ id }) => id}
         renderItem={renderRow}
         onReorder={reorderFavourites}
-        ListFooterComponent={isSignedIn ? null : <BackupPrompt />}
+        cellAnimations={DRAGGED_CELL_STYLE}
+        ListFooterComponent={<ListFooter />}
         contentContainerStyle={styles.content}
       />
       {selectedPlace && (

@@ -98,7 +98,7 @@ export function FavouriteOptions({
           </View>
         </>
       )}
-      <Button variant='text' label={t('common.done')} onPress={onClose} />
+      <Button variant='secondary' label={t('common.done')} onPress={onClose} />
     </Dialog>
   );
 }

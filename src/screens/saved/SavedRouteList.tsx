@@ -66,6 +66,7 @@ export function SavedRouteList({ gpxImport }: { gpxImport: GpxImport }) {
           message={t('offline.empty.message')}
         >
           <Button
+            icon='magnify'
             label={t('offline.empty.plan')}
             onPress={() => navigation.navigate('Search')}
           />

@@ -1,3 +1,4 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useGpxImport } from '@/hooks/saved/useGpxImport';
+import type { TabParamList } from '@/navigators/types';
 import { useAppSelector } from '@/store/hooks';
 import { selectFavourites } from '@/store/places/placesSlice';
 import { selectSavedRoutes } from '@/store/savedRoutes/savedRoutesSlice';
@@ -17,9 +19,10 @@ import { SavedRouteList } from './SavedRouteList';
 
 const SECTIONS = ['favourites', 'routes'] as const;
 
-type Section = (typeof SECTIONS)[number];
-
-export function SavedScreen() {
+export function SavedScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<TabParamList, 'Saved'>) {
   const { t } = useTranslation();
   const gpxImport = useGpxImport();
   const hasOnlyRoutes = useAppSelector(
@@ -27,12 +30,13 @@ export function SavedScreen() {
       selectFavourites(state).length === 0 &&
       selectSavedRoutes(state).length > 0,
   );
-  const [section, setSection] = useState<Section>(
+  const [initialSection] = useState<(typeof SECTIONS)[number]>(
     hasOnlyRoutes ? 'routes' : 'favourites',
   );
+  const section = route.params?.section ?? initialSection;
 
   function handleImport(): void {
-    setSection('routes');
+    navigation.setParams({ section: 'routes' });
     void gpxImport.startImport();
   }
 
@@ -50,6 +54,7 @@ export function SavedScreen() {
               icon='file-import-outline'
               label={t('gpx.import')}
               isDisabled={gpxImport.status.kind === 'importing'}
+              maxTextScale={1.4}
               onPress={handleImport}
               style={styles.importButton}
             />
@@ -65,7 +70,7 @@ export function SavedScreen() {
             label: t(`offline.sections.${value}`),
           }))}
           value={section}
-          onChange={setSection}
+          onChange={(value) => navigation.setParams({ section: value })}
         />
       </View>
       {section === 'favourites' ? (
@@ -78,6 +83,6 @@ export function SavedScreen() {
 }
 
 const styles = StyleSheet.create({
-  importButton: { maxWidth: '55%', paddingHorizontal: spacing.sm },
+  importButton: { paddingHorizontal: spacing.sm },
   sections: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

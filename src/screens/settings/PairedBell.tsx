@@ -21,10 +21,10 @@ const BRIGHTNESS_LEVELS = [1, 2, 3, 4, 5];
 const VOLUME_LEVELS = [0, 1, 2, 3];
 
 const SIGNALS = [
-  { name: 'turn', icon: 'arrow-right-top', tone: 'primary' },
-  { name: 'bearing', icon: 'compass-outline', tone: 'neutral' },
-  { name: 'hazard', icon: 'alert', tone: 'warning' },
-  { name: 'reroute', icon: 'directions-fork', tone: 'neutral' },
+  { name: 'turn', pattern: 'turn', color: 'bellLight' },
+  { name: 'bearing', pattern: 'bearing', color: 'bellDomeLight' },
+  { name: 'hazard', pattern: 'all', color: 'hazard' },
+  { name: 'reroute', pattern: 'all', color: 'bellLightReroute' },
 ] as const;
 
 export function PairedBell({ device }: { device: BellDevice }) {
@@ -98,11 +98,12 @@ export function PairedBell({ device }: { device: BellDevice }) {
 
       <SectionTitle title={t('bell.signals.title')} />
       <Card layout='rows'>
-        {SIGNALS.map(({ name, icon, tone }) => (
+        {SIGNALS.map(({ name, pattern, color }) => (
           <ListRow
             key={name}
-            icon={icon}
-            tone={tone}
+            picture={
+              <BellIllustration size={64} pattern={pattern} color={color} />
+            }
             title={t(`bell.signals.${name}.title`)}
             subtitle={t(`bell.signals.${name}.message`)}
           />

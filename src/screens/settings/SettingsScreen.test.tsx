@@ -69,3 +69,11 @@ test('a failed connection says so', async () => {
 
   expect(screen.getByText('Couldn’t connect')).toBeOnTheScreen();
 });
+
+test('pressing the voice row turns voice prompts off', async () => {
+  const { store } = await renderApp();
+  await openTab('Settings');
+  fireEvent.press(screen.getByRole('switch', { name: /Voice prompts/ }));
+
+  expect(store.getState().settings.voicePrompts).toBe(false);
+});

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
@@ -9,9 +8,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useBellStatus } from '@/hooks/bell/useBellStatus';
 import { useSettingsScreen } from '@/hooks/settings/useSettingsScreen';
-import { useTheme } from '@/theme';
 
 import { AccountSection } from './AccountSection';
 import { StorageRow } from './StorageRow';
@@ -21,7 +20,7 @@ const THEME_MODES = ['system', 'light', 'dark'] as const;
 
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+
   const navigation = useNavigation();
   const bellStatus = useBellStatus();
   const {
@@ -45,22 +44,14 @@ export function SettingsScreen() {
           onPress={() => navigation.navigate('Bell')}
         />
       </Card>
-      <AccountSection />
 
-      <SectionTitle title={t('settings.riding')} />
+      <SectionTitle title={t('settings.preferences')} />
       <Card layout='rows'>
-        <ListRow
+        <SwitchRow
           title={t('settings.voice.title')}
           subtitle={t('settings.voice.message')}
-          control={
-            <Switch
-              aria-label={t('settings.voice.title')}
-              value={settings.voicePrompts}
-              trackColor={{ true: colors.banner, false: colors.borderStrong }}
-              thumbColor={colors.onBanner}
-              onValueChange={(voicePrompts) => changeSettings({ voicePrompts })}
-            />
-          }
+          value={settings.voicePrompts}
+          onChange={(voicePrompts) => changeSettings({ voicePrompts })}
         />
         <ChoiceRow
           label={t('settings.units.title')}
@@ -81,6 +72,9 @@ export function SettingsScreen() {
           onChange={(themeMode) => changeSettings({ themeMode })}
         />
       </Card>
+
+      <SectionTitle title={t('settings.account')} />
+      <AccountSection />
 
       <SectionTitle title={t('settings.phone')} />
       <Card layout='rows'>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
+import { useOpenOfflineRoutes } from '@/hooks/common/useOpenOfflineRoutes';
 import { useAppSelector } from '@/store/hooks';
 import {
   selectSavedRoutes,
@@ -11,6 +12,7 @@ import { formatByteCount } from '@/utils/format';
 
 export function StorageRow() {
   const { t } = useTranslation();
+  const openOfflineRoutes = useOpenOfflineRoutes();
   const storedBytes = useAppSelector(selectStoredBytes);
   const routeCount = useAppSelector((state) => selectSavedRoutes(state).length);
   return (
@@ -19,10 +21,11 @@ export function StorageRow() {
       title={t('offline.storage.title')}
       subtitle={t('offline.storage.routeCount', { count: routeCount })}
       detail={
-        <AppText color='textMuted' isNumeric>
+        <AppText color='textMuted' isNumeric maxFontSizeMultiplier={1.3}>
           {formatByteCount(storedBytes)}
         </AppText>
       }
+      onPress={openOfflineRoutes}
     />
   );
 }

@@ -50,7 +50,7 @@ export function RideOverview({ ride }: { ride: RideRecord | null }) {
           size={56}
         />
         <View style={styles.texts}>
-          <AppText role='heading' variant='display' maxFontSizeMultiplier={1.4}>
+          <AppText role='heading' variant='display'>
             {t(hasArrived ? 'summary.arrived' : 'summary.ended')}
           </AppText>
           {ride && (

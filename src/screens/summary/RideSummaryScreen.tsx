@@ -10,6 +10,7 @@ import { useRideSummary } from '@/hooks/summary/useRideSummary';
 import type { RootScreenProps } from '@/navigators/types';
 import { spacing } from '@/theme';
 
+import { ArrivalCard } from './ArrivalCard';
 import { RideOverview } from './RideOverview';
 
 export function RideSummaryScreen({
@@ -42,12 +43,16 @@ export function RideSummaryScreen({
           </View>
         }
         emptyState={
-          <ScreenState
-            icon='bell-check-outline'
-            tone='success'
-            title={t('summary.noMarksTitle')}
-            message={t('summary.noMarksMessage')}
-          />
+          ride?.state === 'arrived' ? (
+            <ArrivalCard ride={ride} />
+          ) : (
+            <ScreenState
+              icon='bell-check-outline'
+              tone='success'
+              title={t('summary.noMarksTitle')}
+              message={t('summary.noMarksMessage')}
+            />
+          )
         }
       />
     </Screen>

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Linking from 'expo-linking';
+import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 
 import type { DeviceService } from '..';
@@ -18,6 +19,14 @@ const HAPTICS = {
 
 export const deviceService: DeviceService = {
   createUuid: randomUUID,
+
+  getLocaleUnits() {
+    const [{ measurementSystem }] = getLocales();
+    return measurementSystem === 'us' || measurementSystem === 'uk'
+      ? 'mi'
+      : 'km';
+  },
+
   playHaptic: (kind) => void HAPTICS[kind](),
   setKeepAwake(isEnabled) {
     const change = isEnabled

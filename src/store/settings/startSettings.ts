@@ -7,8 +7,9 @@ export const storedSettings = definePreference<Partial<Settings>>('settings');
 
 export const startSettings =
   (): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, { database }) => {
-    dispatch(settingsChanged((await storedSettings.read(database)) ?? {}));
+  async (dispatch, _getState, { database, device }) => {
+    const stored = await storedSettings.read(database);
+    dispatch(settingsChanged({ units: device.getLocaleUnits(), ...stored }));
     dispatch(
       watchSelector(
         (state) => state.settings,
