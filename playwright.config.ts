@@ -21,7 +21,7 @@ export default defineConfig({
   reporter: 'list',
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
-    { name: 'screenshots', testDir: 'test/screenshots' },
+    { name: 'screenshots', testDir: 'test/screenshots', timeout: 600_000 },
   ],
   use: {
     baseURL: runningPreviewUrl ?? scratchPreviewUrl,

@@ -1,10 +1,14 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import type { Coordinate } from '@/api/types';
+import type { BluetoothState } from '@/bell/bellLink';
 import type { Frame } from '@/bell/frames';
+import type { LocationPermission } from '@/services/location';
 
 import type { RideSimulator } from '../../dev/simulation/RideSimulator';
 
 const FIRST_BUNDLE_TIMEOUT_MS = 200_000;
+const METRO_SOCKET_PATHS = ['/hot', '/message'];
 
 /** The preview in one browser context: the app, and the simulated phone that it runs on. */
 export class Phone {
@@ -25,6 +29,11 @@ export class Phone {
 
   /** `query` holds the preview options of docs/development.md. */
   async launch(query = 'onboarded&bell'): Promise<void> {
+    // Otherwise Metro reloads the page when a source file changes during a test.
+    await this.page.routeWebSocket(
+      (url) => METRO_SOCKET_PATHS.includes(url.pathname),
+      () => undefined,
+    );
     await this.page.goto(`/?${query}`, { timeout: FIRST_BUNDLE_TIMEOUT_MS });
     await this.waitForStart();
   }
@@ -72,12 +81,33 @@ export class Phone {
     await expect(this.getText('Best')).toBeVisible();
   }
 
+  async endRide(): Promise<void> {
+    await this.pressButton('End Ride');
+    await this.pressButton('End and see summary');
+  }
+
+  async importGpx(buffer: Buffer): Promise<void> {
+    await this.openTab('Saved');
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.pressButton('Import GPX');
+    await (
+      await chooser
+    ).setFiles({ name: 'route.gpx', mimeType: 'application/gpx+xml', buffer });
+  }
+
   async configureRider(
     options: Parameters<RideSimulator['configure']>[0],
   ): Promise<void> {
     await this.page.evaluate(
       (values) => window.chimeway.simulation.rider.configure(values),
       options,
+    );
+  }
+
+  async moveRider(position: Coordinate): Promise<void> {
+    await this.page.evaluate(
+      (value) => window.chimeway.simulation.rider.moveTo(value),
+      position,
     );
   }
 
@@ -89,6 +119,29 @@ export class Phone {
 
   async ringBell(): Promise<void> {
     await this.page.evaluate(() => window.chimeway.simulation.bell.ring());
+  }
+
+  async setBellInRange(isInRange: boolean): Promise<void> {
+    await this.page.evaluate(
+      (value) => window.chimeway.simulation.bell.setInRange(value),
+      isInRange,
+    );
+  }
+
+  async setBluetoothState(state: BluetoothState): Promise<void> {
+    await this.page.evaluate(
+      (value) => window.chimeway.simulation.bell.setBluetoothState(value),
+      state,
+    );
+  }
+
+  /** Restarts the app, as a phone does when a permission is revoked. */
+  async setLocationPermission(permission: LocationPermission): Promise<void> {
+    await this.page.evaluate(
+      (value) => window.chimeway.simulation.location.setPermission(value),
+      permission,
+    );
+    await this.restart();
   }
 
   async setOnline(isOnline: boolean): Promise<void> {

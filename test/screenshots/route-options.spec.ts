@@ -100,7 +100,7 @@ test('limits reached', async ({ api, phone, screenshots }) => {
       OUTSIDE_COVERAGE,
     );
     await phone.importGpx(Buffer.from(formatGpx(formatTrack(positions))));
-    await phone.pressButton('Back');
+    await expect(phone.getText(`${routeCount} of 50 routes`)).toBeVisible();
   }
   await phone.setOnline(true);
   await phone.openTab('Ride');
