@@ -29,6 +29,8 @@ STRETCH_ALLOWANCE = 150
 # A calm alternative has at most this much more main road than the best path, as a fraction of the length.
 MAX_EXTRA_MAIN_ROAD_FRACTION = 0.03
 MAX_CANDIDATE_COUNT = 8
+# Past this size of the backward tree, another search would keep the rider waiting for seconds.
+MAX_FALLBACK_LABEL_COUNT = 1_000_000
 PENALTY_FACTORS = (0.3, 0.6, 1.2, 2.5)
 
 
@@ -131,13 +133,15 @@ def select_paths(trip: Trip, best_path: Path, path_count: int, narrow: Limits, w
     if path_count == 1:
         return [best_path]
     selection = PathSelection(trip, best_path, path_count)
-    selection.add_plateau_paths(_search_plateaus(trip, narrow))
-    if not selection.is_complete:
+    plateaus = _search_plateaus(trip, narrow)
+    selection.add_plateau_paths(plateaus)
+    if not selection.is_complete and trip.label_count <= MAX_FALLBACK_LABEL_COUNT:
         trip.search_backward(wide)
         plateaus = _search_plateaus(trip, wide)
         selection.add_plateau_paths(plateaus)
-        selection.allow_main_roads()
-        selection.add_plateau_paths(plateaus)
+    selection.allow_main_roads()
+    selection.add_plateau_paths(plateaus)
+    if trip.label_count <= MAX_FALLBACK_LABEL_COUNT:
         selection.add_penalized_paths()
     return selection.paths
 

@@ -8,7 +8,8 @@ import numpy as np
 from chimeway.regions.catalog import list_regions
 from chimeway.regions.models import Region
 from chimeway.routing.arrays import Float64Array
-from chimeway.routing.geometry import METRES_PER_DEGREE, wrap_angle
+from chimeway.routing.geometry import wrap_angle
+from chimeway.sphere import METRES_PER_DEGREE
 
 # A region's box ends at its outermost road, and the houses along that road lie beyond it.
 REGION_MARGIN_M = 300

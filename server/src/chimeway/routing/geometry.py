@@ -6,10 +6,10 @@ import numpy as np
 from numba import njit
 
 from chimeway.routing.arrays import Float64Array, Int32Array
+from chimeway.sphere import METRES_PER_DEGREE
 
 # Stored points are (lon, lat) in OSM's fixed-point unit.
 UNITS_PER_DEGREE = 10_000_000
-METRES_PER_DEGREE = 111_195.0
 
 
 @njit(cache=True, nogil=True)
@@ -72,10 +72,3 @@ def project_origin(x1: float, y1: float, x2: float, y2: float) -> tuple[float, f
 
 def to_degrees(points: Int32Array) -> Float64Array:
     return np.divide(points, UNITS_PER_DEGREE, dtype=np.float64)
-
-
-def to_cartesian(coordinates: Float64Array) -> Float64Array:
-    """Return 3D positions in metres, in which a k-d tree finds neighbours across the antimeridian."""
-    lons, lats = np.radians(coordinates).T
-    directions = np.column_stack((np.cos(lats) * np.cos(lons), np.cos(lats) * np.sin(lons), np.sin(lats)))
-    return np.asarray(directions * math.degrees(METRES_PER_DEGREE), np.float64)

@@ -7,14 +7,9 @@ import numpy as np
 from numba import njit
 
 from chimeway.routing.arrays import Float64Array, Int32Array, Int64Array, build_offsets, expand_ranges
-from chimeway.routing.geometry import (
-    METRES_PER_DEGREE,
-    UNITS_PER_DEGREE,
-    project_origin,
-    to_degrees,
-    wrap_angle,
-)
+from chimeway.routing.geometry import UNITS_PER_DEGREE, project_origin, to_degrees, wrap_angle
 from chimeway.routing.graph import Grid, Shapes
+from chimeway.sphere import METRES_PER_DEGREE
 
 CELLS_PER_DEGREE = 1000
 COLUMN_COUNT = 360 * CELLS_PER_DEGREE

@@ -10,16 +10,11 @@ from numba import njit
 from chimeway.hazards.nearby import NearbyHazards
 from chimeway.routing.arrays import Float64Array, Int64Array
 from chimeway.routing.coverage import Box, measure_box
-from chimeway.routing.geometry import (
-    METRES_PER_DEGREE,
-    UNITS_PER_DEGREE,
-    measure_distance,
-    project_origin,
-    wrap_angle,
-)
+from chimeway.routing.geometry import UNITS_PER_DEGREE, measure_distance, project_origin, wrap_angle
 from chimeway.routing.graph import Graph, Grid, Shapes
 from chimeway.routing.grid import project_onto_nearby_edges
 from chimeway.routing.trip import Penalties
+from chimeway.sphere import METRES_PER_DEGREE
 
 # The app counts a hazard within 25 m; the margin covers its different distance formula.
 HAZARD_RADIUS_M = 26.0

@@ -22,7 +22,7 @@ MAX_COST_PER_DIRECT_M = 12
 MAX_COST_ALLOWANCE = 150_000
 # The narrow corridor usually holds three routes; the wide one is searched when it does not.
 NARROW_CORRIDOR = Limits(0, stretch=0.12, min_slack=900, max_slack=3000, bound_correction=1.0)
-WIDE_CORRIDOR = Limits(0, stretch=0.3, min_slack=1200, max_slack=20_000)
+WIDE_CORRIDOR = Limits(0, stretch=0.3, min_slack=1200, max_slack=10_000)
 # The second search avoids the reports that the first detour meets.
 MAX_HAZARD_SEARCH_COUNT = 2
 

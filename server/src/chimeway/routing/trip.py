@@ -117,6 +117,11 @@ class Trip:
         self._sources = _to_terminals(self._departures)
         self._goals = _to_terminals(self._arrivals)
 
+    @property
+    def label_count(self) -> int:
+        """The size of the backward tree."""
+        return self.workspace.backward_tree.end_index.item()
+
     def has_trapped_end(self) -> bool:
         """Return whether an end lies on a small island, which a search from the other end is slow to show."""
         return self._find_direct_path(None) is None and (

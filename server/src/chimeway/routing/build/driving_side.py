@@ -6,7 +6,7 @@ from scipy.spatial import KDTree
 from chimeway.routing.arrays import BoolArray
 from chimeway.routing.build.roundabouts import Rings
 from chimeway.routing.build.topology import Topology
-from chimeway.routing.geometry import to_cartesian
+from chimeway.sphere import to_cartesian
 
 VOTER_COUNT = 7
 MAX_VOTER_DISTANCE_M = 100_000

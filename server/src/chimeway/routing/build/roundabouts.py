@@ -10,10 +10,11 @@ from chimeway.routing.arrays import Float64Array, Int32Array, Int64Array, build_
 from chimeway.routing.build.attributes import EdgeAttributes
 from chimeway.routing.build.reader import OsmNetwork
 from chimeway.routing.build.topology import Topology
-from chimeway.routing.geometry import measure_bearing, measure_offset, to_cartesian, to_degrees, wrap_angle
+from chimeway.routing.geometry import measure_bearing, measure_offset, to_degrees, wrap_angle
 from chimeway.routing.graph import NO_ROUNDABOUT, Roundabouts
 from chimeway.routing.tags.access import get_traffic_directions, is_roundabout
 from chimeway.routing.tags.profile import RoadClass
+from chimeway.sphere import to_cartesian
 
 # A cycleway belongs to a roundabout if it lies within this distance outside the ring.
 MAX_CYCLEWAY_OFFSET_M = 22
