@@ -2,6 +2,7 @@
 import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
+import { withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 
 import { version } from './package.json';
 import { parseApiUrl } from './src/api/apiUrl';
@@ -9,25 +10,30 @@ import { palettes } from './src/theme/palettes';
 
 const APPLICATION_ID = 'app.chimeway';
 
-const {
-  EAS_BUILD_PLATFORM,
-  EAS_BUILD_PROFILE,
-  EXPO_PUBLIC_API_URL,
-  GOOGLE_MAPS_ANDROID_API_KEY,
-} = process.env;
-
+const googleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 const isReleaseBuild =
-  EAS_BUILD_PROFILE !== undefined && EAS_BUILD_PROFILE !== 'development';
-if (isReleaseBuild) parseApiUrl(EXPO_PUBLIC_API_URL, false);
+  process.env.EAS_BUILD_PROFILE !== undefined &&
+  process.env.EAS_BUILD_PROFILE !== 'development';
+if (isReleaseBuild) parseApiUrl(process.env.EXPO_PUBLIC_API_URL, false);
 if (
   isReleaseBuild &&
-  EAS_BUILD_PLATFORM === 'android' &&
-  !GOOGLE_MAPS_ANDROID_API_KEY
+  process.env.EAS_BUILD_PLATFORM === 'android' &&
+  !googleMapsApiKey
 ) {
   throw new Error(
     'GOOGLE_MAPS_ANDROID_API_KEY is not set. The Android map crashes without a Maps SDK key.',
   );
 }
+
+/**
+ * react-native-ble-plx declares the location permissions a second time, limited to Android 11, because it takes
+ * `neverForLocation` to describe the whole app. expo-location's unlimited declarations must be the only ones.
+ */
+const withSingleLocationDeclaration: ConfigPlugin = (expoConfig) =>
+  withAndroidManifest(expoConfig, (manifestConfig) => {
+    delete manifestConfig.modResults.manifest['uses-permission-sdk-23'];
+    return manifestConfig;
+  });
 
 const config: ExpoConfig = {
   name: 'Chimeway',
@@ -81,10 +87,7 @@ const config: ExpoConfig = {
           'Chimeway connects to your bell to guide you by light and sound.',
       },
     ],
-    [
-      'react-native-maps',
-      { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_API_KEY },
-    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
     [
       'expo-audio',
       {
@@ -112,4 +115,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withSingleLocationDeclaration(config);

@@ -56,6 +56,10 @@ test.each([
   expect(androidPermissions).toContain(`android.permission.${name}`);
 });
 
+test('Android declares the location permissions once, for every version', () => {
+  expect(manifest).not.toHaveProperty('uses-permission-sdk-23');
+});
+
 test('neither platform asks for the microphone', () => {
   expect(ios.infoPlist).not.toHaveProperty('NSMicrophoneUsageDescription');
   expect(androidPermissions).not.toContain('android.permission.RECORD_AUDIO');
