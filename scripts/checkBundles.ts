@@ -5,6 +5,9 @@ import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'dist';
 const PLATFORMS = ['android', 'ios'];
+/** Compiling proves that Hermes parses the bundle. Its Linux compiler is built for x86-64 only. */
+const HAS_HERMES_COMPILER =
+  process.platform !== 'linux' || process.arch === 'x64';
 
 function listBundledModules(platform: string): string[] {
   const directory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
@@ -24,7 +27,7 @@ execFileSync(
     'export',
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
     '--source-maps',
-    '--no-bytecode',
+    ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
     '--output-dir',
     OUTPUT_DIRECTORY,
   ],
