@@ -46,6 +46,21 @@ it('cues every turn once and arrives, with 5 to 15 m of noise', () => {
   );
 });
 
+it('gives no false U-turn among close corners, from fixes without a course', () => {
+  // This route has three corners within 50 m, and these fixes drift across them.
+  const route = generateRoute(createRandom(18), 5000);
+  const random = createRandom(218);
+  const conditions = {
+    speedMps: random(3.5, 8.5),
+    noiseM: random(5, 15) * Math.SQRT1_2,
+    driftShare: 0.5,
+    hasVelocity: false,
+  };
+  expect(
+    replayRide(route, simulateFixes(route, conditions, random)).wrongWayCount,
+  ).toBe(0);
+});
+
 it('finds the same nearest distance as a scan of the whole line', () => {
   fc.assert(
     fc.property(seeds, fractions, (seed, fraction) => {
