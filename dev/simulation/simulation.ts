@@ -1,4 +1,4 @@
-import type { SpeechService } from '@/services';
+import type { Services, SpeechService } from '@/services';
 import type { AppStore } from '@/store';
 
 import { FakeBell } from '../../test/fakes/fakeBell';
@@ -28,6 +28,6 @@ export class Simulation {
 
 declare global {
   interface Window {
-    chimeway: { simulation: Simulation; store: AppStore };
+    chimeway: { simulation: Simulation; services: Services; store: AppStore };
   }
 }

@@ -15,7 +15,7 @@ test.each([
 test.each([
   [10, '1 min'],
   [1020, '17 min'],
-  [3590, '1 h 0 min'],
+  [3590, '1 h'],
   [5400, '1 h 30 min'],
 ])('formats %d s as %s', (durationS, expected) => {
   expect(formatDuration(durationS)).toBe(expected);

@@ -48,9 +48,9 @@ export function formatDuration(durationS: number): string {
   const totalMinutes = Math.max(1, Math.round(durationS / 60));
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
-  return hours > 0
-    ? i18n.t('common.hoursAndMinutes', { hours, minutes })
-    : i18n.t('common.minutes', { minutes });
+  if (hours === 0) return i18n.t('common.minutes', { minutes });
+  if (minutes === 0) return i18n.t('common.hours', { hours });
+  return i18n.t('common.hoursAndMinutes', { hours, minutes });
 }
 
 const clockFormat = new Intl.DateTimeFormat(undefined, {

@@ -22,10 +22,13 @@ interface ToastContent {
 
 export function showToast(content: ToastContent): void {
   Toast.show({
-    type: 'message',
     props: content,
     visibilityTime: content.action ? 6000 : 3500,
   });
+}
+
+export function hideToast(): void {
+  Toast.hide();
 }
 
 function ToastMessage({
@@ -36,7 +39,7 @@ function ToastMessage({
 }: ToastContent & { isVisible: boolean }) {
   const styles = useStyles(createStyles);
   function handleAction(): void {
-    Toast.hide();
+    hideToast();
     action?.onPress();
   }
   return (
@@ -75,7 +78,7 @@ export function ToastHost() {
   const insets = useSafeAreaInsets();
   // Below the header, so that Back and the search bar stay within reach.
   const topOffset = insets.top + sizes.button + spacing.lg;
-  return <Toast config={toastConfig} topOffset={topOffset} />;
+  return <Toast type='message' config={toastConfig} topOffset={topOffset} />;
 }
 
 const createStyles = (colors: Palette) =>

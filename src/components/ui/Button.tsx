@@ -72,7 +72,7 @@ export function Button({
         background && {
           backgroundColor: colors[isDisabled ? 'surfaceAlt' : background],
         },
-        isDisabled && styles.disabled,
+        isDisabled && background && styles.disabled,
         style,
       ]}
     >

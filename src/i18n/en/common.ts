@@ -15,6 +15,7 @@ export const common = {
   quantity: '{{value}} {{unit}}',
   units: { m: 'm', km: 'km', ft: 'ft', mi: 'mi' },
   minutes: '{{minutes}} min',
+  hours: '{{hours}} h',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
   kilobytes: '{{value}} KB',
   megabytes: '{{value}} MB',

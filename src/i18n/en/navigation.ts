@@ -4,6 +4,7 @@ export const navigation = {
     body: 'Riding to {{name}}',
   },
   now: 'Now',
+  cyclePath: 'Cycle path',
   then: 'Then',
   thenDistance: 'in {{distance}}',
   status: {

@@ -75,6 +75,7 @@ export function CodeStep({
       <TextField
         autoFocus
         label={t('account.signIn.codeLabel')}
+        placeholder='••••••'
         value={entry.code}
         error={entry.error}
         inputMode='numeric'

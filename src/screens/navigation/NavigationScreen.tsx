@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BellBadge } from '@/components/bell/BellBadge';
 import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
+import { hideToast } from '@/components/feedback/toast';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { getRiderPose } from '@/guidance/display';
@@ -28,6 +29,8 @@ export function NavigationScreen() {
   const pose = ride && getRiderPose(ride.guidance);
   const { mapRef, isFollowing, handlePan, recentre } = useFollowCamera(pose);
   const [panelHeight, setPanelHeight] = useState(INITIAL_PANEL_HEIGHT);
+  // A toast left from planning would cover the first instruction.
+  useEffect(() => hideToast(), []);
   if (!ride) return null;
 
   return (

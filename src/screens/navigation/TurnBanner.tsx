@@ -25,7 +25,10 @@ export function TurnBanner({
 }: TurnBannerProps) {
   const { t } = useTranslation();
   const formatDistance = useDistanceFormat();
-  const name = step.maneuver === 'arrive' ? destinationName : step.streetName;
+  const wayName =
+    step.streetName ||
+    (step.wayType === 'cycleway' && t('navigation.cyclePath'));
+  const name = step.maneuver === 'arrive' ? destinationName : wayName;
   const instruction = t('guidance.inDistance', {
     distance: formatDistance(distanceM),
     instruction: describeStep(step, step.travelMode),

@@ -31,17 +31,21 @@ export function RouteFailureNotice({
       <View style={styles.row}>
         <IconCircle name={icon} tone='warning' />
         <View style={styles.texts}>
-          <AppText variant='bodyStrong'>
+          <AppText variant='bodyStrong' maxFontSizeMultiplier={1.4}>
             {t(`planning.routes.failures.${failure}.title`)}
           </AppText>
-          <AppText variant='caption' color='textMuted'>
+          <AppText
+            variant='caption'
+            color='textMuted'
+            maxFontSizeMultiplier={1.4}
+          >
             {t(`planning.routes.failures.${failure}.message`)}
           </AppText>
         </View>
       </View>
       {canRetry && (
         <Button
-          variant='secondary'
+          variant={failure === 'offline' ? 'secondary' : 'primary'}
           size='compact'
           icon='refresh'
           label={t('common.retry')}

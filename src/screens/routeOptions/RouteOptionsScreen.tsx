@@ -116,7 +116,7 @@ export function RouteOptionsScreen({
           origin={origin}
           destination={destination}
           route={selectedRoute}
-          offersCompassRide={failure !== null}
+          failure={failure}
         />
       </View>
     </View>

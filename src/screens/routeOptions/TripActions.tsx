@@ -9,6 +9,7 @@ import { SaveOfflineButton } from '@/components/offline/SaveOfflineButton';
 import { FavouriteButton } from '@/components/places/FavouriteButton';
 import { Button } from '@/components/ui/Button';
 import { useStartRide } from '@/hooks/navigation/useStartRide';
+import type { RouteFailure } from '@/hooks/routeOptions/useRouteOptions';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsLocationAllowed } from '@/store/location/locationSlice';
 import { spacing } from '@/theme';
@@ -17,16 +18,17 @@ interface TripActionsProps {
   origin: NamedLocation | null;
   destination: NamedLocation;
   route: Route | undefined;
-  offersCompassRide: boolean;
+  failure: RouteFailure | null;
 }
 
 export function TripActions({
   origin,
   destination,
   route,
-  offersCompassRide,
+  failure,
 }: TripActionsProps) {
   const { t } = useTranslation();
+  const offersCompassRide = failure !== null;
   const startRide = useStartRide();
   const isLocationAllowed = useAppSelector(selectIsLocationAllowed);
   return (
@@ -49,6 +51,9 @@ export function TripActions({
               ? 'planning.routes.compassRide'
               : 'planning.routes.start',
           )}
+          // After a transient failure, Try again is the main action.
+          variant={failure === 'other' ? 'secondary' : 'primary'}
+          maxTextScale={1.4}
           isDisabled={!isLocationAllowed || (!route && !offersCompassRide)}
           onPress={() => startRide({ destination, route: route ?? null })}
           style={styles.start}
