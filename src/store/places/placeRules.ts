@@ -16,7 +16,7 @@ export const cleanName = (name: string): string =>
 const getNameKey = (name: string): string =>
   name.normalize('NFC').toLowerCase();
 
-export function isNameTaken(name: string, others: { name: string }[]): boolean {
+function isNameTaken(name: string, others: { name: string }[]): boolean {
   const key = getNameKey(name);
   return others.some((other) => getNameKey(other.name) === key);
 }

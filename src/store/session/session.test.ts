@@ -109,6 +109,22 @@ test("deleting an account removes its rows from the phone, and no other account'
   expect(await database.selectRows('SELECT id FROM hazard_mark')).toEqual([]);
 });
 
+test('a deletion whose reply was lost is completed on the phone at the next sign-in', async () => {
+  const { api, database } = phone.services;
+  await addFavourites(phone, 'Home');
+  api.replyDelayMs = 60_000;
+  const deletion = expect(
+    phone.store.dispatch(deleteAccount()),
+  ).rejects.toThrow();
+  await jest.advanceTimersByTimeAsync(10_000);
+  await deletion;
+  api.replyDelayMs = 0;
+
+  await signInAs(phone);
+
+  expect(await database.selectRows('SELECT name FROM place')).toEqual([]);
+});
+
 test('a failed account deletion changes nothing', async () => {
   await addFavourites(phone, 'Home');
   phone.services.api.isOffline = true;

@@ -9,6 +9,7 @@ import type { AppThunk } from '../effects';
 import {
   accountDeleted,
   selectAccountId,
+  selectLastUser,
   sessionLoaded,
   signedOut,
 } from './sessionSlice';
@@ -17,8 +18,13 @@ export const storedUser = definePreference<User>('user');
 
 export const signIn =
   (email: string, code: string): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, { database, http, tokenStore }) => {
+  async (dispatch, getState, { database, http, tokenStore }) => {
     const { user, token } = await postCodeVerification(http, { email, code });
+    // An address gets a new id only after a deletion, which this phone missed: it happened on another
+    // phone, or its reply was lost.
+    const lastUser = selectLastUser(getState());
+    if (lastUser?.email === user.email && lastUser.id !== user.id)
+      dispatch(accountDeleted({ accountId: lastUser.id }));
     // In this order, an app kill never leaves one account's token beside another account's id.
     await tokenStore.deleteToken();
     await storedUser.write(database, user);
