@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Coordinate } from '@/api/types';
+
+import { formatGpx, formatTrack } from '../support/gpxFixtures';
+import { tracePositions } from '../support/routeFixtures';
 import { expect, test } from './fixtures';
 import type { Phone } from './Phone';
 
@@ -7,12 +11,15 @@ const LAUNCH_QUERY = 'onboarded&bell&region=bellford';
 
 const createEmail = () => `rider-${randomUUID()}@example.com`;
 
-/** Other tests report hazards at the centre, where they would cluster with this test's. */
-async function launchAwayFromCentre(phone: Phone): Promise<void> {
+/** A spot in the South Pacific that no other run uses, so its report never clusters with an earlier one. */
+const chooseEmptySpot = (): Coordinate => ({
+  lat: -50 + Math.random() * 10,
+  lon: -150 + Math.random() * 50,
+});
+
+async function launchAt(phone: Phone, position: Coordinate): Promise<void> {
   await phone.launch(LAUNCH_QUERY);
-  await phone.page.evaluate(() =>
-    window.chimeway.simulation.rider.moveTo({ lat: 52.909, lon: -0.29 }),
-  );
+  await phone.moveRider(position);
   await phone.restart();
 }
 
@@ -72,17 +79,18 @@ test('a hazard reaches a second rider live', async ({ phone, secondPhone }) => {
       streamMessages.push(String(payload)),
     ),
   );
-  await launchAwayFromCentre(secondPhone);
-  await launchAwayFromCentre(phone);
+  const spot = chooseEmptySpot();
+  await launchAt(secondPhone, spot);
+  await launchAt(phone, spot);
   await signIn(phone, createEmail());
-  await phone.openTab('Ride');
-  await phone.planRoutes('Bellford Station');
+  await phone.importGpx(
+    Buffer.from(formatGpx(formatTrack(tracePositions([[2000, 0]], spot)))),
+  );
   await phone.configureRider({ speedKmh: 5 });
   await phone.pressButton('Start');
   await expect(phone.getButton('Mark hazard')).toBeVisible();
   await phone.ringBell();
-  await phone.pressButton('End Ride');
-  await phone.pressButton('End and see summary');
+  await phone.endRide();
 
   await phone.page.getByLabel('Category').selectOption('Other hazard');
   await phone.page.getByLabel('Note for other riders').fill(note);

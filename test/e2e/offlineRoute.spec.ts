@@ -5,7 +5,6 @@ import type { Page } from '@playwright/test';
 import { formatGpx, formatTrack } from '../support/gpxFixtures';
 import { tracePositions } from '../support/routeFixtures';
 import { expect, test } from './fixtures';
-import type { Phone } from './Phone';
 
 const API_PATH =
   /^\/(account|hazards|places|regions|reverse|route|search|tiles)\b/;
@@ -40,15 +39,6 @@ async function recordTileReads(page: Page): Promise<void> {
       return response;
     };
   });
-}
-
-async function importFile(phone: Phone, buffer: Buffer): Promise<void> {
-  await phone.openTab('Saved');
-  const chooser = phone.page.waitForEvent('filechooser');
-  await phone.pressButton('Import GPX');
-  await (
-    await chooser
-  ).setFiles({ name: 'route.gpx', mimeType: 'application/gpx+xml', buffer });
 }
 
 const PREVIEW_OPTIONS = 'onboarded&bell&region=bellford';
@@ -101,14 +91,13 @@ test('a shared route is imported with street names', async ({
   const sharedFile = await readFile(await (await download).path());
   await phone.restart();
 
-  await importFile(phone, sharedFile);
+  await phone.importGpx(sharedFile);
 
   await expect(phone.getText(/Bellford Station/)).toBeVisible();
   await expect(phone.getText(/ onto /)).toBeVisible();
 });
 
 test('an imported loop outside coverage arrives only after its last turn', async ({
-  page,
   phone,
 }) => {
   const start = { lat: -33.9, lon: 18.4 };
@@ -122,11 +111,8 @@ test('an imported loop outside coverage arrives only after its last turn', async
     start,
   );
   await phone.launch(PREVIEW_OPTIONS);
-  await page.evaluate(
-    (position) => window.chimeway.simulation.rider.moveTo(position),
-    start,
-  );
-  await importFile(phone, Buffer.from(formatGpx(formatTrack(loop))));
+  await phone.moveRider(start);
+  await phone.importGpx(Buffer.from(formatGpx(formatTrack(loop))));
   await expect(phone.getText('No map for this area')).toBeVisible();
 
   await phone.configureRider({ timeScale: 10 });
