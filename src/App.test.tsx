@@ -1,9 +1,7 @@
-import { screen } from '@testing-library/react-native';
-
 import { createFakeServices } from '../test/fakes/fakeServices';
-import { openTab, pressButton, renderApp } from '../test/support/renderApp';
+import { pressButton, renderApp } from '../test/support/renderApp';
 
-test('a storage failure at start can be retried', async () => {
+test('a storage failure at start offers a restart', async () => {
   const services = createFakeServices();
   jest
     .spyOn(services.database, 'executeScript')
@@ -12,7 +10,6 @@ test('a storage failure at start can be retried', async () => {
   await renderApp({ services });
 
   await pressButton('Try again');
-  await openTab('Saved');
 
-  expect(screen.queryByText('Chimeway couldn’t start')).toBeNull();
+  expect(services.device.restartApp).toHaveBeenCalled();
 });

@@ -13,16 +13,15 @@ import { ScreenState } from '@/components/ui/ScreenState';
 import { i18n } from '@/i18n';
 import { RootNavigator } from '@/navigators/RootNavigator';
 import type { Services } from '@/services';
-import { ServicesContext } from '@/services/ServicesContext';
+import { ServicesContext, useServices } from '@/services/ServicesContext';
 import type { AppStore } from '@/store';
-import { startApp } from '@/store/app/startApp';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useAppSelector } from '@/store/hooks';
 import { ThemeProvider, useTheme } from '@/theme';
 
 function AppContent() {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
-  const dispatch = useAppDispatch();
+  const { device } = useServices();
   const status = useAppSelector((state) => state.app.status);
 
   useEffect(() => {
@@ -43,10 +42,7 @@ function AppContent() {
             title={t('common.startFailure.title')}
             message={t('common.startFailure.message')}
           >
-            <Button
-              label={t('common.retry')}
-              onPress={() => dispatch(startApp())}
-            />
+            <Button label={t('common.retry')} onPress={device.restartApp} />
           </ScreenState>
         </Screen>
       )}

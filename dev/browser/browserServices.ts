@@ -51,6 +51,7 @@ export function createBrowserServices(simulation: Simulation): Services {
       getLocaleUnits: () => 'km',
       playHaptic: () => undefined,
       setKeepAwake: () => undefined,
+      restartApp: () => window.location.reload(),
       openAppSettings: showSettingsHint,
       openBluetoothSettings: showSettingsHint,
     },

@@ -33,6 +33,7 @@ export interface DeviceService {
   setKeepAwake(isEnabled: boolean): void;
   openAppSettings(): void;
   openBluetoothSettings(): void;
+  restartApp(): void;
 }
 
 /** Everything that the app needs from the phone and the server. Only entry points choose implementations. */

@@ -45,6 +45,7 @@ export function createFakeServices(
       getLocaleUnits: jest.fn((): Units => 'km'),
       playHaptic: jest.fn(),
       setKeepAwake: jest.fn(),
+      restartApp: jest.fn(),
       openAppSettings: jest.fn(),
       openBluetoothSettings: jest.fn(),
     },

@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
@@ -35,6 +36,7 @@ export const deviceService: DeviceService = {
     // Android rejects when no activity exists, and then there is no screen to keep on.
     change.catch(() => undefined);
   },
+  restartApp: () => void reloadAppAsync(),
   openAppSettings: () => void Linking.openSettings(),
   openBluetoothSettings() {
     // iOS has no public link to its Bluetooth page.

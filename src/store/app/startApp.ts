@@ -42,11 +42,10 @@ const startFeatures =
     await dispatch(startRideController());
   };
 
-/** Restores each feature from the phone's storage and starts its listeners. It never waits for the server. */
+/** Restores each feature from the phone's storage and starts its listeners. Dispatch it once. It never waits for the server. */
 export const startApp =
   (): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { database }) => {
-    dispatch(appStatusChanged('starting'));
     try {
       await migrateDatabase(database);
       await dispatch(startFeatures());
