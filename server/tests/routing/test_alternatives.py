@@ -61,3 +61,11 @@ def test_calm_alternative_is_preferred_to_a_cheaper_one_with_a_main_road(network
     network.add_way([(1050, -100), END], STREET)
 
     assert list_branch_offsets(network, network.find_routes(START, END, route_count=2)) == [0, 750]
+
+
+def test_long_trip_gets_its_shortest_route_and_alternatives(network):
+    network.add_grid(12, 8000)
+
+    routes = network.find_routes((0, 0), (88_000, 88_000))
+
+    assert [route["distanceM"] for route in routes] == pytest.approx([176_000] * 3, rel=0.01)

@@ -23,6 +23,9 @@ MAX_COST_ALLOWANCE = 150_000
 # The narrow corridor usually holds three routes; the wide one is searched when it does not.
 NARROW_CORRIDOR = Limits(0, stretch=0.12, min_slack=900, max_slack=3000, bound_correction=1.0)
 WIDE_CORRIDOR = Limits(0, stretch=0.3, min_slack=1200, max_slack=10_000)
+# An exact search of a long trip through a dense network covers millions of arcs.
+MIN_LONG_TRIP_DISTANCE_M = 80_000
+LONG_TRIP_CORRIDOR = Limits(0, min_slack=1500, max_slack=1500, bound_weight=1.1)
 # The second search avoids the reports that the first detour meets.
 MAX_HAZARD_SEARCH_COUNT = 2
 
@@ -38,11 +41,12 @@ def plan_paths(
     origin, destination = request.origin, request.destination
     direct_distance_m = measure_distance(origin.lon, origin.lat, destination.lon, destination.lat)
     max_cost = round(MAX_COST_PER_DIRECT_M * direct_distance_m) + MAX_COST_ALLOWANCE
+    narrow = LONG_TRIP_CORRIDOR if direct_distance_m > MIN_LONG_TRIP_DISTANCE_M else NARROW_CORRIDOR
+    narrow, wide = narrow._replace(max_cost=max_cost), WIDE_CORRIDOR._replace(max_cost=max_cost)
     for origin_snap, destination_snap in _list_snap_pairs(workspace.graph, request, origins, destinations):
         trip = Trip(workspace, origin_snap.positions, destination_snap.positions)
         if origin_snap.component != destination_snap.component and trip.has_trapped_end():
             continue
-        narrow, wide = NARROW_CORRIDOR._replace(max_cost=max_cost), WIDE_CORRIDOR._replace(max_cost=max_cost)
         if path := trip.search_backward(narrow):
             return select_paths(
                 trip, _avoid_hazards(trip, path, hazard_source), request.max_route_count, narrow, wide

@@ -44,6 +44,8 @@ class Limits(NamedTuple):
     stretch: float = 0.0
     min_slack: int = 0
     max_slack: int = 0
+    bound_weight: float = 1.0
+    """Scales the landmark bounds. Above 1 the search is faster, and its path up to this factor dearer."""
     bound_correction: float = 0.0
     """Within the slack, lower bounds are scaled up by this part of the error that they had at the start."""
 
@@ -93,6 +95,7 @@ def search(
     head_nodes, landmark_costs = landmarks
     lows, highs = _bound_goal_landmarks(landmarks, goals)
     goal_arcs, goal_costs = goals
+    bound_weight = limits.bound_weight
     if guide is not None:
         guide_labels, guide_indexes, guide_end_index = guide.labels, guide.label_indexes, guide.end_index[0]
 
@@ -105,19 +108,20 @@ def search(
         for landmark in range(LANDMARK_COUNT):
             cost = landmark_costs[node, landmark]
             estimate = max(estimate, np.int32(cost - highs[landmark]), np.int32(lows[landmark] - cost))
-        return int(estimate)
+        return int(estimate * bound_weight)
 
     min_key = INFINITE_COST
     for index in range(len(sources.arcs)):
         min_key = min(min_key, sources.costs[index] + estimate_remaining_cost(sources.arcs[index]))
     max_key = min(limits.max_cost, min_key + BUCKET_COUNT - 1)
 
-    def push(end_index: int, arc: int, cost: int, parent: int) -> int:
+    def push(end_index: int, arc: int, cost: int, parent: int, parent_key: int) -> int:
         """Add a label if it improves on the arc's current one, and return the number added."""
         current = find_label(labels, label_indexes, end_index, arc)
-        if current != NO_LABEL and labels[current, COST] <= cost:
+        if current != NO_LABEL and (labels[current, COST] <= cost or labels[current, LINK] == SETTLED):
             return 0
-        key = cost + estimate_remaining_cost(arc)
+        # A weighted bound can give a key below the bucket that is being emptied.
+        key = max(cost + estimate_remaining_cost(arc), parent_key)
         if key > max_key:
             return 0
         labels[end_index, ARC], labels[end_index, COST], labels[end_index, PARENT] = arc, cost, parent
@@ -127,7 +131,7 @@ def search(
 
     end_index = 1
     for index in range(min(len(sources.arcs), MAX_TERMINAL_COUNT)):
-        end_index += push(end_index, sources.arcs[index], sources.costs[index], NO_LABEL)
+        end_index += push(end_index, sources.arcs[index], sources.costs[index], NO_LABEL, min_key)
 
     best_label, best_cost = NO_LABEL, INFINITE_COST
     bucket = popped_count = 0
@@ -151,12 +155,12 @@ def search(
                 best_label, best_cost = label, cost + goal_costs[index]
                 slack = min(max(int(best_cost * limits.stretch), limits.min_slack), limits.max_slack)
                 max_key = min(max_key, best_cost + slack)
-                bound_error = limits.bound_correction * (best_cost / max(min_key, 1) - 1)
+                bound_error = limits.bound_correction * max(best_cost / max(min_key, 1) - 1, 0.0)
         for turn in range(offsets[arc], offsets[arc + 1]):
             next_arc, next_cost = adjacent_arcs[turn], cost + turn_costs[turn]
             if guide is not None:
                 next_cost += arc_penalties[next_arc]
-            end_index += push(end_index, next_arc, next_cost, label)
+            end_index += push(end_index, next_arc, next_cost, label, key)
     tree.end_index[0] = end_index
     return best_label, best_cost
 
