@@ -44,7 +44,7 @@ test('preferences and account', async ({ api, page, phone, screenshots }) => {
   await phone.pressButton('Cancel');
   await screenshots.capture(
     'account-and-storage',
-    phone.getText('Storage used'),
+    phone.getButton(/^Storage used/),
   );
 
   await phone.pressButton(/^About Chimeway/);

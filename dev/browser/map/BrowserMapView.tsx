@@ -114,12 +114,17 @@ export function BrowserMapView({ ref, children, ...props }: MapViewProps) {
   useImperativeHandle(
     ref,
     () => ({
-      moveCamera: (camera, duration) =>
-        map?.easeTo({
+      moveCamera(camera, duration) {
+        if (!map) return;
+        // A screen that was just shown still has its hidden size, and easeTo would aim at that centre.
+        if (map.getCanvas().clientHeight !== map.getContainer().clientHeight)
+          map.resize();
+        map.easeTo({
           ...toCameraOptions(camera),
           duration,
           easing: (fraction) => fraction,
-        }),
+        });
+      },
     }),
     [map],
   );

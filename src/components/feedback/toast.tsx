@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -76,9 +77,19 @@ const toastConfig: ToastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   // Below the header, so that Back and the search bar stay within reach.
   const topOffset = insets.top + sizes.button + spacing.lg;
-  return <Toast type='message' config={toastConfig} topOffset={topOffset} />;
+  return (
+    <Toast
+      type='message'
+      config={toastConfig}
+      topOffset={topOffset}
+      animationConfig={
+        isMotionReduced ? { type: 'timing', duration: 0 } : undefined
+      }
+    />
+  );
 }
 
 const createStyles = (colors: Palette) =>

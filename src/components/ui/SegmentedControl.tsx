@@ -64,6 +64,6 @@ const createStyles = (colors: Palette) =>
     },
     selectedThumb: {
       backgroundColor: colors.surface,
-      boxShadow: '0 1px 3px rgba(15, 20, 28, 0.16)',
+      boxShadow: `0 0 0 1px ${colors.borderStrong}, 0 1px 3px rgba(15, 20, 28, 0.16)`,
     },
   });

@@ -39,7 +39,7 @@ export function useRouteSheet() {
     snapPoints,
     isExpanded,
     footerHeight,
-    mapPadding: { top: insets.top + spacing.lg, bottom: collapsedHeight },
+    mapPadding: { top: insets.top + spacing.xxl, bottom: collapsedHeight },
     measureSummary,
     measureFooter,
     handleSnap: (index: number) => setIsExpanded(index > 0),

@@ -22,7 +22,7 @@ export const summary = {
     expiresIn_one: 'Expires within a day',
     expiresIn_other: 'Expires in {{count}} days',
     category: 'Category',
-    chooseCategory: 'Choose a category',
+    chooseCategory: 'Choose category',
     addNote: 'Add a note',
     noteLabel: 'Note for other riders',
     noteCounter: '{{length}}/{{maxLength}}',

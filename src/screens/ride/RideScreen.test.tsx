@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { createHttpError } from '../../../test/support/httpErrors';
 import {
@@ -56,4 +57,14 @@ test('the offline banner opens the offline routes', async () => {
   await pressButton('View');
 
   expect(screen.getByText('No offline routes yet')).toBeOnTheScreen();
+});
+
+test('Android’s back button removes the pin', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderApp();
+  await longPressMap();
+  const [, handleBack] = addListener.mock.lastCall!;
+  act(() => void Reflect.apply(handleBack, null, []));
+
+  expect(screen.queryByText('Mill Lane 12')).toBeNull();
 });

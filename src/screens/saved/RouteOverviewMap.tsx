@@ -9,6 +9,7 @@ import { RouteLine } from '@/components/map/RouteLine';
 import { StartMarker } from '@/components/map/StartMarker';
 import type { RouteDetails } from '@/offline/savedRoute';
 import { useRegions } from '@/store/regions/regionsApi';
+import { spacing } from '@/theme';
 
 interface RouteOverviewMapProps {
   details: RouteDetails;
@@ -25,7 +26,7 @@ export function RouteOverviewMap({
 }: RouteOverviewMapProps) {
   const { top } = useSafeAreaInsets();
   const padding = useMemo(
-    () => ({ top, bottom: coveredHeight }),
+    () => ({ top: top + spacing.xxl, bottom: coveredHeight }),
     [top, coveredHeight],
   );
   // The stored corridor leaves the edges of an overview blank, so a server that answers is preferred.

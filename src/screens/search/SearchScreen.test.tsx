@@ -125,3 +125,12 @@ test('offers every favourite when search is unavailable', async () => {
   expect(screen.getByText('Search unavailable')).toBeOnTheScreen();
   expect(screen.getByText('Riverside Café')).toBeOnTheScreen();
 });
+
+test('repeats a failed search when the network returns', async () => {
+  const { network } = await openSearch();
+  act(() => network.setOnline(false));
+  await typeSearchText('Riv');
+  act(() => network.setOnline(true));
+
+  expect(await screen.findByText('Riverside Park')).toBeOnTheScreen();
+});

@@ -1,22 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Coordinate, Position } from '@/api/types';
 import { AppMap } from '@/components/map/AppMap';
 import { DestinationMarker } from '@/components/map/DestinationMarker';
 import { RouteLine } from '@/components/map/RouteLine';
+import { StartMarker } from '@/components/map/StartMarker';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import type { RideRecord } from '@/database/rideRepository';
+import { toCoordinate } from '@/utils/geo';
 
 const DESTINATION_ZOOM = 15;
 
+interface ArrivalCardProps {
+  destination: Coordinate;
+  positions: Position[] | undefined;
+}
+
 /** The finished ride on a still map, for an arrival that left no marks to review. */
-export function ArrivalCard({ ride }: { ride: RideRecord }) {
+export function ArrivalCard({ destination, positions }: ArrivalCardProps) {
   const { t } = useTranslation();
-  const { destination, route, rerouteCount } = ride;
-  // After a reroute, the stored route is only the last part of the ride.
-  const positions =
-    rerouteCount === 0 ? route?.geometry.coordinates : undefined;
   return (
     <Card layout='rows' style={styles.card}>
       <View aria-hidden style={styles.map}>
@@ -30,6 +33,9 @@ export function ArrivalCard({ ride }: { ride: RideRecord }) {
           isInteractive={false}
         >
           {positions && <RouteLine positions={positions} variant='selected' />}
+          {positions?.[0] && (
+            <StartMarker coordinate={toCoordinate(positions[0])} />
+          )}
           <DestinationMarker coordinate={destination} />
         </AppMap>
       </View>

@@ -43,11 +43,11 @@ test('a note is counted, and sent with its report', async () => {
 test('a discard can be undone', async () => {
   await finishRide(await renderApp(), 1);
   await pressButton('Discard');
-  expect(screen.queryByText('Choose a category')).toBeNull();
+  expect(screen.queryByText('Choose category')).toBeNull();
 
   await pressButton('Undo');
 
-  expect(screen.getByText('Choose a category')).toBeOnTheScreen();
+  expect(screen.getByText('Choose category')).toBeOnTheScreen();
 });
 
 test('submitting signed out queues the tagged mark and keeps the other for review', async () => {
@@ -83,5 +83,5 @@ test('a mark that is left for later is reachable from Hazards', async () => {
   await openTab('Hazards');
   await pressButton('Review marks');
 
-  expect(screen.getByText('Choose a category')).toBeOnTheScreen();
+  expect(screen.getByText('Choose category')).toBeOnTheScreen();
 });

@@ -20,6 +20,9 @@ export function RideSummaryScreen({
   const { t } = useTranslation();
   const { ride, marks } = useRideSummary(route.params.rideId);
   if (ride === undefined) return <Screen />;
+  // After a reroute, the stored route is only the last part of the ride.
+  const routePositions =
+    ride?.rerouteCount === 0 ? ride.route?.geometry.coordinates : undefined;
 
   return (
     <Screen
@@ -33,7 +36,7 @@ export function RideSummaryScreen({
     >
       <MarkList
         marks={marks}
-        routePositions={ride?.route?.geometry.coordinates}
+        routePositions={routePositions}
         header={
           <View style={styles.header}>
             <RideOverview ride={ride} />
@@ -44,7 +47,10 @@ export function RideSummaryScreen({
         }
         emptyState={
           ride?.state === 'arrived' ? (
-            <ArrivalCard ride={ride} />
+            <ArrivalCard
+              destination={ride.destination}
+              positions={routePositions}
+            />
           ) : (
             <ScreenState
               icon='bell-check-outline'
