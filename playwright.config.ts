@@ -12,16 +12,23 @@ const PORTS = {
 // With PREVIEW_URL set, the tests use a running `npm run dev` instead of starting a scratch one.
 const runningPreviewUrl = process.env.PREVIEW_URL;
 const scratchPreviewUrl = `http://localhost:${PORTS.APP_PORT}`;
+process.env.API_URL ??= `http://127.0.0.1:${runningPreviewUrl ? 8000 : PORTS.API_PORT}`;
 process.env.MAIL_CATCHER_URL ??= `http://127.0.0.1:${runningPreviewUrl ? 8025 : PORTS.MAIL_CATCHER_PORT}`;
 
 export default defineConfig({
-  timeout: 240_000,
+  timeout: 600_000,
   expect: { timeout: 30_000 },
   workers: 1,
   reporter: 'list',
   projects: [
-    { name: 'e2e', testDir: 'test/e2e' },
-    { name: 'screenshots', testDir: 'test/screenshots', timeout: 600_000 },
+    // An animated camera keeps a software WebGL renderer busy, which slows a simulated ride several times.
+    {
+      name: 'e2e',
+      testDir: 'test/e2e',
+      use: { contextOptions: { reducedMotion: 'reduce' } },
+    },
+    { name: 'benchmarks', testDir: 'test/benchmarks' },
+    { name: 'screenshots', testDir: 'test/screenshots' },
   ],
   use: {
     baseURL: runningPreviewUrl ?? scratchPreviewUrl,

@@ -34,6 +34,12 @@ export class Phone {
       (url) => METRO_SOCKET_PATHS.includes(url.pathname),
       () => undefined,
     );
+    // The API's first start compiles the router, and can take longer than Metro's.
+    await expect(() =>
+      this.page.request.get(`${process.env.API_URL}/health`, {
+        failOnStatusCode: true,
+      }),
+    ).toPass({ timeout: FIRST_BUNDLE_TIMEOUT_MS });
     await this.page.goto(`/?${query}`, { timeout: FIRST_BUNDLE_TIMEOUT_MS });
     await this.waitForStart();
   }
