@@ -29,6 +29,7 @@ from tests.routing.network import (
         {"vehicle": "no", "bicycle_road": "yes"},
         {"highway": "footway", "bicycle": "yes"},
         {"highway": "pedestrian", "bicycle": "designated"},
+        {"highway": "pedestrian", "vehicle": "yes"},
     ],
     ids=str,
 )
@@ -49,6 +50,8 @@ def test_way_is_ridden_in_both_directions(network, tags):
         ({"oneway": "yes", "cycleway:left": "no", "cycleway:left:oneway": "no"}, True),
         ({"bicycle:forward": "no"}, False),
         ({"vehicle:backward": "no"}, True),
+        ({"access:backward": "no"}, True),
+        ({"highway": "pedestrian", "bicycle:forward": "yes"}, True),
         ({"highway": "cycleway", "oneway": "yes"}, True),
     ],
     ids=str,
@@ -68,6 +71,7 @@ def test_one_way_is_ridden_in_its_direction_only(network, tags, is_forward):
         {"vehicle": "no"},
         {"access": "yes", "bicycle": "no"},
         {"access": "private"},
+        {"access": "private", "cyclestreet": "yes"},
         {"highway": "motorway", "access": "yes"},
         {"highway": "trunk", "motorroad": "yes"},
         {"highway": "construction", "construction": "cycleway"},
@@ -90,6 +94,12 @@ def test_cycleway_is_preferred_to_a_road_with_use_sidepath(network):
     network.add_way([LINK_START, (5, 60), (195, 60), LINK_END], CYCLEWAY)
 
     assert not network.is_link_used()
+
+
+def test_use_sidepath_does_not_permit_contraflow(network):
+    network.add_corridor(STREET | {"oneway": "yes", "bicycle:backward": "use_sidepath"}, detour_m=3000)
+
+    assert not network.is_link_used(EAST, WEST)
 
 
 def test_road_with_use_sidepath_is_used_as_the_only_link(network):

@@ -40,6 +40,14 @@ def test_right_lane_serves_the_backward_direction_in_left_hand_traffic(left_hand
     assert list_way_types(left_hand_network.find_route(EAST, WEST)) == ["cycleLane"]
 
 
+def test_offside_lane_serves_the_contraflow_direction(network):
+    tags = {"oneway": "yes", "oneway:bicycle": "no", "cycleway:left": "lane"}
+    network.add_way([WEST, EAST], MAIN_ROAD | tags)
+
+    assert list_way_types(network.find_route(WEST, EAST)) == ["mainRoad"]
+    assert list_way_types(network.find_route(EAST, WEST)) == ["cycleLane"]
+
+
 def test_clockwise_roundabout_reveals_left_hand_traffic(network):
     network.add_way([WEST, EAST], MAIN_ROAD | {"cycleway:left": "lane"})
     network.add_way([EAST, (420, 20), (440, 0), (420, -20), EAST], MAIN_ROAD | {"junction": "roundabout"})

@@ -81,3 +81,14 @@ def test_restriction_over_a_via_way_is_obeyed(dual_carriageway):
 )
 def test_via_way_stays_open_to_other_trips(dual_carriageway, origin, destination, expected_distance_m):
     assert dual_carriageway.find_route(origin, destination)["distanceM"] == expected_distance_m
+
+
+def test_mandatory_turn_over_two_via_ways_is_obeyed(network):
+    from_id = network.add_way([SOUTH, CENTER], STREET)
+    via_ids = [network.add_way([position, (30, 0)], STREET) for position in (CENTER, (60, 0))]
+    to_id = network.add_way([(60, 0), (60, 200)], STREET)
+    network.add_way([(60, 0), (260, 0), (260, 200), (60, 200)], STREET)
+    members = [("w", from_id, "from"), *(("w", via_id, "via") for via_id in via_ids), ("w", to_id, "to")]
+    network.add_relation(members, {"type": "restriction", "restriction": "only_left_turn"})
+
+    assert (60, 200) in network.list_positions(network.find_route(SOUTH, (160, 0)))

@@ -85,3 +85,17 @@ def test_origin_on_a_junction_has_no_turn_at_the_start(network):
     network.add_grid(3, 100)
 
     assert list_maneuvers(network.find_route((100, 100), (100, 200))) == []
+
+
+def test_heading_selects_the_carriageway_of_a_divided_road(network):
+    network.add_way([(0, 0), (600, 0), (600, 14)], STREET | {"oneway": "yes"})
+    network.add_way([(600, 14), (0, 14), (0, 0)], STREET | {"oneway": "yes"})
+    network.add_way([(600, 0), (900, 0)], STREET)
+
+    assert network.list_positions(network.find_route((300, 13), (900, 0), heading_deg=90))[0] == (300, 0)
+
+
+def test_start_against_a_one_way_is_a_u_turn(network):
+    network.add_way([(0, 0), (1000, 0)], STREET | {"oneway": "yes"})
+
+    assert list_maneuvers(network.find_route((500, 0), (1000, 0), heading_deg=270)) == ["uTurn"]

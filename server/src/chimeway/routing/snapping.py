@@ -86,6 +86,10 @@ def get_handicap_m(graph: Graph, projection: Projection, heading_deg: float | No
     handicap_m = WALK_HANDICAP_M * is_walked + PRIVATE_HANDICAP_M * bool(graph.edges.is_private.item(edge))
     if heading_deg is None:
         return handicap_m + OFF_GROUND_HANDICAP_M * bool(graph.edges.is_off_ground.item(edge))
-    # A moving rider's heading tells a bridge from the street under it.
-    deviation_deg = abs(wrap_angle(projection.bearing_deg - heading_deg))
-    return handicap_m + ACROSS_HEADING_HANDICAP_M * min(deviation_deg, 180 - deviation_deg) / 90
+    # The heading distinguishes a bridge from the street under it, and the two halves of a divided road.
+    deviation_deg = min(
+        abs(wrap_angle(projection.bearing_deg + 180 * is_backward - heading_deg))
+        for is_backward in range(2)
+        if graph.arcs.costs.item(2 * edge + is_backward) != CLOSED_COST
+    )
+    return handicap_m + ACROSS_HEADING_HANDICAP_M * deviation_deg / 90

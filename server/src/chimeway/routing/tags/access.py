@@ -63,16 +63,22 @@ def get_access(tags: Tags, direction: Direction) -> Access:
 
 def _get_implied_access(tags: Tags, direction: Direction) -> Access:
     highway = tags.get("highway")
+    vehicle_access = find_access(tags, f"vehicle:{direction}", "vehicle")
+    general_access = find_access(tags, f"access:{direction}", "access")
     if highway in MOTOR_HIGHWAYS or tags.get("motorroad") == "yes":
         return Access.FORBIDDEN
     if highway in FOOT_HIGHWAYS:
-        foot_access = find_access(tags, "foot", "access")
+        if vehicle_access in (Access.ALLOWED, Access.DESTINATION):
+            return vehicle_access
+        foot_access = find_access(tags, "foot") or general_access
         return foot_access if foot_access in (Access.FORBIDDEN, Access.PRIVATE) else Access.DISMOUNT
-    if "yes" in (tags.get("bicycle_road"), tags.get("cyclestreet")):
-        return Access.ALLOWED
-    if highway == "cycleway":
-        return find_access(tags, "access") or Access.ALLOWED
-    return find_access(tags, f"vehicle:{direction}", "vehicle", "access") or Access.ALLOWED
+    if highway == "cycleway" or is_bicycle_road(tags):
+        return general_access or Access.ALLOWED
+    return vehicle_access or general_access or Access.ALLOWED
+
+
+def is_bicycle_road(tags: Tags) -> bool:
+    return "yes" in (tags.get("bicycle_road"), tags.get("cyclestreet"))
 
 
 def is_roundabout(tags: Tags) -> bool:
@@ -91,7 +97,9 @@ def _get_bicycle_directions(tags: Tags) -> set[Direction]:
     if oneway in DIRECTIONS_BY_ONEWAY:
         return set(DIRECTIONS_BY_ONEWAY[oneway])
     directions = set(traffic_directions)
-    directions.update(key for key in DIRECTIONS if find_access(tags, f"bicycle:{key}"))
+    directions.update(
+        key for key in DIRECTIONS if find_access(tags, f"bicycle:{key}") not in (None, Access.DISCOURAGED)
+    )
     for key in CYCLEWAY_KEYS:
         value = tags.get(key, "")
         if value.startswith("opposite"):
@@ -105,6 +113,7 @@ def get_facilities(tags: Tags, direction: Direction, is_left_hand_traffic: bool)
     """Return the `cycleway` values, such as "lane" and "track", that serve `direction`."""
     traffic_directions = get_traffic_directions(tags)
     is_oneway = len(traffic_directions) == 1
+    has_contraflow = is_oneway and tags.get("oneway:bicycle") == "no"
     forward_key = "cycleway:left" if is_left_hand_traffic else "cycleway:right"
     facilities = set()
     for key in CYCLEWAY_KEYS:
@@ -116,7 +125,7 @@ def get_facilities(tags: Tags, direction: Direction, is_left_hand_traffic: bool)
             is_served = direction in DIRECTIONS_BY_ONEWAY[oneway]
         elif key == "cycleway:both":
             is_served = True
-        elif key == "cycleway" or is_oneway:
+        elif key == "cycleway" or (is_oneway and not has_contraflow):
             is_served = direction in traffic_directions
         else:
             is_served = (key == forward_key) == (direction == "forward")

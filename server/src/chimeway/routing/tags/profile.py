@@ -14,6 +14,7 @@ from chimeway.routing.tags.access import (
     get_access,
     get_facilities,
     get_traffic_directions,
+    is_bicycle_road,
     is_roundabout,
 )
 
@@ -133,7 +134,8 @@ ALPINE_SCALES = {
 PROFILE_KEYS = frozenset(
     {
         *("highway", "route", "service", "junction", "construction", "motorroad", "tunnel", "bridge"),
-        *("access", "foot", "vehicle", "vehicle:forward", "vehicle:backward", "motor_vehicle"),
+        *("access", "access:forward", "access:backward", "foot"),
+        *("vehicle", "vehicle:forward", "vehicle:backward", "motor_vehicle"),
         *("bicycle", "bicycle:forward", "bicycle:backward", "bicycle_road", "cyclestreet"),
         *("oneway", "oneway:bicycle", "driving_side", "maxspeed", "segregated"),
         *("surface", "cycleway:surface", "tracktype", "smoothness", "sac_scale", "mtb:scale"),
@@ -196,7 +198,11 @@ def _build_passage(tags: Tags, direction: Direction, is_left_hand_traffic: bool)
     if tags["highway"] == "steps":
         return STAIRS
     is_foot_only = highway.way_type == "footway" or tags["highway"] in ("footway", "pedestrian")
-    if access is Access.DISMOUNT or _is_rough_trail(tags) or (is_foot_only and "bicycle" not in tags):
+    if (
+        access is Access.DISMOUNT
+        or _is_rough_trail(tags)
+        or (is_foot_only and not _permits_riding(tags, direction))
+    ):
         return WALK
 
     if _is_designated_path(tags):
@@ -213,6 +219,11 @@ def _build_passage(tags: Tags, direction: Direction, is_left_hand_traffic: bool)
     return Passage(way_type, "ride", speed_kmh, cost_per_m)
 
 
+def _permits_riding(tags: Tags, direction: Direction) -> bool:
+    access = find_access(tags, f"bicycle:{direction}", "bicycle", f"vehicle:{direction}", "vehicle")
+    return access in (Access.ALLOWED, Access.DESTINATION, Access.PRIVATE)
+
+
 def _is_rough_trail(tags: Tags) -> bool:
     return tags.get("sac_scale") == "mountain_hiking" or tags.get("mtb:scale", "0")[:1] in tuple("23456")
 
@@ -221,7 +232,7 @@ def _rate_traffic(tags: Tags, highway: Highway, facilities: set[str]) -> tuple[W
     """Return the way type and the stress factor that motor traffic causes."""
     if highway.way_type not in ("quietStreet", "mainRoad"):
         return highway.way_type, highway.stress
-    if "yes" in (tags.get("bicycle_road"), tags.get("cyclestreet")):
+    if is_bicycle_road(tags):
         return "cycleway", 1.0
     if "track" in facilities:
         return "cycleway", min(highway.stress, TRACK_STRESS)
