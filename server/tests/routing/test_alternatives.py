@@ -2,6 +2,7 @@ from itertools import combinations, pairwise
 
 import pytest
 
+from chimeway.routing import planner
 from tests.routing.network import MAIN_ROAD, STREET
 
 START, END = (0, 0), (2000, 0)
@@ -27,6 +28,13 @@ def test_max_route_count_limits_the_routes(network, route_count):
     network.add_grid(6, 300)
 
     assert len(network.find_routes((0, 100), (1500, 1400), route_count=route_count)) == route_count
+
+
+def test_trip_past_max_exact_label_count_gets_a_route(network, monkeypatch):
+    monkeypatch.setattr(planner, "MAX_EXACT_LABEL_COUNT", 10)
+    network.add_grid(6, 300)
+
+    assert network.find_route((0, 0), (1500, 1500))["distanceM"] == pytest.approx(3000, abs=2)
 
 
 def test_routes_share_at_most_70_percent(network):

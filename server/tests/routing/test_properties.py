@@ -155,6 +155,16 @@ def test_best_cost_equals_a_reference_dijkstra(town):
             assert (path.cost if path else math.inf) == expected
 
 
+def test_weighted_cost_is_within_bound_weight_of_a_reference_dijkstra(town):
+    with get_network(town.region).acquire_workspace() as workspace:
+        no_penalties = np.zeros_like(workspace.graph.arcs.costs)
+        for trip, source, target in generate_trips(workspace):
+            path = trip.search_backward(Limits(INFINITE_COST - 1, bound_weight=1.25))
+
+            min_cost = compute_reference_cost(workspace.graph, source, target, no_penalties)
+            assert min_cost <= (path.cost if path else math.inf) <= 1.25 * min_cost
+
+
 def test_penalized_cost_equals_a_reference_dijkstra(town):
     with get_network(town.region).acquire_workspace() as workspace:
         arc_count = len(workspace.graph.arcs.costs)

@@ -23,10 +23,11 @@ MAX_COST_ALLOWANCE = 150_000
 # The narrow corridor usually holds three routes; the wide one is searched when it does not.
 NARROW_CORRIDOR = Limits(0, stretch=0.12, min_slack=900, max_slack=3000, bound_correction=1.0)
 WIDE_CORRIDOR = Limits(0, stretch=0.3, min_slack=1200, max_slack=10_000)
-# An exact search of a long trip through a dense network covers millions of arcs.
-MIN_LONG_TRIP_DISTANCE_M = 80_000
-LONG_TRIP_CORRIDOR = Limits(0, min_slack=1500, max_slack=1500, bound_weight=1.1)
-# The second search avoids the reports that the first detour meets.
+# A long trip through a dense network exceeds this tree size, and is searched again with weighted bounds.
+MAX_EXACT_LABEL_COUNT = 1_500_000
+WEIGHTED_NARROW_CORRIDOR = Limits(0, stretch=0.03, max_slack=10_000, bound_weight=1.25)
+WEIGHTED_WIDE_CORRIDOR = Limits(0, stretch=0.05, max_slack=20_000, bound_weight=1.25)
+# The second search runs only if the reports on the first detour cancel its gain.
 MAX_HAZARD_SEARCH_COUNT = 2
 
 
@@ -41,17 +42,26 @@ def plan_paths(
     origin, destination = request.origin, request.destination
     direct_distance_m = measure_distance(origin.lon, origin.lat, destination.lon, destination.lat)
     max_cost = round(MAX_COST_PER_DIRECT_M * direct_distance_m) + MAX_COST_ALLOWANCE
-    narrow = LONG_TRIP_CORRIDOR if direct_distance_m > MIN_LONG_TRIP_DISTANCE_M else NARROW_CORRIDOR
-    narrow, wide = narrow._replace(max_cost=max_cost), WIDE_CORRIDOR._replace(max_cost=max_cost)
     for origin_snap, destination_snap in _list_snap_pairs(workspace.graph, request, origins, destinations):
         trip = Trip(workspace, origin_snap.positions, destination_snap.positions)
         if origin_snap.component != destination_snap.component and trip.has_trapped_end():
             continue
-        if path := trip.search_backward(narrow):
+        path, narrow, wide = _search_best_path(trip, max_cost)
+        if path:
             return select_paths(
                 trip, _avoid_hazards(trip, path, hazard_source), request.max_route_count, narrow, wide
             )
     return []
+
+
+def _search_best_path(trip: Trip, max_cost: int) -> tuple[Path | None, Limits, Limits]:
+    """Return the best path, and the narrow and wide limits for the search of its alternatives."""
+    narrow, wide = NARROW_CORRIDOR._replace(max_cost=max_cost), WIDE_CORRIDOR
+    path = trip.search_backward(narrow._replace(max_label_count=MAX_EXACT_LABEL_COUNT))
+    if trip.label_count > MAX_EXACT_LABEL_COUNT:
+        narrow, wide = WEIGHTED_NARROW_CORRIDOR._replace(max_cost=max_cost), WEIGHTED_WIDE_CORRIDOR
+        path = trip.search_backward(narrow)
+    return path, narrow, wide._replace(max_cost=max_cost)
 
 
 def _list_snap_pairs(
@@ -73,7 +83,7 @@ def _list_snap_pairs(
 
 
 def _avoid_hazards(trip: Trip, path: Path, hazard_source: HazardSource) -> Path:
-    """Return the cheapest path with reports priced in.
+    """Return a path that is cheaper than `path` with reports priced in, or `path` itself.
 
     Only the reports on the paths found so far are priced, so the work does not grow with those elsewhere.
     """
@@ -88,7 +98,8 @@ def _avoid_hazards(trip: Trip, path: Path, hazard_source: HazardSource) -> Path:
         known_indexes.update(indexes)
         report_costs = get_report_costs(hazards, known_indexes)
         totals = [path.cost + sum(report_costs[index] for index in indexes) for path, indexes in candidates]
-        if is_fully_priced or len(candidates) > MAX_HAZARD_SEARCH_COUNT:
+        is_improved = totals[-1] < totals[0]
+        if is_fully_priced or is_improved or len(candidates) > MAX_HAZARD_SEARCH_COUNT:
             return candidates[totals.index(min(totals))][0]
         path = (
             trip.search_with_penalties(build_penalties(trip.graph, hazards, report_costs), min(totals))

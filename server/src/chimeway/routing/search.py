@@ -48,6 +48,8 @@ class Limits(NamedTuple):
     """Scales the landmark bounds. Above 1 the search is faster, and its path up to this factor dearer."""
     bound_correction: float = 0.0
     """Within the slack, lower bounds are scaled up by this part of the error that they had at the start."""
+    max_label_count: int = 2**31 - 1
+    """A search whose tree grows past this size stops, and its result is incomplete."""
 
 
 class Scratch(NamedTuple):
@@ -113,28 +115,32 @@ def search(
     min_key = INFINITE_COST
     for index in range(len(sources.arcs)):
         min_key = min(min_key, sources.costs[index] + estimate_remaining_cost(sources.arcs[index]))
+    # Weighted keys can fall along a path, but not below the unweighted bound.
+    min_key = int(min_key / bound_weight)
     max_key = min(limits.max_cost, min_key + BUCKET_COUNT - 1)
+    bucket = 0
 
-    def push(end_index: int, arc: int, cost: int, parent: int, parent_key: int) -> int:
+    def push(end_index: int, arc: int, cost: int, parent: int) -> int:
         """Add a label if it improves on the arc's current one, and return the number added."""
+        nonlocal bucket
         current = find_label(labels, label_indexes, end_index, arc)
         if current != NO_LABEL and (labels[current, COST] <= cost or labels[current, LINK] == SETTLED):
             return 0
-        # A weighted bound can give a key below the bucket that is being emptied.
-        key = max(cost + estimate_remaining_cost(arc), parent_key)
+        key = max(cost + estimate_remaining_cost(arc), min_key)
         if key > max_key:
             return 0
         labels[end_index, ARC], labels[end_index, COST], labels[end_index, PARENT] = arc, cost, parent
         labels[end_index, LINK] = buckets[key - min_key]
         buckets[key - min_key] = label_indexes[arc] = end_index
+        bucket = min(bucket, key - min_key)
         return 1
 
     end_index = 1
     for index in range(min(len(sources.arcs), MAX_TERMINAL_COUNT)):
-        end_index += push(end_index, sources.arcs[index], sources.costs[index], NO_LABEL, min_key)
+        end_index += push(end_index, sources.arcs[index], sources.costs[index], NO_LABEL)
 
     best_label, best_cost = NO_LABEL, INFINITE_COST
-    bucket = popped_count = 0
+    popped_count = 0
     bound_error = 0.0
     while popped_count < end_index - 1:
         label = buckets[bucket]
@@ -160,7 +166,10 @@ def search(
             next_arc, next_cost = adjacent_arcs[turn], cost + turn_costs[turn]
             if guide is not None:
                 next_cost += arc_penalties[next_arc]
-            end_index += push(end_index, next_arc, next_cost, label, key)
+            end_index += push(end_index, next_arc, next_cost, label)
+        if end_index > limits.max_label_count:
+            # The loop continues only to empty the buckets.
+            max_key = -1
     tree.end_index[0] = end_index
     return best_label, best_cost
 
