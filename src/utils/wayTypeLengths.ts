@@ -1,6 +1,5 @@
 import type { Route, WayType } from '@/api/types';
-
-import { measureDistanceM, toCoordinate } from './geo';
+import { getRouteLine } from '@/guidance/routeLine';
 
 const WAY_TYPE_ORDER: WayType[] = [
   'cycleway',
@@ -18,20 +17,13 @@ export interface WayTypeLength {
 }
 
 /** Returns the length of each way type that the route uses, calmest first. */
-export function measureWayTypes({
-  geometry,
-  sections,
-}: Pick<Route, 'geometry' | 'sections'>): WayTypeLength[] {
+export function measureWayTypes(route: Route): WayTypeLength[] {
+  const { segments } = getRouteLine(route);
   const lengthsM = new Map<WayType, number>();
-  for (const { startIndex, endIndex, wayType } of sections) {
-    const points = geometry.coordinates
-      .slice(startIndex, endIndex + 1)
-      .map(toCoordinate);
-    const sectionM = points.reduce(
-      (totalM, point, index) =>
-        totalM + measureDistanceM(points[index - 1] ?? point, point),
-      0,
-    );
+  for (const { startIndex, endIndex, wayType } of route.sections) {
+    const sectionM = segments
+      .slice(startIndex, endIndex)
+      .reduce((totalM, { lengthM }) => totalM + lengthM, 0);
     lengthsM.set(wayType, (lengthsM.get(wayType) ?? 0) + sectionM);
   }
   return WAY_TYPE_ORDER.map((wayType) => ({

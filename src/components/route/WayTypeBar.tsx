@@ -16,11 +16,7 @@ export const WAY_TYPE_COLORS: Record<WayType, ColorName> = {
 };
 
 /** The share of each way type, calmest first. Decorative: the text beside it gives the figures. */
-export function WayTypeBar({
-  route,
-}: {
-  route: Pick<Route, 'geometry' | 'sections'>;
-}) {
+export function WayTypeBar({ route }: { route: Route }) {
   const { colors } = useTheme();
   const lengths = useMemo(() => measureWayTypes(route), [route]);
   return (
