@@ -7,13 +7,11 @@ import {
   type PropsWithChildren,
   type Ref,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { getTileUrlTemplate } from '@/api/tileUrl';
 import type { BoundingBox, Position, Region } from '@/api/types';
-import { AppText } from '@/components/ui/AppText';
 import { getStoredTileDirectory, MAX_STORED_ZOOM } from '@/offline/tilePaths';
 import type {
   Camera,
@@ -27,10 +25,11 @@ import { useServices } from '@/services/ServicesContext';
 import { selectIsOnline } from '@/store/app/appSlice';
 import { useAppSelector } from '@/store/hooks';
 import { useRegions } from '@/store/regions/regionsApi';
-import { spacing, useTheme } from '@/theme';
+import { useTheme } from '@/theme';
 import { containsCoordinate } from '@/utils/geo';
 
 import { fitCamera, type Size } from './camera';
+import { MapCredit } from './MapCredit';
 
 const NO_PADDING: MapPadding = { top: 0, bottom: 0 };
 const WORLD_CAMERA: Camera = { center: { lat: 30, lon: 0 }, zoom: 2 };
@@ -93,7 +92,6 @@ export function AppMap({
   children,
   ...gestureHandlers
 }: AppMapProps) {
-  const { t } = useTranslation();
   const { map } = useServices();
   const { colors, scheme } = useTheme();
   const isMotionReduced = useReducedMotion();
@@ -165,31 +163,7 @@ export function AppMap({
       >
         {children}
       </map.View>
-      <AppText
-        variant='small'
-        color='textMuted'
-        allowFontScaling={false}
-        style={[
-          styles.credit,
-          { bottom: bottom + spacing.xs, backgroundColor: colors.mapLand },
-        ]}
-      >
-        {t('common.map.credit')}
-      </AppText>
+      <MapCredit bottom={bottom} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  // The platform's own credit takes the bottom-left corner.
-  credit: {
-    position: 'absolute',
-    right: spacing.sm,
-    paddingHorizontal: spacing.xs,
-    borderRadius: spacing.xs,
-    fontSize: 10,
-    lineHeight: 14,
-    fontWeight: '400',
-    pointerEvents: 'none',
-  },
-});

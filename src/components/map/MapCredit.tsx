@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { spacing, useTheme } from '@/theme';
+
+/** `bottom` is the height of whatever covers the map's lower edge. */
+export function MapCredit({ bottom }: { bottom: number }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <AppText
+      variant='small'
+      color='textMuted'
+      allowFontScaling={false}
+      style={[
+        styles.credit,
+        { bottom: bottom + spacing.xs, backgroundColor: colors.mapLand },
+      ]}
+    >
+      {t('common.map.credit')}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The platform's own credit takes the bottom-left corner.
+  credit: {
+    position: 'absolute',
+    right: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    borderRadius: spacing.xs,
+    fontSize: 10,
+    lineHeight: 14,
+    fontWeight: '400',
+    pointerEvents: 'none',
+  },
+});
