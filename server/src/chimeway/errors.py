@@ -8,7 +8,7 @@ from typing import Any
 
 import psycopg
 import sqlalchemy.exc
-from fastapi import FastAPI, Request, Response
+from fastapi import FastAPI, Request, Response, WebSocket
 from fastapi.exceptions import RequestValidationError
 from starlette.exceptions import HTTPException
 
@@ -18,6 +18,8 @@ DATABASE_OUTAGE_ERRORS = (
     sqlalchemy.exc.OperationalError,
     sqlalchemy.exc.TimeoutError,
 )
+# The statuses whose code differs from their `HTTPStatus` name.
+CODES_BY_STATUS = {414: "uri_too_long", 431: "headers_too_large", 500: "internal_error"}
 
 
 class ApiError(Exception):
@@ -61,6 +63,12 @@ class ServiceUnavailableError(RetryLaterError):
         super().__init__(503, "service_unavailable", message, retry_after_s=5)
 
 
+def create_status_error(status_code: int, message: str, headers: Mapping[str, str] | None = None) -> ApiError:
+    """Convert a library's refusal, whose only identifier is its status."""
+    code = CODES_BY_STATUS.get(status_code) or HTTPStatus(status_code).name.lower()
+    return ApiError(status_code, code, message, headers)
+
+
 def create_validation_error(errors: Sequence[Mapping[str, Any]]) -> ApiError:
     """Describe the first of pydantic's `errors` by its location."""
     location = ".".join(str(part) for part in errors[0]["loc"]) or "message"
@@ -78,5 +86,9 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_: Request, error: HTTPException) -> Response:
-        code = HTTPStatus(error.status_code).name.lower()
-        return ApiError(error.status_code, code, error.detail, error.headers).to_response()
+        return create_status_error(error.status_code, error.detail, error.headers).to_response()
+
+
+async def refuse_unknown_websocket(websocket: WebSocket) -> None:
+    """Answer 404, where the router would answer an empty 403."""
+    await websocket.send_denial_response(create_status_error(404, "Not Found").to_response())

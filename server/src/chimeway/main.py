@@ -12,7 +12,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from chimeway import health
 from chimeway.auth import router as auth
 from chimeway.auth.tokens import get_token_secret
-from chimeway.errors import register_error_handlers
+from chimeway.errors import refuse_unknown_websocket, register_error_handlers
 from chimeway.geocoding import router as geocoding
 from chimeway.hazards import router as hazards
 from chimeway.hazards import stream as hazard_stream
@@ -77,4 +77,5 @@ def create_app() -> FastAPI:
     register_error_handlers(app)
     for feature in (health, regions, routing, geocoding, tiles, auth, places, hazards, hazard_stream):
         app.include_router(feature.router)
+    app.add_api_websocket_route("/{path:path}", refuse_unknown_websocket)
     return app

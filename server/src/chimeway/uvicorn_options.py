@@ -4,6 +4,7 @@ from typing import Any
 
 from chimeway.log_format import LOG_CONFIG
 from chimeway.settings import get_settings
+from chimeway.uvicorn_protocols import JsonErrorHttpProtocol, JsonErrorWebSocketProtocol
 
 MAX_STREAM_MESSAGE_BYTES = 4096
 # Longer than the idle timeout of common proxies, so that the proxy is the side that closes.
@@ -20,6 +21,7 @@ def get_uvicorn_options() -> dict[str, Any]:
         "forwarded_allow_ips": trusted_proxies,
         "server_header": False,
         "timeout_keep_alive": KEEP_ALIVE_TIMEOUT_S,
+        "http": JsonErrorHttpProtocol,
+        "ws": JsonErrorWebSocketProtocol,
         "ws_max_size": MAX_STREAM_MESSAGE_BYTES,
-        "ws_per_message_deflate": False,
     }

@@ -1,4 +1,4 @@
-"""Refuses requests past the limits of rate, URI length, body size and nesting, before they are parsed."""
+"""Refuses requests past the limits of rate, size and nesting, before they are parsed."""
 
 import asyncio
 import re
@@ -12,6 +12,7 @@ from chimeway.errors import ApiError
 from chimeway.window_counter import WindowCounter
 
 MAX_URI_BYTES = 4096
+MAX_HEADER_BYTES = 16 * 1024
 MAX_BODY_BYTES = 16 * 1024
 MAX_BODY_BYTES_BY_PATH = {"/route/match": 2 * 1024 * 1024}
 MAX_NESTING_DEPTH = 16
@@ -34,6 +35,8 @@ class RequestLimitsMiddleware:
         self._request_counter.count_event(get_client_key(scope))
         if len(scope["path"]) + len(scope["query_string"]) > MAX_URI_BYTES:
             raise ApiError(414, "uri_too_long", f"The path and query exceed {MAX_URI_BYTES} bytes.")
+        if sum(len(name) + len(value) for name, value in scope["headers"]) > MAX_HEADER_BYTES:
+            raise ApiError(431, "headers_too_large", f"The headers exceed {MAX_HEADER_BYTES} bytes.")
         if scope["method"] not in METHODS_WITH_BODY:
             return await self._app(scope, receive, send)
 
