@@ -1,7 +1,6 @@
 import os
 import uuid
 
-import psycopg
 import pytest
 from fastapi.testclient import TestClient
 from hypothesis import settings
@@ -9,10 +8,11 @@ from sqlalchemy import make_url
 
 from chimeway.database import get_engine, open_connection
 from chimeway.main import create_app
-from chimeway.redis_client import get_prefixed_key, get_redis
+from chimeway.redis_client import get_redis
 from chimeway.schema_setup import create_database_if_missing, migrate_database
 from chimeway.settings import get_settings
 from dev.mail_catcher import Inbox, start_smtp_server
+from dev.scratch_database import delete_redis_keys, drop_database
 from tests.support.accounts import create_auth_headers
 from tests.support.sockets import find_free_port
 
@@ -29,10 +29,10 @@ def pytest_configure():
 @pytest.fixture(scope="session", autouse=True)
 def test_database(tmp_path_factory):
     """Point the settings at a new database and data directory, and remove this run's data afterwards."""
-    server_url = get_settings().database_url
     database_name = f"chimeway_test_{uuid.uuid4().hex[:8]}"
+    database_url = make_url(get_settings().database_url).set(database=database_name).render_as_string(False)
     os.environ["ENVIRONMENT"] = "development"
-    os.environ["DATABASE_URL"] = make_url(server_url).set(database=database_name).render_as_string(False)
+    os.environ["DATABASE_URL"] = database_url
     os.environ["DATA_DIRECTORY"] = str(tmp_path_factory.mktemp("data"))
     os.environ["TILE_RENDER_PROCESS_COUNT"] = "1"
     # A busy machine must not turn a slow test into a timeout.
@@ -43,10 +43,8 @@ def test_database(tmp_path_factory):
     migrate_database()
     yield
     get_engine().dispose()
-    with psycopg.connect(server_url, dbname="postgres", autocommit=True) as connection:
-        connection.execute(f"DROP DATABASE {database_name} WITH (FORCE)")
-    for key in get_redis().scan_iter(get_prefixed_key("*")):
-        get_redis().delete(key)
+    drop_database(database_url)
+    delete_redis_keys()
 
 
 @pytest.fixture(scope="session")

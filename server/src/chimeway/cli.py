@@ -8,6 +8,7 @@ import typer
 import uvicorn
 
 from chimeway.auth.tokens import get_token_secret
+from chimeway.open_file_limit import raise_open_file_limit
 from chimeway.regions import commands as region_commands
 from chimeway.schema_setup import prepare_database
 from chimeway.uvicorn_options import get_uvicorn_options
@@ -35,6 +36,7 @@ def run_server(
 ) -> None:
     """Serve the API."""
     get_token_secret()
+    raise_open_file_limit()
     uvicorn.run(
         "chimeway.main:create_app",
         factory=True,

@@ -6,6 +6,7 @@ from functools import cache
 from typing import Any
 
 import psycopg
+import sqlalchemy.exc
 from psycopg.rows import TupleRow
 from sqlalchemy import Engine, Executable, Row, make_url
 from sqlmodel import Session, create_engine
@@ -13,6 +14,13 @@ from sqlmodel import Session, create_engine
 from chimeway.settings import get_settings
 
 Connection = psycopg.Connection[TupleRow]
+
+# A lost or refused connection, a statement timeout, or an exhausted pool.
+DATABASE_OUTAGE_ERRORS = (
+    psycopg.OperationalError,
+    sqlalchemy.exc.OperationalError,
+    sqlalchemy.exc.TimeoutError,
+)
 
 
 @cache

@@ -6,18 +6,10 @@ from collections.abc import Mapping, Sequence
 from http import HTTPStatus
 from typing import Any
 
-import psycopg
-import sqlalchemy.exc
 from fastapi import FastAPI, Request, Response, WebSocket
 from fastapi.exceptions import RequestValidationError
 from starlette.exceptions import HTTPException
 
-# A lost or refused connection, a statement timeout, or an exhausted pool.
-DATABASE_OUTAGE_ERRORS = (
-    psycopg.OperationalError,
-    sqlalchemy.exc.OperationalError,
-    sqlalchemy.exc.TimeoutError,
-)
 # The statuses whose code differs from their `HTTPStatus` name.
 CODES_BY_STATUS = {414: "uri_too_long", 431: "headers_too_large", 500: "internal_error"}
 

@@ -5,7 +5,7 @@ import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
-from fastapi import FastAPI
+from fastapi import APIRouter, FastAPI
 from fastapi.middleware import Middleware
 from fastapi.middleware.cors import CORSMiddleware
 
@@ -34,11 +34,18 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     get_token_secret()
     # Covers a start without `get_uvicorn_options`.
     logging.getLogger("uvicorn.access").disabled = True
-    # Otherwise each full garbage collection scans every imported module, and stalls a request.
-    gc.freeze()
     app.state.hazard_broadcaster = HazardBroadcaster()
     async with app.state.hazard_broadcaster.run_listener():
         yield
+
+
+@asynccontextmanager
+async def finish_startup(app: FastAPI) -> AsyncIterator[None]:
+    """Runs after the features' lifespans. uvicorn accepts no connection until it yields."""
+    await app.state.render_pool.wait_until_ready()
+    # Otherwise each full garbage collection scans every imported module, and stalls a request.
+    gc.freeze()
+    yield
 
 
 def build_middleware(settings: Settings) -> list[Middleware]:
@@ -77,5 +84,6 @@ def create_app() -> FastAPI:
     register_error_handlers(app)
     for feature in (health, regions, routing, geocoding, tiles, auth, places, hazards, hazard_stream):
         app.include_router(feature.router)
+    app.include_router(APIRouter(lifespan=finish_startup))
     app.add_api_websocket_route("/{path:path}", refuse_unknown_websocket)
     return app

@@ -2,10 +2,22 @@
 
 from functools import cache
 from pathlib import Path
-from typing import Literal
+from typing import Annotated, Literal
 
-from pydantic import IPvAnyNetwork, PositiveFloat, PositiveInt, SecretStr
-from pydantic_settings import BaseSettings
+from pydantic import (
+    Field,
+    IPvAnyNetwork,
+    NonNegativeInt,
+    PositiveFloat,
+    PositiveInt,
+    SecretStr,
+    ValidationError,
+)
+from pydantic_settings import BaseSettings, SettingsError
+
+
+class InvalidSettingError(Exception):
+    """The message is one line that names the variable. It omits the value, which can be a secret."""
 
 
 class Settings(BaseSettings):
@@ -15,8 +27,8 @@ class Settings(BaseSettings):
     data_directory: Path = Path(__file__).parents[2] / "data"
     # In a straight line.
     max_route_distance_km: PositiveFloat = 200
-    tile_cache_size_mb: int = 2048
-    tile_render_process_count: int = 3
+    tile_cache_size_mb: NonNegativeInt = 2048
+    tile_render_process_count: PositiveInt = 3
 
     # Prefix of every Redis key, channel and queue, so that deployments can share a Redis server.
     redis_key_prefix: str = "chimeway"
@@ -28,7 +40,7 @@ class Settings(BaseSettings):
     token_secret: SecretStr | None = None
     token_lifetime_days: PositiveInt = 180
     smtp_host: str = "127.0.0.1"
-    smtp_port: int = 1025
+    smtp_port: Annotated[int, Field(ge=1, le=65535)] = 1025
     # Default: "none" for a loopback host, "tls" for port 465, otherwise "starttls".
     smtp_security: Literal["none", "starttls", "tls"] | None = None
     smtp_username: str | None = None
@@ -57,4 +69,10 @@ class Settings(BaseSettings):
 
 @cache
 def get_settings() -> Settings:
-    return Settings()
+    try:
+        return Settings()
+    except ValidationError as error:
+        problems = (f"{str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors())
+        raise InvalidSettingError(f"Invalid setting {'; '.join(problems)}") from None
+    except SettingsError as error:
+        raise InvalidSettingError(f"Invalid setting, expected a JSON list: {error}") from None

@@ -24,8 +24,8 @@ VALID_BODIES = {
     ("PUT", f"/places/{uuid.UUID(int=1)}"): build_place(),
     ("POST", "/hazards"): build_report(note="Deep"),
 }
-HOSTILE_JSON_VALUES = [b"NaN", b"-Infinity", b"1e999", b"9" * 5000, b'"\\u0000"', b'"\\ud800"', b'"\xff\xfe"']
-HOSTILE_QUERY_VALUES = [
+INVALID_JSON_VALUES = [b"NaN", b"-Infinity", b"1e999", b"9" * 5000, b'"\\u0000"', b'"\\ud800"', b'"\xff\xfe"']
+INVALID_QUERY_VALUES = [
     "nan",
     "inf",
     "1e999",
@@ -85,9 +85,9 @@ def test_generated_request_gets_a_documented_response(case, server, sign_in):
     )
 
 
-@pytest.mark.parametrize("value", HOSTILE_JSON_VALUES, ids=lambda value: repr(value[:12]))
+@pytest.mark.parametrize("value", INVALID_JSON_VALUES, ids=lambda value: repr(value[:12]))
 @pytest.mark.parametrize(("method", "path"), VALID_BODIES)
-def test_hostile_value_in_any_field_is_refused(method, path, value, server, sign_in):
+def test_invalid_value_in_any_field_is_refused(method, path, value, server, sign_in):
     headers = sign_in() | JSON_HEADERS
     for mutation in generate_mutations(VALID_BODIES[method, path], "PLACEHOLDER"):
         content = json.dumps(mutation).encode().replace(b'"PLACEHOLDER"', value)
@@ -98,9 +98,9 @@ def test_hostile_value_in_any_field_is_refused(method, path, value, server, sign
 
 
 @pytest.mark.parametrize("template", QUERY_TEMPLATES)
-def test_hostile_value_in_a_url_is_no_server_error(template, server, sign_in):
+def test_invalid_value_in_a_url_is_no_server_error(template, server, sign_in):
     headers = sign_in()
-    for value in HOSTILE_QUERY_VALUES:
+    for value in INVALID_QUERY_VALUES:
         response = server.get(template.format(value), headers=headers)
 
         assert response.is_success or get_error(response)[0] < 500, value

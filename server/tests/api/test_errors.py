@@ -30,8 +30,11 @@ def create_app_with_handler(handler):
     return app
 
 
-def test_unknown_path_and_method_have_codes(client):
+def test_unknown_path_has_a_code(client):
     assert get_error(client.get("/unknown")) == (404, "not_found")
+
+
+def test_unknown_method_has_a_code(client):
     assert get_error(client.patch("/health")) == (405, "method_not_allowed")
 
 

@@ -12,6 +12,9 @@ from dev.server_process import wait_until
 from tests.tiles.support import create_job
 
 WAITING_LOCKS_QUERY = "SELECT 1 FROM pg_locks WHERE relation = 'map_feature'::regclass AND NOT granted"
+CONNECTIONS_QUERY = (
+    "SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND backend_type = 'client backend'"
+)
 
 
 @pytest.fixture
@@ -36,6 +39,14 @@ def test_route_is_answered_while_every_render_is_stalled(client, town):
         assert response.json()["code"] == "outside_coverage"
         assert not any(request.done() for request in tile_requests)
     assert {request.result().status_code for request in tile_requests} == {200}
+
+
+def test_ready_pool_has_connected_each_process_to_the_database():
+    other_connections = set(fetch_rows(CONNECTIONS_QUERY))
+    with closing(RenderPool(2)) as pool:
+        asyncio.run(pool.wait_until_ready())
+
+        assert len(set(fetch_rows(CONNECTIONS_QUERY)) - other_connections) == 2
 
 
 def test_pool_recovers_from_a_killed_process(job):

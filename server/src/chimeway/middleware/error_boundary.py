@@ -6,7 +6,8 @@ import time
 from starlette.requests import ClientDisconnect
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from chimeway.errors import DATABASE_OUTAGE_ERRORS, ApiError, ServiceUnavailableError
+from chimeway.database import DATABASE_OUTAGE_ERRORS
+from chimeway.errors import ApiError, ServiceUnavailableError
 from chimeway.log_format import describe_exception
 
 logger = logging.getLogger(__name__)

@@ -22,9 +22,6 @@ class Region(SQLModel, table=True):
     center_lon: float
     imported_at: datetime = Field(sa_type=DateTime(timezone=True))
 
-    def contains_point(self, lat: float, lon: float) -> bool:
-        return self.south <= lat <= self.north and self.west <= lon <= self.east
-
 
 class RegionVersion(SQLModel, table=True):
     """An import whose files or partitions may exist: in progress, served, retired or abandoned."""
