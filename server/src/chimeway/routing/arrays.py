@@ -1,4 +1,6 @@
-"""Array type aliases and index helpers."""
+"""Array type aliases, and helpers for allocation and indexes."""
+
+from typing import TypeVar
 
 import numpy as np
 from numpy.typing import NDArray
@@ -10,6 +12,12 @@ Int64Array = NDArray[np.int64]
 Float32Array = NDArray[np.float32]
 Float64Array = NDArray[np.float64]
 IntegerArray = Int32Array | Int64Array
+Scalar = TypeVar("Scalar", bound=np.generic)
+
+
+def create_resident_zeros(length: int, dtype: type[Scalar]) -> NDArray[Scalar]:
+    """Write every page now. `np.zeros` leaves the operating system to allocate each on first use."""
+    return np.full(length, 0, dtype)
 
 
 def build_offsets(counts: IntegerArray) -> Int64Array:

@@ -5,6 +5,7 @@ backward. A *turn* joins two arcs. Searches move from arc to arc, so turns carry
 Arcs past `2 * edge_count` are copies that remember the way from which they were entered.
 """
 
+import mmap
 from enum import IntEnum
 from pathlib import Path
 from typing import NamedTuple, get_args, get_type_hints
@@ -131,8 +132,12 @@ def save_graph(graph: Graph, version_directory: Path) -> None:
 
 
 def load_graph(version_directory: Path) -> Graph:
+    """Map the arrays and read each of their pages, so that no request waits for the disk."""
+
     def map_array(group_name: str, field_name: str) -> np.ndarray:
-        return np.asarray(np.load(_get_array_path(version_directory, group_name, field_name), mmap_mode="r"))
+        array = np.asarray(np.load(_get_array_path(version_directory, group_name, field_name), mmap_mode="r"))
+        array.ravel()[:: mmap.PAGESIZE // array.itemsize].sum()
+        return array
 
     return Graph(
         *(

@@ -5,7 +5,7 @@ from typing import NamedTuple
 import numpy as np
 from numba import njit
 
-from chimeway.routing.arrays import Int32Array
+from chimeway.routing.arrays import Int32Array, create_resident_zeros
 from chimeway.routing.graph import LANDMARK_COUNT, Landmarks, TurnTable
 
 # Columns of `Tree.labels`. LINK chains the labels of a queue bucket, and is SETTLED once the cost is final.
@@ -13,7 +13,9 @@ ARC, COST, PARENT, LINK = range(4)
 NO_LABEL = 0
 SETTLED = -1
 # One bucket per unit of cost above the first lower bound.
-BUCKET_COUNT = 2**22
+BUCKET_COUNT = 2**20
+# Enough for nearly every trip within a city. The memory of further labels is released after the request.
+RESIDENT_LABEL_COUNT = 2**19
 MAX_TERMINAL_COUNT = 1024
 INFINITE_COST = 2**31 - 1
 
@@ -59,14 +61,27 @@ class Scratch(NamedTuple):
     arc_penalties: Int32Array
 
 
-def create_tree(table: TurnTable) -> Tree:
-    """The operating system backs only the pages that a search touches."""
-    labels = np.zeros((len(table.arcs) + MAX_TERMINAL_COUNT + 1, 4), np.int32)
-    return Tree(labels, np.zeros(len(table.offsets), np.int32), np.ones(1, np.int32))
+def create_tree(arc_count: int, turn_count: int) -> Tree:
+    labels = _create_labels(turn_count + MAX_TERMINAL_COUNT + 1)
+    return Tree(labels, create_resident_zeros(arc_count, np.int32), np.ones(1, np.int32))
 
 
-def create_scratch(table: TurnTable) -> Scratch:
-    return Scratch(np.zeros(BUCKET_COUNT, np.int32), np.zeros(len(table.offsets), np.int32))
+def shrink_tree(tree: Tree) -> Tree:
+    """Return `tree`, with new labels if a search has written more than RESIDENT_LABEL_COUNT of them."""
+    if tree.labels[RESIDENT_LABEL_COUNT : RESIDENT_LABEL_COUNT + 1].any():
+        return tree._replace(labels=_create_labels(len(tree.labels)))
+    return tree
+
+
+def _create_labels(capacity: int) -> Int32Array:
+    """The operating system allocates only the pages that are written."""
+    labels = np.zeros((capacity, 4), np.int32)
+    labels[:RESIDENT_LABEL_COUNT] = 0
+    return labels
+
+
+def create_scratch(arc_count: int) -> Scratch:
+    return Scratch(create_resident_zeros(BUCKET_COUNT, np.int32), create_resident_zeros(arc_count, np.int32))
 
 
 @njit(cache=True, nogil=True, inline="always")

@@ -1,13 +1,17 @@
-"""Compiles the Numba functions, or loads them from their cache, ahead of the first request."""
+"""Prepares the compiled functions, the graphs and the workspaces ahead of the first request."""
 
+import logging
 from array import array
+from contextlib import suppress
 from functools import cache
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
 import numpy as np
+from sqlalchemy.exc import SQLAlchemyError
 
 from chimeway.hazards.nearby import NearbyHazards
+from chimeway.regions.catalog import list_regions
 from chimeway.routing.build.reader import OsmNetwork
 from chimeway.routing.graph import load_graph, save_graph
 from chimeway.routing.hazards import HazardSource
@@ -17,8 +21,22 @@ from chimeway.routing.planner import plan_paths
 from chimeway.routing.response import describe_paths
 from chimeway.routing.schemas import Origin, RouteRequest
 from chimeway.routing.snapping import snap_to_nearest
-from chimeway.routing.workspace import Workspace
+from chimeway.routing.workspace import create_workspace, get_network
 from chimeway.schemas import Coordinate
+
+logger = logging.getLogger(__name__)
+
+
+def load_served_networks() -> None:
+    """A region that cannot be loaded now is loaded by its first request, which also reports the error."""
+    try:
+        regions = list_regions()
+    except SQLAlchemyError:
+        logger.warning("The database is unavailable, so each routing graph is loaded on first use")
+        return
+    for region in regions:
+        with suppress(OSError, ValueError):
+            get_network(region)
 
 
 @cache
@@ -28,11 +46,12 @@ def warm_up_routing() -> None:
     with TemporaryDirectory() as directory:
         save_graph(build_graph(_create_network()), Path(directory))
         graph = load_graph(Path(directory))
+        workspace = create_workspace([graph])
         origins = snap_to_nearest(graph, request.origin, None)
         destinations = snap_to_nearest(graph, request.destination, None)
-        paths = plan_paths(Workspace(graph), request, origins, destinations, _create_hazard_source(1))
+        paths = plan_paths(workspace, request, origins, destinations, _create_hazard_source(1))
         describe_paths(graph, paths, _create_hazard_source(0))
-        match_path(Workspace(graph), np.array([(0.0, 0.0), (0.004, 0.0)]))
+        match_path(workspace, np.array([(0.0, 0.0), (0.004, 0.0)]))
 
 
 def _create_network() -> OsmNetwork:

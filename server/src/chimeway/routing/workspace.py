@@ -1,63 +1,65 @@
 """The graphs that this process serves, and the reusable memory of their searches."""
 
-from collections.abc import Iterator
+from collections.abc import Collection, Iterator
 from contextlib import contextmanager
-from functools import cached_property
 from queue import LifoQueue
 from threading import Lock
+from typing import NamedTuple
 
 import numpy as np
 
 from chimeway.regions.catalog import list_regions
 from chimeway.regions.models import Region, get_version_directory
-from chimeway.routing.arrays import ByteArray
+from chimeway.routing.arrays import ByteArray, create_resident_zeros
 from chimeway.routing.graph import Graph, load_graph
-from chimeway.routing.search import Scratch, Tree, create_scratch, create_tree
+from chimeway.routing.search import Scratch, Tree, create_scratch, create_tree, shrink_tree
 
-# Bounds the search memory of a process; further requests wait for a workspace.
-WORKSPACE_COUNT = 4
-
-
-class Workspace:
-    """Memory for one request at a time, allocated on first use."""
-
-    def __init__(self, graph: Graph) -> None:
-        self.graph = graph
-
-    @cached_property
-    def forward_tree(self) -> Tree:
-        return create_tree(self.graph.forward)
-
-    @cached_property
-    def backward_tree(self) -> Tree:
-        return create_tree(self.graph.backward)
-
-    @cached_property
-    def scratch(self) -> Scratch:
-        return create_scratch(self.graph.forward)
-
-    @cached_property
-    def edge_marks(self) -> ByteArray:
-        """All zeros between requests."""
-        return np.zeros(len(self.graph.shapes.lengths_m), np.uint8)
+# The number of requests that a process routes at once. More would mostly wait for the GIL.
+WORKSPACE_COUNT = 2
 
 
-class Network:
-    """A region's graph with its pool of workspaces."""
+class Workspace(NamedTuple):
+    """Memory for one request at a time."""
 
-    def __init__(self, graph: Graph) -> None:
-        self.graph = graph
-        self._workspaces: LifoQueue[Workspace] = LifoQueue()
-        for _ in range(WORKSPACE_COUNT):
-            self._workspaces.put(Workspace(graph))
+    graph: Graph
+    forward_tree: Tree
+    backward_tree: Tree
+    scratch: Scratch
+    edge_marks: ByteArray
+    """All zeros between requests."""
+
+
+def create_workspace(graphs: Collection[Graph]) -> Workspace:
+    """Return a workspace for the first of `graphs`, with arrays that are large enough for each of them."""
+    arc_count = max(len(graph.turns.base_arcs) for graph in graphs)
+    turn_count = max(len(graph.forward.arcs) for graph in graphs)
+    return Workspace(
+        graph=next(iter(graphs)),
+        forward_tree=create_tree(arc_count, turn_count),
+        backward_tree=create_tree(arc_count, turn_count),
+        scratch=create_scratch(arc_count),
+        edge_marks=create_resident_zeros(arc_count // 2, np.uint8),
+    )
+
+
+class Network(NamedTuple):
+    """A region's graph, and the pool of workspaces that all regions share."""
+
+    graph: Graph
+    workspaces: LifoQueue[Workspace]
 
     @contextmanager
     def acquire_workspace(self) -> Iterator[Workspace]:
-        workspace = self._workspaces.get()
+        workspace = self.workspaces.get()
         try:
-            yield workspace
+            yield workspace._replace(graph=self.graph)
         finally:
-            self._workspaces.put(workspace)
+            self.workspaces.put(
+                workspace._replace(
+                    forward_tree=shrink_tree(workspace.forward_tree),
+                    backward_tree=shrink_tree(workspace.backward_tree),
+                )
+            )
 
 
 _networks_by_version: dict[int, Network] = {}
@@ -65,12 +67,26 @@ _networks_lock = Lock()
 
 
 def get_network(region: Region) -> Network:
-    """Map the region's graph on first use, and unmap the versions that are no longer served."""
-    served_version_ids = {region.version_id, *(served.version_id for served in list_regions())}
+    """Load the region's graph on first use, and release the versions that are no longer served."""
+    version_ids = {region.version_id, *(served.version_id for served in list_regions())}
     with _networks_lock:
-        for version_id in _networks_by_version.keys() - served_version_ids:
-            del _networks_by_version[version_id]
-        if region.version_id not in _networks_by_version:
-            graph = load_graph(get_version_directory(region.version_id))
-            _networks_by_version[region.version_id] = Network(graph)
+        if region.version_id not in _networks_by_version or _networks_by_version.keys() - version_ids:
+            graphs = {
+                version_id: network.graph
+                for version_id, network in _networks_by_version.items()
+                if version_id in version_ids
+            }
+            if region.version_id not in graphs:
+                graphs[region.version_id] = load_graph(get_version_directory(region.version_id))
+            _replace_networks(graphs)
         return _networks_by_version[region.version_id]
+
+
+def _replace_networks(graphs_by_version: dict[int, Graph]) -> None:
+    """Requests in progress keep the previous workspaces until they end."""
+    _networks_by_version.clear()
+    workspaces: LifoQueue[Workspace] = LifoQueue()
+    for _ in range(WORKSPACE_COUNT):
+        workspaces.put(create_workspace(graphs_by_version.values()))
+    for version_id, graph in graphs_by_version.items():
+        _networks_by_version[version_id] = Network(graph, workspaces)
