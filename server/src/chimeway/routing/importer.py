@@ -10,6 +10,7 @@ from chimeway.routing.build.driving_side import infer_left_hand_traffic
 from chimeway.routing.build.reader import OsmNetwork, read_network
 from chimeway.routing.build.restrictions import apply_restrictions
 from chimeway.routing.build.roundabouts import build_roundabouts, find_rings
+from chimeway.routing.build.sidepaths import name_sidepaths
 from chimeway.routing.build.topology import build_topology
 from chimeway.routing.build.turns import compute_match_costs, list_turns
 from chimeway.routing.graph import (
@@ -52,7 +53,7 @@ def build_graph(network: OsmNetwork) -> Graph:
         shapes=topology.shapes,
         grid=grid,
         edges=Edges(
-            name_indexes=attributes.name_indexes,
+            name_indexes=name_sidepaths(topology.shapes, attributes),
             components=label_edge_components(forward, len(topology.edge_ways)),
             roundabouts=edge_roundabouts,
             is_private=attributes.is_private,
