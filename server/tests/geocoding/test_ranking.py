@@ -34,6 +34,14 @@ def test_prefers_an_exact_name_to_a_nearer_one_with_a_typo(search):
     assert search("Dorstraße 10", position=(0, 15))[0]["name"] == "Dorstraße 10"
 
 
+def test_prefers_a_displayed_name_to_another_name_of_a_more_important_place(search):
+    assert [result["name"] for result in search("Spoorwegmuseum")] == ["Spoorwegmuseum", "Maliebaan"]
+
+
+def test_falls_back_to_the_category_that_ends_an_unknown_name(search):
+    assert search("railway museum")[0]["name"] == "Spoorwegmuseum"
+
+
 def test_searches_without_a_bias_point(search):
     assert search("Wilhelminapark", position=None)[0]["name"] == "Wilhelminapark"
 

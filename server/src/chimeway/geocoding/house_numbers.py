@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from chimeway.geocoding.text import Words, split_words
 
 ADDRESSED_CATEGORY_KEYS = ("street", "postcode")
-MAX_WORD_COUNT = 7
+MAX_NUMBER_WORD_COUNT = 7
 MAX_SUFFIX_LENGTH = 3
 PREFIX_WORDS = frozenset({"no", "nr", "n", "д", "дом"})
 SUFFIX_WORDS = {
@@ -48,7 +48,7 @@ def find_house_numbers(words: Words) -> Iterator[HouseNumber]:
             continue
         previous_word = words[index - 1] if index > 1 else ""
         has_letter_prefix = len(previous_word) == 1 and previous_word.isalpha()
-        for end in range(index + 1, min(index + MAX_WORD_COUNT, len(words)) + 1):
+        for end in range(index + 1, min(index + MAX_NUMBER_WORD_COUNT, len(words)) + 1):
             if not _is_suffix(words[end - 1]) or end - index == len(words):
                 break
             if previous_word in PREFIX_WORDS:

@@ -17,7 +17,7 @@ OMISSION_COST = 1.2
 REORDER_COST = 0.2
 SKIPPED_START_COST = 0.2
 # The rider cannot see why another name than the displayed one matched, so it has to match better.
-OTHER_NAME_COST = 0.3
+OTHER_NAME_COST = 0.7
 OTHER_NAME_FACTOR = 1.7
 # Bounds the partial readings kept per word, whose number is otherwise exponential in repeated words.
 BEAM_WIDTH = 8

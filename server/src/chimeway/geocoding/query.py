@@ -82,6 +82,10 @@ def parse_query(words: Words) -> Query:
     return Query(words, spans, list(islice(find_house_numbers(words), MAX_HOUSE_NUMBER_COUNT)))
 
 
+def is_category_keyword(word: str) -> bool:
+    return bool(_match_categories(word, is_last=False))
+
+
 def _build_span(words: Words, start: int, end: int) -> Span:
     head, last_word = "".join(words[start : end - 1]), words[end - 1]
     text = head + last_word

@@ -7,7 +7,7 @@ from chimeway.geocoding.candidates import fetch_candidates
 from chimeway.geocoding.coordinates import parse_coordinates
 from chimeway.geocoding.corrections import TYPO_COST, add_corrections
 from chimeway.geocoding.index import SearchIndex
-from chimeway.geocoding.query import parse_query
+from chimeway.geocoding.query import is_category_keyword, parse_query
 from chimeway.geocoding.ranking import Match, compute_distance_cost, list_matches, select_best_matches
 from chimeway.geocoding.reverse import find_nearest_location
 from chimeway.geocoding.schemas import SearchResult
@@ -78,7 +78,8 @@ def _list_attempts(text: str) -> list[Words]:
         split_words(text.rpartition(",")[0]),
         split_words(text.partition(",")[2]),
         tuple(word for word in words if word not in STREET_TYPE_WORDS),
-        words[:-1],
+        # In `railway museum`, the last word says what kind of place is meant.
+        words[-1:] if words and is_category_keyword(words[-1]) else words[:-1],
     )
     distinct_attempts = dict.fromkeys(_limit_words(attempt) for attempt in attempts if attempt)
     return list(distinct_attempts)[:MAX_ATTEMPT_COUNT]
