@@ -12,6 +12,7 @@ const TRANSFORMED_PACKAGES = [
   'supercluster',
   'kdbush',
   '@nodable/entities',
+  'saxen',
 ];
 
 module.exports = {

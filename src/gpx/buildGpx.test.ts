@@ -5,6 +5,7 @@ import { normalizeRouteName } from '@/offline/savedRoute';
 
 import { buildGpx, buildGpxFileName } from './buildGpx';
 import { parseGpx } from './parseGpx';
+import { createTimeSlicer } from './timeSlicer';
 
 const POSITIONS: Position[] = [
   [5.12, 52.09],
@@ -47,10 +48,12 @@ test('any name survives an export and an import', () => {
     ),
     fc.string({ unit: 'grapheme', maxLength: 5 }),
   );
-  fc.assert(
-    fc.property(fc.array(fragment), (fragments) => {
+  return fc.assert(
+    fc.asyncProperty(fc.array(fragment), async (fragments) => {
       const name = fragments.join('');
-      const { lines } = parseGpx(Buffer.from(buildGpx(name, POSITIONS)));
+      const { lines } = await parseGpx(Buffer.from(buildGpx(name, POSITIONS)), {
+        slicer: createTimeSlicer(),
+      });
       expect(lines[0]?.name).toBe(normalizeRouteName(name));
     }),
   );

@@ -7,6 +7,8 @@ import {
 } from '../../test/support/gpxFixtures';
 import { GpxError } from './gpxError';
 import { parseGpx } from './parseGpx';
+import { MIN_CHUNK_BYTES } from './streamXml';
+import { createTimeSlicer } from './timeSlicer';
 
 const POSITIONS: Position[] = [
   [5.12, 52.09],
@@ -23,7 +25,9 @@ const RECORDED = formatGpx(`
     <extensions><other:name>Segment</other:name></extensions>
   </trkseg></trk>`);
 
-const parseText = (text: string) => parseGpx(Buffer.from(text));
+const parseBytes = (bytes: Uint8Array) =>
+  parseGpx(bytes, { slicer: createTimeSlicer() });
+const parseText = (text: string) => parseBytes(Buffer.from(text));
 
 test.each([
   ['GPX 1.1', PLAIN],
@@ -41,6 +45,11 @@ test.each([
   ['no declaration', PLAIN.replace(/<\?.*\?>/, '')],
   ['a UTF-16 declaration on UTF-8 text', PLAIN.replace('UTF-8', 'utf-16')],
   ['a character reference', PLAIN.replace('é', '&#233;')],
+  ['text after the root element', `${PLAIN}\u0000\u0000`],
+  [
+    'a long comment',
+    PLAIN.replace('<trk>', `<!--${'<trkpt/>'.repeat(50_000)}--><trk>`),
+  ],
   ['a CDATA name', PLAIN.replace('Café', '<![CDATA[Café]]>')],
   [
     'a comment that holds a point',
@@ -70,27 +79,27 @@ test.each([
       ])}</rte><trk>`,
     ),
   ],
-])('a file with %s gives its line', (_description, text) => {
-  expect(parseText(text).lines).toEqual([LINE]);
+])('a file with %s gives its line', async (_description, text) => {
+  expect((await parseText(text)).lines).toEqual([LINE]);
 });
 
-test('a file in ISO-8859-1 gives its positions', () => {
+test('a file in ISO-8859-1 gives its positions', async () => {
   const bytes = Buffer.from(PLAIN.replace('UTF-8', 'ISO-8859-1'), 'latin1');
-  expect(parseGpx(bytes).lines[0]?.positions).toEqual(POSITIONS);
+  expect((await parseBytes(bytes)).lines[0]?.positions).toEqual(POSITIONS);
 });
 
-test('a file in UTF-16 is refused', () => {
+test('a file in UTF-16 is refused', async () => {
   const bytes = Buffer.from(`\uFEFF${PLAIN}`, 'utf16le');
-  expect(() => parseGpx(bytes)).toThrow(new GpxError('notGpx'));
+  await expect(parseBytes(bytes)).rejects.toThrow(new GpxError('notGpx'));
 });
 
-test('a Garmin route includes the points between its route points', () => {
+test('a Garmin route includes the points between its route points', async () => {
   const text = formatGpx(`<rte>
     <rtept lat="1" lon="1"><extensions><gpxx:RoutePointExtension>
       <gpxx:rpt lat="1" lon="2"/>
     </gpxx:RoutePointExtension></extensions></rtept>
     <rtept lat="2" lon="2"/></rte>`);
-  expect(parseText(text).lines[0]?.positions).toEqual([
+  expect((await parseText(text)).lines[0]?.positions).toEqual([
     [1, 1],
     [2, 1],
     [2, 2],
@@ -100,10 +109,10 @@ test('a Garmin route includes the points between its route points', () => {
 test.each([
   ['GPX 1.1', '<metadata><name>007</name></metadata>'],
   ['GPX 1.0', '<name>007</name>'],
-])('the document name of %s stays text', (_version, header) => {
-  expect(parseText(formatGpx(header + formatTrack(POSITIONS))).name).toBe(
-    '007',
-  );
+])('the document name of %s stays text', async (_version, header) => {
+  expect(
+    (await parseText(formatGpx(header + formatTrack(POSITIONS)))).name,
+  ).toBe('007');
 });
 
 test.each([
@@ -111,6 +120,8 @@ test.each([
   ['a zip archive', 'PK\u0003\u0004route.gpx', 'notGpx'],
   ['another XML format', '<kml><Document/></kml>', 'notGpx'],
   ['a web page that quotes GPX', `<html><pre><gpx/></pre></html>`, 'notGpx'],
+  ['only a declaration', '<?xml version="1.0"?>', 'notGpx'],
+  ['a cut in the root tag', '<gpx version="1.1" cre', 'damaged'],
   ['mismatched tags', PLAIN.replace('</trkseg>', '</trk>'), 'damaged'],
   ['an unclosed point', RECORDED.replace('</trkpt>', ''), 'damaged'],
   [
@@ -129,27 +140,56 @@ test.each([
   ['only waypoints', formatGpx(formatPoints('wpt', POSITIONS)), 'noLine'],
   ['one track point', formatGpx(formatTrack([[5, 52]])), 'noLine'],
   ['no content', '<gpx/>', 'noLine'],
-] as const)('a file with %s is refused', (_description, text, code) => {
-  expect(() => parseText(text)).toThrow(new GpxError(code));
+] as const)('a file with %s is refused', async (_description, text, code) => {
+  await expect(parseText(text)).rejects.toThrow(new GpxError(code));
 });
 
-test.each(['lat="52,1"', 'lat="91"', 'lat=""', ''])(
+test.each(['lat="52,1"', 'lat="91"', 'lat=""', 'lat=" "', ''])(
   'a point with [%s] is refused by its number',
-  (attribute) => {
-    expect(() => parseText(PLAIN.replace('lat="52.1"', attribute))).toThrow(
-      new GpxError('invalidPoint', { pointNumber: 2 }),
-    );
+  async (attribute) => {
+    await expect(
+      parseText(PLAIN.replace('lat="52.1"', attribute)),
+    ).rejects.toThrow(new GpxError('invalidPoint', { pointNumber: 2 }));
   },
 );
 
-test('a file that is cut short anywhere is refused as damaged', () => {
+test('a file that is cut short anywhere is refused as damaged', async () => {
   for (
     let length = RECORDED.indexOf('<trk>');
     length < RECORDED.length;
     length++
   ) {
-    expect(() => parseText(RECORDED.slice(0, length))).toThrow(
+    await expect(parseText(RECORDED.slice(0, length))).rejects.toThrow(
       new GpxError('damaged'),
     );
   }
+});
+
+test('a chunk boundary at any byte leaves the line intact', async () => {
+  const text = RECORDED.replace('<ele>', '<link href="a>b"/><ele>');
+  for (let offset = 0; offset < text.length; offset++) {
+    const padding = ' '.repeat(MIN_CHUNK_BYTES - offset);
+    expect((await parseText(padding + text)).lines).toEqual([LINE]);
+  }
+});
+
+test('an unescaped ampersand stays in the name', async () => {
+  const { lines } = await parseText(PLAIN.replace('Café', 'B & B'));
+  expect(lines[0]?.name).toBe('B & B');
+});
+
+test('an invalid route beside a track is ignored', async () => {
+  const text = PLAIN.replace('<trk>', '<rte><rtept lat="91"/></rte><trk>');
+  expect((await parseText(text)).lines).toEqual([LINE]);
+});
+
+test('progress is reported after each chunk', async () => {
+  const onProgress = jest.fn();
+  const padding = ' '.repeat(MIN_CHUNK_BYTES);
+  const bytes = Buffer.from(padding + PLAIN);
+  await parseGpx(bytes, { slicer: createTimeSlicer(), onProgress });
+  expect(onProgress.mock.calls).toEqual([
+    [MIN_CHUNK_BYTES / bytes.length],
+    [1],
+  ]);
 });

@@ -4,13 +4,17 @@ import { FIXED_ORIGIN } from '../../dev/fixedData/fixedLocations';
 import { createPickedDocument } from '../../test/fakes/fakeFiles';
 import { formatGpx, formatTrack } from '../../test/support/gpxFixtures';
 import { tracePositions } from '../../test/support/routeFixtures';
-import { MAX_GPX_BYTES, readTrack } from './readTrack';
+import { MAX_GPX_BYTES, readTrack, type Track } from './readTrack';
+import { createTimeSlicer } from './timeSlicer';
 import { measureLengthM } from './trackGeometry';
 
 const NORTHWARD = tracePositions([[2000, 0]]);
 
 const readContent = (content: string) =>
   readTrack(createPickedDocument('Sunday ride.GPX', formatGpx(content)));
+
+const measureTrackM = ({ positions }: Track) =>
+  measureLengthM(positions, createTimeSlicer());
 
 test('a file past the size limit is refused without being read', async () => {
   const readBytes = jest.fn();
@@ -35,7 +39,7 @@ test('a track with no name takes the name of its file', async () => {
 
 test('a name with undecodable bytes gives way to the name of the file', async () => {
   expect(await readContent(formatTrack(NORTHWARD, 'M\uFFFDhle'))).toMatchObject(
-    { name: 'Sunday ride', hasGarbledName: true },
+    { name: 'Sunday ride', hasUndecodableName: true },
   );
 });
 
@@ -45,7 +49,7 @@ test('stages that continue each other become one tour, under the name of the doc
     `<metadata><name>Tour</name></metadata>${formatTrack(NORTHWARD, 'Day 1')}${formatTrack(secondStage, 'Day 2')}`,
   );
   expect(track).toMatchObject({ name: 'Tour', tourCount: 1 });
-  expect(measureLengthM(track.positions)).toBeCloseTo(5000);
+  expect(await measureTrackM(track)).toBeCloseTo(5000);
 });
 
 test('of unconnected tracks, the longest is read', async () => {
@@ -77,7 +81,7 @@ test.each([0, 50, 101])(
     const positions = tracePositions(Array(100).fill([10, 0]));
     positions.splice(index, 0, [-94.7, 39]);
     const track = await readContent(formatTrack(positions));
-    expect(measureLengthM(track.positions)).toBeCloseTo(1000);
+    expect(await measureTrackM(track)).toBeCloseTo(1000);
   },
 );
 
@@ -86,7 +90,7 @@ test('a corner between two long, straight roads is no outlier', async () => {
   const track = await readContent(
     formatTrack(tracePositions([...town, [8000, 0], [8000, 90], ...town])),
   );
-  expect(measureLengthM(track.positions)).toBeCloseTo(17_000);
+  expect(await measureTrackM(track)).toBeCloseTo(17_000);
 });
 
 test('the scatter of a stop adds no length', async () => {
@@ -94,7 +98,7 @@ test('the scatter of a stop adds no length', async () => {
     toPosition(offsetCoordinate(FIXED_ORIGIN, 3.5, index * 137)),
   );
   const track = await readContent(formatTrack([...scatter, ...NORTHWARD]));
-  expect(measureLengthM(track.positions)).toBeLessThan(2010);
+  expect(await measureTrackM(track)).toBeLessThan(2010);
 });
 
 test('an out-and-back track keeps its far end', async () => {
@@ -103,6 +107,6 @@ test('an out-and-back track keeps its far end', async () => {
     ...Array(600).fill([10, 180]),
   ]);
   const track = await readContent(formatTrack(positions));
-  expect(measureLengthM(track.positions)).toBeCloseTo(12_000);
+  expect(await measureTrackM(track)).toBeCloseTo(12_000);
   expect(track.positions.length).toBeLessThan(10);
 });

@@ -1,9 +1,12 @@
+import type { Position } from '@/api/types';
 import { normalizeRouteName } from '@/offline/savedRoute';
 import type { PickedDocument } from '@/services/files';
 
 import { GpxError } from './gpxError';
 import { parseGpx, type GpxLine } from './parseGpx';
 import { dropClosePositions, dropOutliers } from './recordingNoise';
+import type { StreamOptions } from './streamXml';
+import { createTimeSlicer, type TimeSlicer } from './timeSlicer';
 import { measureGapM, measureLengthM, simplifyLine } from './trackGeometry';
 
 export const MAX_GPX_BYTES = 10_000_000;
@@ -20,7 +23,13 @@ export interface Track extends GpxLine {
   /** The number of unconnected tours in the file, of which this is the longest. */
   tourCount: number;
   /** Whether `name` is the file's, because the name in the file is not Unicode. */
-  hasGarbledName: boolean;
+  hasUndecodableName: boolean;
+}
+
+interface Tour {
+  stages: GpxLine[];
+  positions: Position[];
+  lengthM: number;
 }
 
 function continuesTour(tour: GpxLine[], line: GpxLine): boolean {
@@ -34,33 +43,42 @@ function continuesTour(tour: GpxLine[], line: GpxLine): boolean {
   );
 }
 
-/** Groups consecutive lines that continue each other. */
-function groupStages(lines: GpxLine[]): GpxLine[][] {
-  const tours: GpxLine[][] = [];
-  for (const line of lines) {
-    const tour = tours.at(-1);
-    if (tour && continuesTour(tour, line)) tour.push(line);
-    else tours.push([line]);
+/** Groups consecutive lines that continue each other, and drops their recording noise. */
+async function buildTours(
+  lines: GpxLine[],
+  slicer: TimeSlicer,
+): Promise<Tour[]> {
+  const stageGroups: GpxLine[][] = [];
+  for (const { name, positions } of lines) {
+    const line = { name, positions: await dropOutliers(positions, slicer) };
+    const stages = stageGroups.at(-1);
+    if (stages && continuesTour(stages, line)) stages.push(line);
+    else stageGroups.push([line]);
+  }
+  const tours: Tour[] = [];
+  for (const stages of stageGroups) {
+    const positions = await dropClosePositions(
+      stages.flatMap((stage) => stage.positions),
+      slicer,
+    );
+    const lengthM = await measureLengthM(positions, slicer);
+    tours.push({ stages, positions, lengthM });
   }
   return tours;
 }
 
-/** Returns the file's longest tour as one simplified line. Throws a GpxError when it has none to ride. */
-export async function readTrack(document: PickedDocument): Promise<Track> {
+/** Returns the file's longest tour as one simplified line. Rejects with a GpxError when it has none to ride. */
+export async function readTrack(
+  document: PickedDocument,
+  onProgress?: StreamOptions['onProgress'],
+): Promise<Track> {
   if (document.sizeBytes > MAX_GPX_BYTES) {
     throw new GpxError('tooLarge', { sizeBytes: document.sizeBytes });
   }
-  const gpx = parseGpx(await document.readBytes());
-  const lines = gpx.lines.map((line) => ({
-    ...line,
-    positions: dropOutliers(line.positions),
-  }));
-  const tours = groupStages(lines).map((stages) => {
-    const positions = dropClosePositions(
-      stages.flatMap((stage) => stage.positions),
-    );
-    return { stages, positions, lengthM: measureLengthM(positions) };
-  });
+  const bytes = await document.readBytes();
+  const slicer = createTimeSlicer();
+  const gpx = await parseGpx(bytes, { slicer, onProgress });
+  const tours = await buildTours(gpx.lines, slicer);
   const { stages, positions, lengthM } = tours.reduce((longest, tour) =>
     tour.lengthM > longest.lengthM ? tour : longest,
   );
@@ -72,12 +90,12 @@ export async function readTrack(document: PickedDocument): Promise<Track> {
     stages.length > 1 ? [gpx.name, stageName] : [stageName, gpx.name];
   const name = names.map(normalizeRouteName).find(Boolean);
   // U+FFFD replaces the bytes that could not be decoded.
-  const hasGarbledName = name?.includes('\uFFFD') ?? false;
+  const hasUndecodableName = name?.includes('\uFFFD') ?? false;
   const fileName = normalizeRouteName(document.name.replace(/(.)\.\w+$/, '$1'));
   return {
-    name: name && !hasGarbledName ? name : fileName,
-    hasGarbledName,
-    positions: simplifyLine(positions, SIMPLIFY_TOLERANCE_M),
+    name: name && !hasUndecodableName ? name : fileName,
+    hasUndecodableName,
+    positions: await simplifyLine(positions, SIMPLIFY_TOLERANCE_M, slicer),
     tourCount: tours.length,
   };
 }

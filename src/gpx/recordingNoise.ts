@@ -1,6 +1,7 @@
 import type { Position } from '@/api/types';
 
-import { measureGapM } from './trackGeometry';
+import type { TimeSlicer } from './timeSlicer';
+import { measureGapM, measureGapsM } from './trackGeometry';
 
 const MIN_POINT_SPACING_M = 8;
 const MIN_OUTLIER_DISTANCE_M = 5000;
@@ -8,26 +9,29 @@ const MIN_OUTLIER_DISTANCE_M = 5000;
 const MIN_OUTLIER_FACTOR = 50;
 
 /** Drops the scatter that a receiver records while it stands still. */
-export function dropClosePositions(positions: Position[]): Position[] {
-  let lastKept: Position | null = null;
-  return positions.filter((position, index) => {
+export async function dropClosePositions(
+  positions: Position[],
+  slicer: TimeSlicer,
+): Promise<Position[]> {
+  const keptPositions: Position[] = [];
+  await slicer.forEach(positions, (position, index) => {
+    const lastKept = keptPositions.at(-1);
     const isClose =
-      lastKept !== null &&
-      measureGapM(lastKept, position) < MIN_POINT_SPACING_M;
-    if (isClose && index < positions.length - 1) return false;
-    lastKept = position;
-    return true;
+      lastKept && measureGapM(lastKept, position) < MIN_POINT_SPACING_M;
+    if (!isClose || index === positions.length - 1)
+      keptPositions.push(position);
   });
+  return keptPositions;
 }
 
 /** Drops each single position that the line jumps to and back from, such as a receiver's stale first fix. */
-export function dropOutliers(positions: Position[]): Position[] {
-  // Gap `i` follows position `i`.
-  const gapsM = positions
-    .slice(1)
-    .map((position, index) =>
-      measureGapM(positions[index] ?? position, position),
-    );
+export async function dropOutliers(
+  positions: Position[],
+  slicer: TimeSlicer,
+): Promise<Position[]> {
+  const gapsM = await measureGapsM(positions, slicer);
+  // The common case needs no sort, which cannot be sliced.
+  if (gapsM.every((gapM) => gapM < MIN_OUTLIER_DISTANCE_M)) return positions;
   const medianGapM = Float64Array.from(gapsM).sort()[gapsM.length >> 1] ?? 0;
   const minJumpM = Math.max(
     MIN_OUTLIER_DISTANCE_M,

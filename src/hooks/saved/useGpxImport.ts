@@ -23,11 +23,15 @@ export type ImportStatus =
 
 export interface GpxImport {
   status: ImportStatus;
+  /** Of the running import, from 0 to 1. */
+  progress: number;
   startImport(): Promise<void>;
   dismissStatus(): void;
 }
 
 const IDLE: ImportStatus = { kind: 'idle' };
+/** Each step renders the screen again. */
+const PROGRESS_STEP_COUNT = 20;
 
 export function useGpxImport(): GpxImport {
   const { t } = useTranslation();
@@ -36,6 +40,7 @@ export function useGpxImport(): GpxImport {
   const dispatch = useAppDispatch();
   const formatDistance = useDistanceFormat();
   const [status, setStatus] = useState(IDLE);
+  const [progress, setProgress] = useState(0);
 
   function describeError(error: unknown, fileName: string): string {
     if (!(error instanceof GpxError)) return t('gpx.errors.unexpected');
@@ -63,7 +68,7 @@ export function useGpxImport(): GpxImport {
     const { outcome, savedRoute, tourCount } = result;
     const notes = [
       tourCount > 1 && t('gpx.longestOfSeveral', { count: tourCount }),
-      result.hasGarbledName && t('gpx.garbledName'),
+      result.hasUndecodableName && t('gpx.undecodableName'),
       result.wasServerUnreachable && t('gpx.serverUnreachable'),
     ].filter(Boolean);
     const title =
@@ -84,14 +89,21 @@ export function useGpxImport(): GpxImport {
       showToast({ message: title });
   }
 
+  function reportProgress(fraction: number): void {
+    setProgress(
+      Math.floor(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT,
+    );
+  }
+
   async function startImport(): Promise<void> {
     let fileName = '';
     try {
       const document = await documents.pickDocument();
       if (!document) return;
       fileName = document.name;
+      setProgress(0);
       setStatus({ kind: 'importing', fileName });
-      reportResult(await dispatch(importGpx(document)));
+      reportResult(await dispatch(importGpx(document, reportProgress)));
     } catch (error) {
       setStatus({
         kind: 'failed',
@@ -101,5 +113,10 @@ export function useGpxImport(): GpxImport {
     }
   }
 
-  return { status, startImport, dismissStatus: () => setStatus(IDLE) };
+  return {
+    status,
+    progress,
+    startImport,
+    dismissStatus: () => setStatus(IDLE),
+  };
 }

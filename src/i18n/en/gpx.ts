@@ -7,8 +7,8 @@ export const gpx = {
   imported: 'Route imported',
   serverUnreachable:
     'It has no street names, because Chimeway couldn’t be reached. To get them, import it again later.',
-  garbledName:
-    'Its name is in an old text format, so it has the file’s name instead. You can rename it.',
+  undecodableName:
+    'Some letters of its name couldn’t be read, so it has the file’s name instead. You can rename it.',
   longestOfSeveral:
     'This file holds {{count}} separate routes. The longest was imported.',
   failedTitle: 'Couldn’t import this file',
@@ -17,7 +17,7 @@ export const gpx = {
     tooLarge:
       '“{{fileName}}” is {{size}}, and the limit is {{maxSize}}. Export it without times and sensor data, or split it into stages.',
     notGpx:
-      '“{{fileName}}” isn’t a GPX file in UTF-8 text. Unzip it if it’s zipped, or export the route again as GPX.',
+      '“{{fileName}}” isn’t a GPX file, or was saved in a text format that Chimeway can’t read. Unzip it if it’s zipped, or export the route as GPX from the app that made it.',
     damaged:
       '“{{fileName}}” is damaged or cut short. Download or export it again.',
     invalidPoint:

@@ -1,24 +1,29 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/feedback/Banner';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import type { GpxImport } from '@/hooks/saved/useGpxImport';
-import { useTheme } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 
 export function ImportStatusBanner({ gpxImport }: { gpxImport: GpxImport }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { status, dismissStatus } = gpxImport;
+  const { status, progress, dismissStatus } = gpxImport;
   if (status.kind === 'idle') return null;
   if (status.kind === 'importing') {
+    const label = t('gpx.importing', { fileName: status.fileName });
     return (
-      <Card aria-live='polite' style={styles.card}>
-        <ActivityIndicator color={colors.primary} />
-        <AppText variant='label' numberOfLines={2} style={styles.label}>
-          {t('gpx.importing', { fileName: status.fileName })}
-        </AppText>
+      <Card>
+        <View aria-live='polite' style={styles.row}>
+          <ActivityIndicator color={colors.primary} />
+          <AppText variant='label' numberOfLines={2} style={styles.label}>
+            {label}
+          </AppText>
+        </View>
+        <ProgressBar label={label} fraction={progress} />
       </Card>
     );
   }
@@ -35,6 +40,6 @@ export function ImportStatusBanner({ gpxImport }: { gpxImport: GpxImport }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   label: { flex: 1 },
 });
