@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useState } from 'react';
 
+import { useHardwareBack } from '@/hooks/common/useHardwareBack';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import {
   requestBackgroundLocationAccess,
@@ -34,17 +34,7 @@ export function useOnboarding() {
     return permission === 'background' ? 'bell' : 'background';
   }
 
-  useEffect(() => {
-    if (requestedPage === 'welcome') return;
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        setPage('welcome');
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [requestedPage]);
+  useHardwareBack(requestedPage !== 'welcome', () => setPage('welcome'));
 
   return {
     page: getPage(),

@@ -1,10 +1,9 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 
 import type { Coordinate, NamedLocation } from '@/api/types';
+import { useHardwareBack } from '@/hooks/common/useHardwareBack';
 import { useServices } from '@/services/ServicesContext';
 import { useReverseGeocodeQuery } from '@/store/planning/planningApi';
 
@@ -18,19 +17,7 @@ export function useDroppedPin() {
   );
 
   // Android's back button removes the pin before it leaves the app.
-  useFocusEffect(
-    useCallback(() => {
-      if (!coordinate) return;
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          setCoordinate(null);
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [coordinate]),
-  );
+  useHardwareBack(coordinate !== null, () => setCoordinate(null));
 
   const pin: NamedLocation | null = coordinate && {
     ...coordinate,
