@@ -8,7 +8,7 @@ import type {
   Tracking,
 } from './types';
 
-const MAX_HAZARD_DISTANCE_M = 25;
+export const MAX_HAZARD_DISTANCE_M = 25;
 const WARNING_DISTANCE_M = 60;
 /** Reports this close to each other are one spot, and get one warning. */
 const SAME_SPOT_DISTANCE_M = 25;
@@ -17,6 +17,10 @@ const PROMPT_DURATION_MS = 3000;
 const URGENT_DISTANCE_M = 35;
 /** Projections further apart than this belong to different passes of the line. */
 const MAX_PASS_LENGTH_M = 4 * MAX_HAZARD_DISTANCE_M;
+
+export const isHazardOnRoute = (route: Route, hazard: Hazard): boolean =>
+  findProjections(getRouteLine(route), hazard, MAX_HAZARD_DISTANCE_M).length >
+  0;
 
 /** Returns the offset at which the line first passes each hazard from `fromM` on. */
 export function locateHazards(

@@ -1,10 +1,7 @@
-import { pointToLineDistance } from '@turf/point-to-line-distance';
-
 import type { Hazard, Route } from '@/api/types';
-import { toPosition } from '@/utils/geo';
 import { isHazardExpired } from '@/utils/hazardAge';
 
-const HAZARD_RADIUS_M = 25;
+import { isHazardOnRoute } from './hazardWarnings';
 
 export interface RouteOption extends Route {
   /** The rank, from 0. */
@@ -13,16 +10,11 @@ export interface RouteOption extends Route {
 }
 
 /** Returns the hazards that count toward `route`. */
-export function filterRouteHazards(
-  route: Pick<Route, 'geometry' | 'hazards'>,
-  nowMs: number,
-): Hazard[] {
+export function filterRouteHazards(route: Route, nowMs: number): Hazard[] {
   return route.hazards.filter(
     (hazard) =>
       !isHazardExpired(hazard.createdAt, nowMs) &&
-      pointToLineDistance(toPosition(hazard), route.geometry, {
-        units: 'meters',
-      }) <= HAZARD_RADIUS_M,
+      isHazardOnRoute(route, hazard),
   );
 }
 

@@ -5,7 +5,10 @@ import { fetchRegions } from '@/api/regionsClient';
 import type { Hazard, Position, Route } from '@/api/types';
 import { deriveRoute } from '@/gpx/deriveRoute';
 import { matchTrack } from '@/gpx/matchTrack';
-import { findProjections, getRouteLine } from '@/guidance/routeLine';
+import {
+  isHazardOnRoute,
+  MAX_HAZARD_DISTANCE_M,
+} from '@/guidance/hazardWarnings';
 import { offsetCoordinate, toPosition } from '@/utils/geo';
 
 import { selectIsOnline } from '../app/appSlice';
@@ -18,8 +21,6 @@ export interface TrackRoute {
   wasServerUnreachable: boolean;
 }
 
-const HAZARD_RADIUS_M = 25;
-
 /** Riders report hazards outside coverage too. Resolves to none when the server cannot be reached. */
 const fetchRouteHazards =
   (route: Route): AppThunk<Promise<Hazard[]>> =>
@@ -27,12 +28,12 @@ const fetchRouteHazards =
     const [west, south, east, north] = bbox(route.geometry);
     const southWest = offsetCoordinate(
       { lat: south, lon: west },
-      2 * HAZARD_RADIUS_M,
+      2 * MAX_HAZARD_DISTANCE_M,
       225,
     );
     const northEast = offsetCoordinate(
       { lat: north, lon: east },
-      2 * HAZARD_RADIUS_M,
+      2 * MAX_HAZARD_DISTANCE_M,
       45,
     );
     const { data: hazards = [] } = await dispatch(
@@ -41,10 +42,7 @@ const fetchRouteHazards =
         { subscribe: false },
       ),
     );
-    const line = getRouteLine(route);
-    return hazards.filter(
-      (hazard) => findProjections(line, hazard, HAZARD_RADIUS_M).length > 0,
-    );
+    return hazards.filter((hazard) => isHazardOnRoute(route, hazard));
   };
 
 /** A match carries the hazards beside it, but a derived stretch has none yet. */
