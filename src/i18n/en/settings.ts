@@ -26,7 +26,7 @@ export const settings = {
       rides: {
         title: 'Rides stay on your phone',
         message:
-          'Our server sees a search or a route’s ends only to answer, and doesn’t keep them.',
+          'Our server sees your searches, planned and imported routes, and the places you view or mark only to answer. It keeps just the reports you submit and, with an account, your email address and favourites.',
       },
       reports: {
         title: 'Reports are anonymous',
