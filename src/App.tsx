@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 
 import { ErrorBoundary } from '@/components/feedback/ErrorBoundary';
+import { showSaveFailure } from '@/components/feedback/saveFailure';
 import { ToastHost } from '@/components/feedback/toast';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -23,10 +24,17 @@ function AppContent() {
   const { colors, scheme } = useTheme();
   const { device } = useServices();
   const status = useAppSelector((state) => state.app.status);
+  const preferenceFailureCount = useAppSelector(
+    (state) => state.app.preferenceFailureCount,
+  );
 
   useEffect(() => {
     if (status !== 'starting') SplashScreen.hide();
   }, [status]);
+
+  useEffect(() => {
+    if (preferenceFailureCount > 0) showSaveFailure();
+  }, [preferenceFailureCount]);
 
   return (
     <GestureHandlerRootView

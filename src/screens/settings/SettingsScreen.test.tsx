@@ -24,6 +24,18 @@ test('miles apply to the route options', async () => {
   expect(screen.getAllByText('4.4 mi')).toHaveLength(3);
 });
 
+test('a setting that cannot be stored is reported', async () => {
+  const { services } = await renderApp();
+  await openTab('Settings');
+  jest
+    .spyOn(services.database, 'runStatement')
+    .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  fireEvent.press(screen.getByRole('radio', { name: 'Miles' }));
+  await advanceTime(0);
+
+  expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
+});
+
 test('a new brightness reaches the bell', async () => {
   const bell = await openBellScreen(true);
   fireEvent.press(screen.getByRole('radio', { name: '5' }));

@@ -4,12 +4,14 @@ interface AppState {
   status: 'starting' | 'ready' | 'failed';
   isOnline: boolean;
   isForeground: boolean;
+  preferenceFailureCount: number;
 }
 
 const initialState: AppState = {
   status: 'starting',
   isOnline: true,
   isForeground: true,
+  preferenceFailureCount: 0,
 };
 
 export const appSlice = createSlice({
@@ -25,6 +27,9 @@ export const appSlice = createSlice({
     foregroundChanged(state, action: PayloadAction<boolean>) {
       state.isForeground = action.payload;
     },
+    preferenceWriteFailed(state) {
+      state.preferenceFailureCount += 1;
+    },
   },
   selectors: {
     selectIsOnline: (state) => state.isOnline,
@@ -32,6 +37,10 @@ export const appSlice = createSlice({
   },
 });
 
-export const { appStatusChanged, connectivityChanged, foregroundChanged } =
-  appSlice.actions;
+export const {
+  appStatusChanged,
+  connectivityChanged,
+  foregroundChanged,
+  preferenceWriteFailed,
+} = appSlice.actions;
 export const { selectIsOnline, selectIsForeground } = appSlice.selectors;

@@ -4,6 +4,7 @@ import { definePreference } from '@/database/preferenceRepository';
 
 import type { RootState } from '..';
 import { selectIsForeground } from '../app/appSlice';
+import { persistSelector } from '../app/persistSelector';
 import { addAppListener, watchSelector, type AppThunk } from '../effects';
 import { activateBluetooth, reconnectBellIfDue } from './bellActions';
 import {
@@ -138,9 +139,5 @@ export const startBell =
         dispatch(reconnectBellIfDue()),
       );
     }
-    dispatch(
-      watchSelector(selectBellDevice, (pairedDevice) =>
-        storedBell.write(database, pairedDevice),
-      ),
-    );
+    dispatch(persistSelector(selectBellDevice, storedBell));
   };

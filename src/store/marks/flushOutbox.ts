@@ -14,7 +14,7 @@ import {
 } from './marksSlice';
 import { changeMark, runMarkTask } from './markStorage';
 
-/** Takes its turn with `discardMark`, so that a mark is either discarded or sent, never both. */
+/** Shares a mutex with `discardMark`, so that a mark is either discarded or sent, never both. */
 const claimNextMark =
   (accountId: string): AppThunk<Promise<HazardMark | undefined>> =>
   (dispatch, getState) =>

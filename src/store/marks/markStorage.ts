@@ -18,7 +18,7 @@ import { marksLoaded, marksSaved, selectMarksById } from './marksSlice';
 
 const SUBMITTED_MARK_LIFETIME_DAYS = 180;
 
-/** The rider's edits and the outbox both read, decide and then write, so they take turns. */
+/** The rider's edits and the outbox both read, decide and then write, so a mutex serializes them. */
 export const runMarkTask = createMutex();
 
 /** Stores the marks that `planMarks` derives from the current state, and resolves to them. */

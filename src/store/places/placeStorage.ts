@@ -17,7 +17,7 @@ export interface PlaceChanges {
   deletedIds?: string[];
 }
 
-// The rider's edits and a sync both read, decide and then write, so they take turns.
+// The rider's edits and a sync both read, decide and then write, so a mutex serializes them.
 const runExclusive = createMutex();
 
 const loadPlaces =

@@ -1,6 +1,7 @@
 import { definePreference } from '@/database/preferenceRepository';
 
-import { watchSelector, type AppThunk } from '../effects';
+import { persistSelector } from '../app/persistSelector';
+import type { AppThunk } from '../effects';
 import { planningRestored, type PlanningState } from './planningSlice';
 
 const storedPlanning = definePreference<PlanningState>('planning');
@@ -10,10 +11,5 @@ export const startPlanning =
   async (dispatch, _getState, { database }) => {
     const stored = await storedPlanning.read(database);
     if (stored) dispatch(planningRestored(stored));
-    dispatch(
-      watchSelector(
-        (state) => state.planning,
-        (planning) => storedPlanning.write(database, planning),
-      ),
-    );
+    dispatch(persistSelector((state) => state.planning, storedPlanning));
   };

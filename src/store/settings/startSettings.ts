@@ -1,6 +1,7 @@
 import { definePreference } from '@/database/preferenceRepository';
 
-import { watchSelector, type AppThunk } from '../effects';
+import { persistSelector } from '../app/persistSelector';
+import type { AppThunk } from '../effects';
 import { settingsChanged, type Settings } from './settingsSlice';
 
 export const storedSettings = definePreference<Partial<Settings>>('settings');
@@ -10,10 +11,5 @@ export const startSettings =
   async (dispatch, _getState, { database, device }) => {
     const stored = await storedSettings.read(database);
     dispatch(settingsChanged({ units: device.getLocaleUnits(), ...stored }));
-    dispatch(
-      watchSelector(
-        (state) => state.settings,
-        (settings) => storedSettings.write(database, settings),
-      ),
-    );
+    dispatch(persistSelector((state) => state.settings, storedSettings));
   };
