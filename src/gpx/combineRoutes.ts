@@ -3,6 +3,7 @@ import { getRouteLine, type OffsetRange } from '@/guidance/routeLine';
 import { spliceRoute } from '@/guidance/spliceRoute';
 
 import { derivePartialRoute } from './deriveRoute';
+import { createTimeSlicer, type TimeSlicer } from './timeSlicer';
 
 /** The server's route for one stretch of a track. */
 export interface Match extends OffsetRange {
@@ -12,17 +13,34 @@ export interface Match extends OffsetRange {
 /** A shorter stretch between two matches is bridged by a straight line. */
 const MIN_DERIVED_LENGTH_M = 20;
 
-function derivePart(track: Route, range: OffsetRange): Route[] {
+async function derivePart(
+  track: Route,
+  range: OffsetRange,
+  slicer: TimeSlicer,
+): Promise<Route[]> {
   if (range.toM - range.fromM < MIN_DERIVED_LENGTH_M) return [];
-  const route = derivePartialRoute(getRouteLine(track), range);
+  const route = await derivePartialRoute(getRouteLine(track), range, slicer);
   const endIndex = route.geometry.coordinates.length - 1;
   return [
     { ...route, sections: [{ startIndex: 0, endIndex, wayType: 'unknown' }] },
   ];
 }
 
-function joinParts(parts: Route[]): Route {
-  const route = parts.reduce((joined, part) => spliceRoute(joined, part, 0));
+/** A splice measures both of its routes, so splicing halves costs O(n log n), where appending would cost O(n²). */
+async function spliceParts(parts: Route[], slicer: TimeSlicer): Promise<Route> {
+  const [firstPart] = parts;
+  if (!firstPart) throw new RangeError('parts must not be empty');
+  if (parts.length === 1) return firstPart;
+  const middleIndex = Math.ceil(parts.length / 2);
+  const firstHalf = await spliceParts(parts.slice(0, middleIndex), slicer);
+  const secondHalf = await spliceParts(parts.slice(middleIndex), slicer);
+  const route = spliceRoute(firstHalf, secondHalf, 0);
+  await slicer.yieldIfDue();
+  return route;
+}
+
+async function joinParts(parts: Route[], slicer: TimeSlicer): Promise<Route> {
+  const route = await spliceParts(parts, slicer);
   const { lengthM, stepOffsetsM } = getRouteLine(route);
   const cycleShareSum = parts.reduce(
     (sum, part) => sum + part.cycleSharePct * part.distanceM,
@@ -43,16 +61,22 @@ function joinParts(parts: Route[]): Route {
 }
 
 /** Returns `track`, a derived route, with each of `matches` in place of its stretch. */
-export function combineRoutes(track: Route, matches: Match[]): Route {
+export async function combineRoutes(
+  track: Route,
+  matches: Match[],
+): Promise<Route> {
   if (matches.length === 0) return track;
+  const slicer = createTimeSlicer();
   const parts: Route[] = [];
   let fromM = 0;
   for (const match of [...matches].sort(
     (first, second) => first.fromM - second.fromM,
   )) {
-    parts.push(...derivePart(track, { fromM, toM: match.fromM }), match.route);
+    const gap = { fromM, toM: match.fromM };
+    parts.push(...(await derivePart(track, gap, slicer)), match.route);
     fromM = match.toM;
   }
-  parts.push(...derivePart(track, { fromM, toM: getRouteLine(track).lengthM }));
-  return joinParts(parts);
+  const remainder = { fromM, toM: getRouteLine(track).lengthM };
+  parts.push(...(await derivePart(track, remainder, slicer)));
+  return joinParts(parts, slicer);
 }

@@ -6,9 +6,9 @@ import { measureDistanceM, toCoordinate } from '@/utils/geo';
 import { tracePositions } from '../../test/support/routeFixtures';
 import { deriveRoute } from './deriveRoute';
 
-const listTurns = (positions: Position[]) =>
-  deriveRoute(positions)
-    .steps.slice(1, -1)
+const listTurns = async (positions: Position[]) =>
+  (await deriveRoute(positions)).steps
+    .slice(1, -1)
     .map(({ maneuver }) => maneuver);
 
 test.each([
@@ -18,9 +18,9 @@ test.each([
   [90, ['turnRight']],
   [-90, ['turnLeft']],
   [180, ['uTurn']],
-])('a corner of %d degrees gives %j', (turnDeg, expected) => {
+])('a corner of %d degrees gives %j', async (turnDeg, expected) => {
   expect(
-    listTurns(
+    await listTurns(
       tracePositions([
         [300, 0],
         [300, turnDeg],
@@ -29,26 +29,26 @@ test.each([
   ).toEqual(expected);
 });
 
-test('a rounded corner is one turn', () => {
+test('a rounded corner is one turn', async () => {
   const positions = tracePositions([
     [300, 0],
     [10, 30],
     [10, 60],
     [300, 90],
   ]);
-  expect(listTurns(positions)).toEqual(['turnRight']);
+  expect(await listTurns(positions)).toEqual(['turnRight']);
 });
 
-test('a long bend has no turn', () => {
+test('a long bend has no turn', async () => {
   const positions = tracePositions(
     Array.from({ length: 19 }, (_, index) => [30, index * 5]),
   );
-  expect(listTurns(positions)).toEqual([]);
+  expect(await listTurns(positions)).toEqual([]);
 });
 
-test('a crossing that is offset by 5 m has no turn', () => {
+test('a crossing that is offset by 5 m has no turn', async () => {
   expect(
-    listTurns(
+    await listTurns(
       tracePositions([
         [300, 0],
         [5, 90],
@@ -58,7 +58,7 @@ test('a crossing that is offset by 5 m has no turn', () => {
   ).toEqual([]);
 });
 
-test('a loop arrives at its last point, after all of its turns', () => {
+test('a loop arrives at its last point, after all of its turns', async () => {
   const positions = tracePositions([
     [500, 0],
     [500, 90],
@@ -66,7 +66,7 @@ test('a loop arrives at its last point, after all of its turns', () => {
     [500, 270],
   ]);
   expect(
-    deriveRoute(positions).steps.map((step) => [
+    (await deriveRoute(positions)).steps.map((step) => [
       step.maneuver,
       step.geometryIndex,
     ]),
@@ -80,7 +80,7 @@ test('a loop arrives at its last point, after all of its turns', () => {
 });
 
 describe('for any line', () => {
-  const routes = fc
+  const lines = fc
     .array(
       fc.tuple(
         fc.integer({ min: 5, max: 400 }),
@@ -88,11 +88,12 @@ describe('for any line', () => {
       ),
       { minLength: 1, maxLength: 30 },
     )
-    .map((legs) => deriveRoute(tracePositions(legs)));
+    .map((legs) => tracePositions(legs));
 
-  test('the distances of the steps add up to the route', () => {
-    fc.assert(
-      fc.property(routes, ({ steps, distanceM }) => {
+  test('the distances of the steps add up to the route', async () => {
+    await fc.assert(
+      fc.asyncProperty(lines, async (positions) => {
+        const { steps, distanceM } = await deriveRoute(positions);
         expect(steps.reduce((total, step) => total + step.distanceM, 0)).toBe(
           distanceM,
         );
@@ -100,9 +101,10 @@ describe('for any line', () => {
     );
   });
 
-  test('each step lies on the point that it indexes', () => {
-    fc.assert(
-      fc.property(routes, ({ steps, geometry }) => {
+  test('each step lies on the point that it indexes', async () => {
+    await fc.assert(
+      fc.asyncProperty(lines, async (positions) => {
+        const { steps, geometry } = await deriveRoute(positions);
         for (const step of steps) {
           const point = toCoordinate(geometry.coordinates[step.geometryIndex]!);
           expect(measureDistanceM(step, point)).toBeCloseTo(0);

@@ -11,6 +11,8 @@ import {
 } from '@/guidance/routeLine';
 import { classifyTurn } from '@/guidance/spliceRoute';
 
+import { createTimeSlicer, type TimeSlicer } from './timeSlicer';
+
 const CYCLING_SPEED_MPS = 4.5;
 /** Headings are measured over this distance, which averages out GPS noise and gradual bends. */
 const HEADING_SPAN_M = 40;
@@ -38,20 +40,28 @@ interface Corner extends Vertex {
 }
 
 /** Returns the corners in `range`, but none at the ends of the line, where a recording wanders about. */
-function findCorners(line: RouteLine, range: OffsetRange): Corner[] {
-  return line.segments.flatMap(({ startOffsetM: offsetM }, geometryIndex) => {
-    const fromM = offsetM - HEADING_SPAN_M;
-    const toM = offsetM + HEADING_SPAN_M;
-    const isInRange = range.fromM < offsetM && offsetM < range.toM;
-    if (!isInRange || fromM < 0 || toM > line.lengthM) return [];
-    const turnDeg = measureTurnDeg(
-      measureLineBearingDeg(line, { fromM, toM: offsetM }),
-      measureLineBearingDeg(line, { fromM: offsetM, toM }),
-    );
-    return Math.abs(turnDeg) < MIN_TURN_DEG
-      ? []
-      : [{ geometryIndex, offsetM, turnDeg }];
-  });
+async function findCorners(
+  line: RouteLine,
+  range: OffsetRange,
+  slicer: TimeSlicer,
+): Promise<Corner[]> {
+  const corners: Corner[] = [];
+  await slicer.forEach(
+    line.segments,
+    ({ startOffsetM: offsetM }, geometryIndex) => {
+      const fromM = offsetM - HEADING_SPAN_M;
+      const toM = offsetM + HEADING_SPAN_M;
+      const isInRange = range.fromM < offsetM && offsetM < range.toM;
+      if (!isInRange || fromM < 0 || toM > line.lengthM) return;
+      const turnDeg = measureTurnDeg(
+        measureLineBearingDeg(line, { fromM, toM: offsetM }),
+        measureLineBearingDeg(line, { fromM: offsetM, toM }),
+      );
+      if (Math.abs(turnDeg) >= MIN_TURN_DEG)
+        corners.push({ geometryIndex, offsetM, turnDeg });
+    },
+  );
+  return corners;
 }
 
 function isSameTurn(first: Corner, second: Corner): boolean {
@@ -81,10 +91,11 @@ function mergeCorners(corners: Corner[]): Corner[] {
 function buildSteps(
   line: RouteLine,
   range: OffsetRange,
+  corners: Corner[],
   endIndex: number,
 ): Step[] {
   const startIndex = findSegmentIndex(line, range.fromM);
-  const turns = mergeCorners(findCorners(line, range)).map(
+  const turns = mergeCorners(corners).map(
     ({ geometryIndex, offsetM, turnDeg }) => ({
       maneuver: classifyTurn(turnDeg),
       geometryIndex: geometryIndex - startIndex,
@@ -112,7 +123,12 @@ function buildSteps(
 }
 
 /** Builds a route along `range` of `line` from its shape alone, so it has no street names and no `sections`. */
-export function derivePartialRoute(line: RouteLine, range: OffsetRange): Route {
+export async function derivePartialRoute(
+  line: RouteLine,
+  range: OffsetRange,
+  slicer: TimeSlicer,
+): Promise<Route> {
+  const corners = await findCorners(line, range, slicer);
   const coordinates = sliceLine(line, range);
   const lengthM = range.toM - range.fromM;
   return {
@@ -120,14 +136,15 @@ export function derivePartialRoute(line: RouteLine, range: OffsetRange): Route {
     distanceM: Math.round(lengthM),
     durationS: Math.round(lengthM / CYCLING_SPEED_MPS),
     geometry: { type: 'LineString', coordinates },
-    steps: buildSteps(line, range, coordinates.length - 1),
+    steps: buildSteps(line, range, corners, coordinates.length - 1),
   };
 }
 
-export function deriveRoute(coordinates: Position[]): Route {
+export function deriveRoute(coordinates: Position[]): Promise<Route> {
+  const slicer = createTimeSlicer();
   const line = getRouteLine({
     ...EMPTY_ROUTE,
     geometry: { type: 'LineString', coordinates },
   });
-  return derivePartialRoute(line, { fromM: 0, toM: line.lengthM });
+  return derivePartialRoute(line, { fromM: 0, toM: line.lengthM }, slicer);
 }

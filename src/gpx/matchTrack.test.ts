@@ -22,17 +22,21 @@ const buildBox = (southM: number, northM: number): BoundingBox => [
 ];
 
 /** Northward, with a right and a left turn at 1 km and again at 5 km. */
-const TRACK = buildTrack(
-  [0, 0],
-  [0, 1000],
-  [500, 1000],
-  [500, 5000],
-  [1000, 5000],
-  [1000, 6000],
-);
+let zigzagTrack: Route;
 
-function buildMatch({ coordinates }: LineString): Route {
-  const route = deriveRoute(coordinates);
+beforeAll(async () => {
+  zigzagTrack = await buildTrack(
+    [0, 0],
+    [0, 1000],
+    [500, 1000],
+    [500, 5000],
+    [1000, 5000],
+    [1000, 6000],
+  );
+});
+
+async function buildMatch({ coordinates }: LineString): Promise<Route> {
+  const route = await deriveRoute(coordinates);
   return {
     ...route,
     cycleSharePct: 100,
@@ -49,7 +53,7 @@ function createRouting(hasWays = (_geometry: LineString) => true) {
     planRoutes: jest.fn(),
     matchTrack: jest.fn(async (geometry: LineString) => {
       if (!hasWays(geometry)) throw createHttpError(422, 'no_route');
-      return [buildMatch(geometry)];
+      return [await buildMatch(geometry)];
     }),
   };
 }
@@ -61,17 +65,19 @@ const listTurns = ({ steps }: Route) =>
 
 test('a track outside every region is not sent', async () => {
   const routing = createRouting();
-  expect(await matchTrack(routing, TRACK, [buildBox(7000, 9000)])).toBe(TRACK);
+  expect(await matchTrack(routing, zigzagTrack, [buildBox(7000, 9000)])).toBe(
+    zigzagTrack,
+  );
   expect(routing.matchTrack).not.toHaveBeenCalled();
 });
 
 test('a track inside overlapping regions is sent once, whole', async () => {
   const routing = createRouting();
-  await matchTrack(routing, TRACK, [
+  await matchTrack(routing, zigzagTrack, [
     buildBox(-100, 3000),
     buildBox(-100, 9000),
   ]);
-  expect(routing.matchTrack.mock.calls).toEqual([[TRACK.geometry]]);
+  expect(routing.matchTrack.mock.calls).toEqual([[zigzagTrack.geometry]]);
 });
 
 test.each([
@@ -98,9 +104,9 @@ test.each([
 ])(
   'a track that %s has street names where it is covered',
   async (_description, boxes, expected) => {
-    expect(listTurns(await matchTrack(createRouting(), TRACK, boxes))).toEqual(
-      expected,
-    );
+    expect(
+      listTurns(await matchTrack(createRouting(), zigzagTrack, boxes)),
+    ).toEqual(expected);
   },
 );
 
@@ -109,7 +115,7 @@ test("a track that leaves a region's ways within its box has street names up to 
   const routing = createRouting(({ coordinates }) =>
     coordinates.every(([, lat]) => lat < maxLat),
   );
-  const route = await matchTrack(routing, TRACK, [buildBox(-100, 9000)]);
+  const route = await matchTrack(routing, zigzagTrack, [buildBox(-100, 9000)]);
   expect(listTurns(route)).toEqual([
     'turnRight Mill Lane',
     'turnLeft Mill Lane',
@@ -120,10 +126,9 @@ test("a track that leaves a region's ways within its box has street names up to 
 
 test('a turn that a match leaves out at its end is derived', async () => {
   const routing = createRouting();
-  routing.matchTrack.mockResolvedValue([
-    buildMatch(buildTrack([0, 0], [0, 1000], [400, 1000]).geometry),
-  ]);
-  const route = await matchTrack(routing, TRACK, [buildBox(-100, 1150)]);
+  const { geometry } = await buildTrack([0, 0], [0, 1000], [400, 1000]);
+  routing.matchTrack.mockResolvedValue([await buildMatch(geometry)]);
+  const route = await matchTrack(routing, zigzagTrack, [buildBox(-100, 1150)]);
   expect(listTurns(route)).toEqual([
     'turnRight Mill Lane',
     'turnLeft',
@@ -134,7 +139,7 @@ test('a turn that a match leaves out at its end is derived', async () => {
 
 test('a track that matches nowhere takes a bounded number of requests', async () => {
   const routing = createRouting(() => false);
-  const track = buildTrack([0, 0], [0, 90_000]);
+  const track = await buildTrack([0, 0], [0, 90_000]);
   expect(await matchTrack(routing, track, [buildBox(-100, 99_000)])).toBe(
     track,
   );
@@ -143,7 +148,7 @@ test('a track that matches nowhere takes a bounded number of requests', async ()
 
 test('a very long track is sent in pieces', async () => {
   const routing = createRouting();
-  await matchTrack(routing, buildTrack([0, 0], [0, 300_000]), [
+  await matchTrack(routing, await buildTrack([0, 0], [0, 300_000]), [
     buildBox(-100, 310_000),
   ]);
   expect(routing.matchTrack).toHaveBeenCalledTimes(2);
@@ -151,12 +156,12 @@ test('a very long track is sent in pieces', async () => {
 
 describe('a partly matched route', () => {
   const matchFirstHalf = () =>
-    matchTrack(createRouting(), TRACK, [buildBox(-100, 3050)]);
+    matchTrack(createRouting(), zigzagTrack, [buildBox(-100, 3050)]);
 
   test('has steps that add up to the length of the track', async () => {
     const { steps } = await matchFirstHalf();
     expect(steps.reduce((sumM, step) => sumM + step.distanceM, 0)).toBe(
-      TRACK.distanceM,
+      zigzagTrack.distanceM,
     );
   });
 

@@ -68,7 +68,7 @@ const addMissingHazards =
 export const buildTrackRoute =
   (positions: Position[]): AppThunk<Promise<TrackRoute>> =>
   async (dispatch, getState, { http, routing }) => {
-    const derivedRoute = deriveRoute(positions);
+    const derivedRoute = await deriveRoute(positions);
     const offlineResult = { route: derivedRoute, wasServerUnreachable: true };
     if (!selectIsOnline(getState())) return offlineResult;
     try {
