@@ -1,8 +1,10 @@
 import { useEffect, useState } from 'react';
 import Svg, { Circle } from 'react-native-svg';
 
+import { LED_COUNT } from '@/bell/frames';
+
 import type { FakeBell } from '../../test/fakes/fakeBell';
-import { getBellPattern, LED_COUNT, type BellPattern } from './bellPatterns';
+import { getBellPattern, type BellPattern } from './bellPatterns';
 
 const CUE_DURATION_MS = 2500;
 

@@ -1,8 +1,6 @@
 // The patterns of docs/bell-protocol.md, as the simulated bell shows and plays them.
 import type { Maneuver } from '@/api/types';
-import type { Frame } from '@/bell/frames';
-
-export const LED_COUNT = 12;
+import { LED_COUNT, type Frame } from '@/bell/frames';
 
 export interface BellPattern {
   /** Indexes clockwise from the front. */

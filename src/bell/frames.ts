@@ -1,5 +1,8 @@
 import type { HazardCategory, Maneuver } from '@/api/types';
 
+/** The LEDs of the bell's light ring. */
+export const LED_COUNT = 12;
+
 /** `far` is the 150 m prompt, `near` the 50 m prompt, and `now` the prompt at the turn. */
 export type TurnStage = 'far' | 'near' | 'now';
 

@@ -1,5 +1,6 @@
 import type { Hazard } from '@/api/types';
 
+import { DAY_MS } from '../../test/support/durations';
 import {
   buildGridHazard,
   buildGridRoute,
@@ -35,7 +36,7 @@ describe('hazard warnings', () => {
   );
 
   it('leave out a report of a saved route that has become 90 days old', () => {
-    const createdAt = new Date(Date.now() - 90 * 86_400_000).toISOString();
+    const createdAt = new Date(Date.now() - 90 * DAY_MS).toISOString();
     expect(ridePast([buildGridHazard([0, 300], { createdAt })])).toEqual([]);
   });
 

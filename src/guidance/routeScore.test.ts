@@ -2,13 +2,13 @@ import type { Hazard } from '@/api/types';
 import { offsetCoordinate } from '@/utils/geo';
 
 import { buildRoute } from '../../dev/fixedData/buildRoute';
+import { DAY_MS } from '../../test/support/durations';
 import {
   computeRouteScore,
   filterRouteHazards,
   rankRoutes,
 } from './routeScore';
 
-const DAY_MS = 86_400_000;
 const START = { lat: 52, lon: 5 };
 const POINTS = [START, offsetCoordinate(START, 1000, 0)];
 

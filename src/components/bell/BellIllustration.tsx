@@ -7,9 +7,9 @@ import Svg, {
   Stop,
 } from 'react-native-svg';
 
+import { LED_COUNT } from '@/bell/frames';
 import { useTheme, type ColorName } from '@/theme';
 
-const LED_COUNT = 12;
 const LED_RING_RADIUS = 40;
 
 const LIT_LEDS = {

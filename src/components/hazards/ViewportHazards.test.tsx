@@ -5,10 +5,9 @@ import { offsetCoordinate } from '@/utils/geo';
 
 import { FIXED_ORIGIN } from '../../../dev/fixedData/fixedLocations';
 import { createFakeServices } from '../../../test/fakes/fakeServices';
+import { DAY_MS } from '../../../test/support/durations';
 import { buildHazard } from '../../../test/support/hazardFixtures';
 import { advanceTime, renderApp } from '../../../test/support/renderApp';
-
-const DAY_MS = 86_400_000;
 
 async function renderMap(...hazards: Hazard[]) {
   const services = createFakeServices();

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { selectAccountId } from '@/store/session/sessionSlice';
 
 import { OTHER_EMAIL, signInAs } from '../../../test/support/accounts';
+import { DAY_MS } from '../../../test/support/durations';
 import { buildHazard } from '../../../test/support/hazardFixtures';
 import { addMark, submitReport } from '../../../test/support/marks';
 import {
@@ -11,8 +12,6 @@ import {
   renderApp,
 } from '../../../test/support/renderApp';
 import { setOnline } from '../../../test/support/testPhone';
-
-const DAY_MS = 86_400_000;
 
 /** Renders the app for an account that has sent `reportCount` reports from another phone. */
 async function renderAccount(reportCount: number) {

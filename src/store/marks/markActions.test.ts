@@ -1,4 +1,5 @@
 import { FIXED_ORIGIN } from '../../../dev/fixedData/fixedLocations';
+import { DAY_MS } from '../../../test/support/durations';
 import {
   addMark,
   getMarkStates,
@@ -20,8 +21,6 @@ import {
 } from './markActions';
 import { isImprecise } from './markRules';
 import { selectMarks } from './marksSlice';
-
-const DAY_MS = 86_400_000;
 
 const createDing = () =>
   recordMark({

@@ -2,13 +2,13 @@ import type { HazardStream, HazardStreamListener } from '@/api/hazardStream';
 import type { BoundingBox, Hazard, Schemas } from '@/api/types';
 import { containsCoordinate } from '@/utils/geo';
 
+import { DAY_MS } from '../../support/durations';
 import { Refusal } from './refusal';
 import { validateText } from './validateText';
 
 const MAX_REPORTS_PER_DAY = 30;
 const MAX_NOTE_LENGTH = 140;
 const PAGE_SIZE = 500;
-const DAY_MS = 86_400_000;
 
 interface Report {
   hazard: Hazard;

@@ -9,7 +9,7 @@ import type {
   Schemas,
 } from '@/api/types';
 
-const DAY_MS = 86_400_000;
+import { DAY_MS } from '../../support/durations';
 
 export const DESTINATION_NAME = 'Bellford University';
 export const LONG_NAME =
