@@ -13,6 +13,7 @@ import { FAKE_BELL } from '../../test/fakes/fakeBell';
 import { FIXED_ORIGIN } from '../fixedData/fixedLocations';
 import { Simulation } from '../simulation/simulation';
 import { createBrowserServices } from './browserServices';
+import { setFontScale } from './fontScale';
 import { persistSimulation, previewOptions } from './previewOptions';
 
 const SERVER_POLL_INTERVAL_MS = 500;
@@ -77,6 +78,6 @@ export function startPreview(): Window['chimeway'] {
     rider.start();
   });
 
-  window.chimeway = { simulation, services, store };
+  window.chimeway = { simulation, services, store, setFontScale };
   return window.chimeway;
 }

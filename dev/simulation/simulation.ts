@@ -28,6 +28,11 @@ export class Simulation {
 
 declare global {
   interface Window {
-    chimeway: { simulation: Simulation; services: Services; store: AppStore };
+    chimeway: {
+      simulation: Simulation;
+      services: Services;
+      store: AppStore;
+      setFontScale(value: number): void;
+    };
   }
 }

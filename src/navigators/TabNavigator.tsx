@@ -1,8 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { useFontScale, useIsLargeText } from '@/hooks/common/useFontScale';
 import { HazardsScreen } from '@/screens/hazards/HazardsScreen';
 import { RideScreen } from '@/screens/ride/RideScreen';
 import { SavedScreen } from '@/screens/saved/SavedScreen';
@@ -29,17 +31,22 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const fontScale = useFontScale();
+  const isLargeText = useIsLargeText();
+  // The navigator scales labels on Android. On iOS it shows the large content viewer on a long press instead.
+  const labelScale = Platform.OS === 'ios' ? 1 : Math.max(1, fontScale);
+  const labelGrowth = typography.small.lineHeight * (labelScale - 1);
   return (
     <Tabs.Navigator
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.textMuted,
-        tabBarAllowFontScaling: false,
+        tabBarItemStyle: isLargeText && styles.contentSizedItem,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { ...typography.small, fontFamily: 'System' },
         tabBarStyle: {
-          height: TAB_BAR_HEIGHT + insets.bottom,
+          height: TAB_BAR_HEIGHT + labelGrowth + insets.bottom,
           paddingTop: spacing.xs,
         },
         tabBarIcon: ({ focused }) => (
@@ -74,3 +81,8 @@ export function TabNavigator() {
     </Tabs.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  // `flex: -1` replaces the navigator's equal widths, which would truncate the longer labels.
+  contentSizedItem: { flex: -1, flexGrow: 1 },
+});

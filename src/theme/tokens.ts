@@ -28,6 +28,16 @@ export const typography = {
   small: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
 } satisfies Record<string, TextStyle>;
 
+/** Text follows the system's size up to this factor. */
+export const MAX_FONT_SCALE = 2;
+
+/** Display type gains as many points as body text does, as on iOS, instead of doubling. */
+export function getMaxFontScale(variant: keyof typeof typography): number {
+  const { fontSize } = typography[variant];
+  if (fontSize < typography.title.fontSize) return MAX_FONT_SCALE;
+  return 1 + (typography.body.fontSize * (MAX_FONT_SCALE - 1)) / fontSize;
+}
+
 // The faint white ring outlines a dark element on the dark map, where a shadow is invisible.
 export const shadows = {
   floating: {

@@ -61,6 +61,14 @@ const clockFormat = new Intl.DateTimeFormat(undefined, {
 export const formatClockTime = (timestampMs: number): string =>
   clockFormat.format(timestampMs);
 
+const dateFormat = new Intl.DateTimeFormat(undefined, {
+  day: 'numeric',
+  month: 'short',
+});
+
+export const formatShortDate = (timestampMs: number): string =>
+  dateFormat.format(timestampMs);
+
 export function formatByteCount(byteCount: number): string {
   return byteCount < 999_500
     ? i18n.t('common.kilobytes', { value: Math.round(byteCount / 1000) })

@@ -33,6 +33,9 @@ test('on the route', async ({ phone, screenshots }) => {
     'bell-reconnecting',
     phone.getText('Bell disconnected'),
   );
+  await phone.setBluetoothState('off');
+  await screenshots.capture('bluetooth-off', phone.getButton('Open settings'));
+  await phone.setBluetoothState('on');
   await phone.setBellInRange(true);
 
   await phone.configureRider({ hasGpsSignal: false });
@@ -62,6 +65,12 @@ test('off the route', async ({ api, phone, screenshots }) => {
   await screenshots.capture(
     'offline',
     phone.getText('Offline – follow the compass'),
+  );
+
+  await phone.setBellInRange(false);
+  await screenshots.capture(
+    'offline-without-bell',
+    phone.getText('Bell disconnected'),
   );
 });
 

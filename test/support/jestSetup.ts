@@ -1,6 +1,10 @@
 import fc from 'fast-check';
+import { Dimensions } from 'react-native';
 
 fc.configureGlobal({ seed: 20270111 });
+
+// The preset's font scale is 2.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 jest.mock(
   'react-native-safe-area-context',

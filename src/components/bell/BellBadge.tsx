@@ -7,23 +7,32 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useBellStatus } from '@/hooks/bell/useBellStatus';
 import { radius, sizes, spacing, tones, useTheme } from '@/theme';
 
-export function BellBadge({ onPress }: { onPress?(): void }) {
+interface BellBadgeProps {
+  /** The icon alone still tells connected, disconnected and low battery apart. */
+  isIconOnly?: boolean;
+  onPress?(): void;
+}
+
+export function BellBadge({ isIconOnly, onPress }: BellBadgeProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { icon, tone, shortText, description } = useBellStatus();
   const { foreground, background } = tones[tone];
   const label = t('bell.badgeLabel', { description });
   const badge = (
-    <View style={[styles.badge, { backgroundColor: colors[background] }]}>
-      <Icon name={icon} size={18} color={foreground} />
-      <AppText
-        variant='label'
-        color={foreground}
-        isNumeric
-        maxFontSizeMultiplier={1.3}
-      >
-        {shortText}
-      </AppText>
+    <View
+      style={[
+        styles.badge,
+        isIconOnly && styles.iconOnly,
+        { backgroundColor: colors[background] },
+      ]}
+    >
+      <Icon name={icon} size={isIconOnly ? 24 : 18} color={foreground} />
+      {!isIconOnly && (
+        <AppText variant='label' color={foreground} isNumeric>
+          {shortText}
+        </AppText>
+      )}
     </View>
   );
   return onPress ? (
@@ -51,4 +60,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radius.pill,
   },
+  iconOnly: { minHeight: sizes.touchTarget },
 });

@@ -5,8 +5,10 @@ import { Banner } from '@/components/feedback/Banner';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Decoration } from '@/components/ui/Decoration';
 import { ListRow } from '@/components/ui/ListRow';
 import type { BellPairing } from '@/hooks/bell/useBellPairing';
+import { useIsLargeText } from '@/hooks/common/useFontScale';
 import { spacing, useTheme } from '@/theme';
 
 import { BellIllustration } from './BellIllustration';
@@ -16,15 +18,23 @@ const VERY_CLOSE_RSSI = -60;
 
 export function BellPairingPanel({ pairing }: { pairing: BellPairing }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { colors } = useTheme();
   const { status, bells, connectingBellId } = pairing;
   return (
     <View style={styles.panel}>
-      <View aria-live='polite' style={styles.summary}>
-        <BellIllustration
-          size={168}
-          pattern={status === 'scanning' || status === 'found' ? 'all' : 'off'}
-        />
+      <View
+        aria-live='polite'
+        style={[styles.summary, isLargeText && styles.largeSummary]}
+      >
+        <Decoration>
+          <BellIllustration
+            size={168}
+            pattern={
+              status === 'scanning' || status === 'found' ? 'all' : 'off'
+            }
+          />
+        </Decoration>
         <AppText
           role='heading'
           variant='title'
@@ -109,5 +119,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
+  largeSummary: { paddingHorizontal: 0 },
   title: { marginTop: spacing.md },
 });

@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Decoration } from '@/components/ui/Decoration';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsLargeText } from '@/hooks/common/useFontScale';
 import {
   radius,
   shadows,
@@ -13,14 +15,19 @@ import {
   type Tone,
 } from '@/theme';
 
-interface BannerProps {
+export interface BannerProps {
   icon: IconName;
   title: string;
   message?: string;
   tone?: Tone;
-  action?: { label: string; onPress(): void };
+  /** During a ride with large text, `icon` replaces the label, so that the banner stays above the rider. */
+  action?: { label: string; icon?: IconName; onPress(): void };
   /** True over a map. */
   isFloating?: boolean;
+  /** Enlarges the action's touch target. */
+  isRiding?: boolean;
+  /** Omits `message`. */
+  isCompact?: boolean;
 }
 
 /** A lasting notice about the current state, with an optional action. */
@@ -31,11 +38,15 @@ export function Banner({
   tone = 'warning',
   action,
   isFloating,
+  isRiding,
+  isCompact,
 }: BannerProps) {
+  const isLargeText = useIsLargeText();
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
-  // Over a map, larger text would cover the rider and the controls.
-  const maxTextScale = isFloating ? 1.25 : 1.6;
+  const actionColor = tone === 'neutral' ? 'primary' : foreground;
+  const actionIcon = isRiding && isLargeText && action?.icon;
+  const isStacked = isLargeText && !actionIcon;
   return (
     <View
       role='alert'
@@ -45,32 +56,36 @@ export function Banner({
         isFloating && shadows.floating,
       ]}
     >
-      <View style={styles.content}>
-        <Icon name={icon} size={22} color={foreground} />
+      <View style={[styles.content, isStacked && styles.fullWidth]}>
+        <Decoration>
+          <Icon name={icon} size={22} color={foreground} />
+        </Decoration>
         <View style={styles.texts}>
-          <AppText variant='label' maxFontSizeMultiplier={maxTextScale}>
-            {title}
-          </AppText>
-          {message && (
-            <AppText
-              variant='caption'
-              color='textMuted'
-              maxFontSizeMultiplier={maxTextScale}
-            >
+          <AppText variant='label'>{title}</AppText>
+          {message && !isCompact && (
+            <AppText variant='caption' color='textMuted'>
               {message}
             </AppText>
           )}
         </View>
       </View>
       {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <AppText
-            variant='label'
-            color={tone === 'neutral' ? 'primary' : foreground}
-            maxFontSizeMultiplier={maxTextScale}
-          >
-            {action.label}
-          </AppText>
+        <Touchable
+          aria-label={action.label}
+          onPress={() => action.onPress()}
+          style={[
+            styles.action,
+            isRiding && styles.ridingAction,
+            isStacked && styles.stackedAction,
+          ]}
+        >
+          {actionIcon ? (
+            <Icon name={actionIcon} size={32} color={actionColor} />
+          ) : (
+            <AppText variant='label' color={actionColor}>
+              {action.label}
+            </AppText>
+          )}
         </Touchable>
       )}
     </View>
@@ -95,12 +110,19 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
+  fullWidth: { flexBasis: '100%' },
   texts: { flex: 1 },
   action: {
+    alignItems: 'center',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     paddingLeft: spacing.xs,
     paddingRight: spacing.lg,
   },
+  ridingAction: {
+    minHeight: sizes.ridingTouchTarget,
+    minWidth: sizes.ridingTouchTarget,
+  },
+  stackedAction: { marginTop: -spacing.sm },
 });

@@ -52,7 +52,7 @@ export function Dialog({ title, message, onClose, children }: DialogProps) {
             ]}
           >
             <View style={styles.texts}>
-              <AppText role='heading' variant='title' numberOfLines={3}>
+              <AppText role='heading' variant='title' softLineLimit={3}>
                 {title}
               </AppText>
               {message && <AppText color='textMuted'>{message}</AppText>}

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { AppText } from '@/components/ui/AppText';
+import { Decoration } from '@/components/ui/Decoration';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import {
@@ -45,22 +46,15 @@ function ToastMessage({
   }
   return (
     <View role='alert' aria-hidden={!isVisible} style={styles.toast}>
-      <Icon name={icon} size={22} color='background' />
-      <AppText
-        variant='label'
-        color='background'
-        maxFontSizeMultiplier={1.5}
-        style={styles.message}
-      >
+      <Decoration>
+        <Icon name={icon} size={22} color='background' />
+      </Decoration>
+      <AppText variant='label' color='background' style={styles.message}>
         {message}
       </AppText>
       {action && (
         <Touchable onPress={handleAction} style={styles.action}>
-          <AppText
-            variant='bodyStrong'
-            color='background'
-            maxFontSizeMultiplier={1.5}
-          >
+          <AppText variant='bodyStrong' color='background'>
             {action.label}
           </AppText>
         </Touchable>

@@ -7,6 +7,7 @@ import type { HazardCategory } from '@/api/types';
 import { Dialog } from '@/components/feedback/Dialog';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Decoration } from '@/components/ui/Decoration';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import {
@@ -55,7 +56,11 @@ function NativePicker({
 
 function CategoryIcon({ category }: Pick<CategoryPickerProps, 'category'>) {
   return (
-    category && <Icon name={HAZARD_ICONS[category]} size={22} color='warning' />
+    category && (
+      <Decoration>
+        <Icon name={HAZARD_ICONS[category]} size={22} color='warning' />
+      </Decoration>
+    )
   );
 }
 

@@ -5,6 +5,7 @@ import type { Hazard } from '@/api/types';
 import { Dialog } from '@/components/feedback/Dialog';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Decoration } from '@/components/ui/Decoration';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { spacing } from '@/theme';
 
@@ -28,11 +29,13 @@ export function HazardDetailsDialog({
       onClose={onClose}
     >
       <View style={styles.row}>
-        <IconCircle
-          name={HAZARD_ICONS[hazard.category]}
-          tone='warning'
-          size={48}
-        />
+        <Decoration>
+          <IconCircle
+            name={HAZARD_ICONS[hazard.category]}
+            tone='warning'
+            size={48}
+          />
+        </Decoration>
         <View style={styles.texts}>
           <AppText variant='bodyStrong'>
             {t('hazards.details.reported')}

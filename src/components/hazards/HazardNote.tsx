@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Decoration } from '@/components/ui/Decoration';
 import { Icon } from '@/components/ui/Icon';
 import { radius, spacing, useStyles, type Palette } from '@/theme';
 
@@ -8,7 +9,9 @@ export function HazardNote({ note }: { note: string }) {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.note}>
-      <Icon name='format-quote-open' size={22} color='textMuted' />
+      <Decoration>
+        <Icon name='format-quote-open' size={22} color='textMuted' />
+      </Decoration>
       <AppText style={styles.text}>{note}</AppText>
     </View>
   );

@@ -10,6 +10,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { useDistanceFormat } from '@/hooks/common/useDistanceFormat';
+import { useIsLargeText } from '@/hooks/common/useFontScale';
 import { useLocationName } from '@/hooks/hazards/useLocationName';
 import { useAppDispatch } from '@/store/hooks';
 import {
@@ -67,6 +68,7 @@ export const MarkCard = memo(function MarkCard({
   routePositions,
 }: MarkCardProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const dispatch = useAppDispatch();
   const locationName = useLocationName(mark.id);
 
@@ -81,6 +83,18 @@ export const MarkCard = memo(function MarkCard({
     });
   }
 
+  const discardButton = (
+    <Button
+      variant='destructiveText'
+      size='compact'
+      label={t('summary.mark.discard')}
+      onPress={() =>
+        dispatch(discardMark(mark.id)).then(offerUndo, showSaveFailure)
+      }
+      style={!isLargeText && styles.inlineDiscard}
+    />
+  );
+
   return (
     <Card layout='rows'>
       <View>
@@ -93,7 +107,7 @@ export const MarkCard = memo(function MarkCard({
         <View style={styles.body}>
           <View style={styles.titleRow}>
             <View style={styles.texts}>
-              <AppText variant='bodyStrong' numberOfLines={2}>
+              <AppText variant='bodyStrong' softLineLimit={2}>
                 {locationName ?? t('summary.mark.unnamed')}
               </AppText>
               <AppText variant='caption' color='textMuted'>
@@ -102,15 +116,7 @@ export const MarkCard = memo(function MarkCard({
                 })}
               </AppText>
             </View>
-            <Button
-              variant='destructiveText'
-              size='compact'
-              label={t('summary.mark.discard')}
-              onPress={() =>
-                dispatch(discardMark(mark.id)).then(offerUndo, showSaveFailure)
-              }
-              style={styles.discard}
-            />
+            {!isLargeText && discardButton}
           </View>
           <MarkWarnings mark={mark} />
           <CategoryPicker
@@ -122,6 +128,7 @@ export const MarkCard = memo(function MarkCard({
             }
           />
           <MarkNoteField mark={mark} />
+          {isLargeText && discardButton}
         </View>
       </View>
     </Card>
@@ -132,7 +139,7 @@ const styles = StyleSheet.create({
   body: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
   titleRow: { flexDirection: 'row', alignItems: 'center' },
   texts: { flex: 1 },
-  discard: { marginRight: -spacing.sm, paddingHorizontal: spacing.sm },
+  inlineDiscard: { marginRight: -spacing.sm, paddingHorizontal: spacing.sm },
   warnings: {
     flexDirection: 'row',
     flexWrap: 'wrap',

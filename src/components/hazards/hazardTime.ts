@@ -1,12 +1,7 @@
 import dayjs from 'dayjs';
 
 import { i18n } from '@/i18n';
-import { formatClockTime } from '@/utils/format';
-
-const dateFormat = new Intl.DateTimeFormat(undefined, {
-  day: 'numeric',
-  month: 'short',
-});
+import { formatClockTime, formatShortDate } from '@/utils/format';
 
 /** For example "Today, 09:44", "Yesterday, 18:02" or "3 Jan, 07:15". */
 export function formatHazardTime(timestampMs: number): string {
@@ -17,7 +12,7 @@ export function formatHazardTime(timestampMs: number): string {
   if (today.subtract(1, 'day').isSame(timestampMs, 'day'))
     return i18n.t('hazards.time.yesterday', { time });
   return i18n.t('hazards.time.earlier', {
-    date: dateFormat.format(timestampMs),
+    date: formatShortDate(timestampMs),
     time,
   });
 }

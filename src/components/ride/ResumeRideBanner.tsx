@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Decoration } from '@/components/ui/Decoration';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { useResumeRide } from '@/hooks/navigation/useResumeRide';
 import { shadows, spacing } from '@/theme';
@@ -16,20 +17,14 @@ export function ResumeRideBanner() {
   return (
     <Card style={shadows.floating}>
       <View style={styles.row}>
-        <IconCircle name='bike' />
+        <Decoration>
+          <IconCircle name='bike' />
+        </Decoration>
         <View style={styles.fill}>
-          <AppText
-            variant='bodyStrong'
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.5}
-          >
+          <AppText variant='bodyStrong' numberOfLines={2}>
             {t('navigation.resume.title', { name: destination.name })}
           </AppText>
-          <AppText
-            variant='caption'
-            color='textMuted'
-            maxFontSizeMultiplier={1.5}
-          >
+          <AppText variant='caption' color='textMuted'>
             {t(
               `navigation.resume.${isInterrupted ? 'interrupted' : 'running'}`,
             )}

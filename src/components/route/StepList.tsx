@@ -6,11 +6,13 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { capitalize, describeStep } from '@/guidance/phrases';
 import { useDistanceFormat } from '@/hooks/common/useDistanceFormat';
+import { useIsLargeText } from '@/hooks/common/useFontScale';
 import { radius, sizes, spacing, useStyles, type Palette } from '@/theme';
 
 import { ManeuverIcon, TRAVEL_MODE_ICONS } from './ManeuverIcon';
 
 export const StepList = memo(function StepList({ steps }: { steps: Step[] }) {
+  const isLargeText = useIsLargeText();
   const styles = useStyles(createStyles);
   const formatDistance = useDistanceFormat();
   return (
@@ -20,23 +22,27 @@ export const StepList = memo(function StepList({ steps }: { steps: Step[] }) {
           <View style={styles.icon}>
             <ManeuverIcon step={step} size={24} color='primary' />
           </View>
-          <AppText style={styles.instruction}>
-            {capitalize(
-              describeStep(step, steps[index - 1]?.travelMode ?? 'ride'),
-            )}
-          </AppText>
-          {step.maneuver !== 'arrive' && step.travelMode !== 'ride' && (
-            <Icon
-              name={TRAVEL_MODE_ICONS[step.travelMode]}
-              size={20}
-              color='warning'
-            />
-          )}
-          {step.maneuver !== 'arrive' && (
-            <AppText variant='caption' color='textMuted' isNumeric>
-              {formatDistance(step.distanceM)}
+          <View style={[styles.texts, !isLargeText && styles.inlineTexts]}>
+            <AppText style={!isLargeText && styles.instruction}>
+              {capitalize(
+                describeStep(step, steps[index - 1]?.travelMode ?? 'ride'),
+              )}
             </AppText>
-          )}
+            {step.maneuver !== 'arrive' && (
+              <View style={styles.length}>
+                {step.travelMode !== 'ride' && (
+                  <Icon
+                    name={TRAVEL_MODE_ICONS[step.travelMode]}
+                    size={20}
+                    color='warning'
+                  />
+                )}
+                <AppText variant='caption' color='textMuted' isNumeric>
+                  {formatDistance(step.distanceM)}
+                </AppText>
+              </View>
+            )}
+          </View>
         </View>
       ))}
     </View>
@@ -57,5 +63,12 @@ const createStyles = (colors: Palette) =>
       borderRadius: radius.pill,
       backgroundColor: colors.primarySoft,
     },
+    texts: { flex: 1 },
+    inlineTexts: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+    },
     instruction: { flex: 1 },
+    length: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   });

@@ -1,20 +1,16 @@
 import { Text, type TextProps } from 'react-native';
 
-import { typography, useTheme, type ColorName } from '@/theme';
+import { useIsLargeText } from '@/hooks/common/useFontScale';
+import { getMaxFontScale, typography, useTheme, type ColorName } from '@/theme';
 
-/** Titles are large already and scale less, as the system's own do. */
-const MAX_TEXT_SCALES: Partial<Record<keyof typeof typography, number>> = {
-  hero: 1.1,
-  display: 1.4,
-  title: 1.6,
-};
-
-export interface AppTextProps extends TextProps {
+export interface AppTextProps extends Omit<TextProps, 'maxFontSizeMultiplier'> {
   variant?: keyof typeof typography;
   color?: ColorName;
   align?: 'center' | 'right';
   /** Uses tabular figures, so that a changing number keeps its width. */
   isNumeric?: boolean;
+  /** Like `numberOfLines`, except that large text wraps in full. */
+  softLineLimit?: number;
 }
 
 export function AppText({
@@ -22,13 +18,16 @@ export function AppText({
   color = 'text',
   align,
   isNumeric,
+  softLineLimit,
   style,
   ...props
 }: AppTextProps) {
+  const isLargeText = useIsLargeText();
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_TEXT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      numberOfLines={isLargeText ? undefined : softLineLimit}
       {...props}
       style={[
         typography[variant],

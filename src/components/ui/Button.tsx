@@ -8,6 +8,7 @@ import {
 import { radius, sizes, spacing, useTheme, type ColorName } from '@/theme';
 
 import { AppText } from './AppText';
+import { Decoration } from './Decoration';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -40,8 +41,7 @@ interface ButtonProps {
   size?: keyof typeof HEIGHTS;
   isDisabled?: boolean;
   isLoading?: boolean;
-  /** Limits text scaling where the button cannot grow. */
-  maxTextScale?: number;
+
   style?: StyleProp<ViewStyle>;
 }
 
@@ -54,7 +54,7 @@ export function Button({
   size = 'regular',
   isDisabled,
   isLoading,
-  maxTextScale = size === 'riding' ? 1.3 : 2,
+
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
@@ -79,12 +79,15 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator color={colors[contentColor]} />
       ) : (
-        icon && <Icon name={icon} size={22} color={contentColor} />
+        icon && (
+          <Decoration>
+            <Icon name={icon} size={22} color={contentColor} />
+          </Decoration>
+        )
       )}
       <AppText
         variant={size === 'riding' ? 'heading' : 'bodyStrong'}
         color={contentColor}
-        maxFontSizeMultiplier={maxTextScale}
         align='center'
         style={styles.label}
       >

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/common/useFontScale';
 import { spacing, type Tone } from '@/theme';
 
 import { AppText } from './AppText';
+import { Decoration } from './Decoration';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Touchable } from './Touchable';
@@ -13,8 +15,10 @@ interface ListRowProps {
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
-  /** Takes the place of `icon`. */
-  picture?: ReactNode;
+  /** Replaces `icon`. */
+  illustration?: ReactNode;
+  /** A short figure at the row's end, or below large text. */
+  value?: string;
   /** Content at the row's end that is part of its touch target. */
   detail?: ReactNode;
   /** A separate control at the row's end. */
@@ -30,21 +34,35 @@ export function ListRow({
   subtitle,
   icon,
   tone,
-  picture,
+  illustration,
+  value,
   detail,
   control,
   isChecked,
   onPress,
   onLongPress,
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
+  const valueText = value && (
+    <AppText variant='caption' color='textMuted' isNumeric>
+      {value}
+    </AppText>
+  );
+  const contentStyle = [styles.content, isLargeText && styles.largeContent];
   const content = (
     <>
-      {icon ? <IconCircle name={icon} tone={tone} /> : picture}
+      {icon && (
+        <Decoration>
+          <IconCircle name={icon} tone={tone} />
+        </Decoration>
+      )}
+      {!isLargeText && illustration}
       <View style={styles.texts}>
+        {isLargeText && illustration}
         <AppText
           variant='bodyStrong'
           color={tone === 'danger' ? 'danger' : 'text'}
-          numberOfLines={2}
+          softLineLimit={2}
         >
           {title}
         </AppText>
@@ -52,12 +70,14 @@ export function ListRow({
           <AppText
             variant='caption'
             color='textMuted'
-            numberOfLines={onPress ? 3 : undefined}
+            softLineLimit={onPress ? 3 : undefined}
           >
             {subtitle}
           </AppText>
         ) : null}
+        {isLargeText && valueText}
       </View>
+      {!isLargeText && valueText}
       {detail}
     </>
   );
@@ -69,12 +89,12 @@ export function ListRow({
           aria-checked={isChecked}
           onPress={() => onPress()}
           onLongPress={onLongPress}
-          style={styles.content}
+          style={contentStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {control && <View style={styles.control}>{control}</View>}
     </View>
@@ -99,6 +119,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  largeContent: { flexBasis: '100%', paddingVertical: spacing.md },
   texts: { flex: 1 },
   control: {
     flexDirection: 'row',

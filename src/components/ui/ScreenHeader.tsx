@@ -29,7 +29,6 @@ export function ScreenHeader({ title, onBack, action }: ScreenHeaderProps) {
         role='heading'
         variant={onBack ? 'title' : 'display'}
         numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
         style={styles.title}
       >
         {title}

@@ -1,9 +1,11 @@
 import type { PropsWithChildren } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/common/useFontScale';
 import { spacing, useTheme, type Tone } from '@/theme';
 
 import { AppText } from './AppText';
+import { Decoration } from './Decoration';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 
@@ -22,13 +24,19 @@ export function ScreenState({
   tone,
   children,
 }: ScreenStateProps) {
+  const isLargeText = useIsLargeText();
   const { colors } = useTheme();
   return (
-    <View aria-live='polite' style={styles.state}>
+    <View
+      aria-live='polite'
+      style={[styles.state, isLargeText && styles.largeState]}
+    >
       {icon === 'spinner' ? (
         <ActivityIndicator size='large' color={colors.primary} />
       ) : (
-        <IconCircle name={icon} tone={tone} size={76} />
+        <Decoration>
+          <IconCircle name={icon} tone={tone} size={76} />
+        </Decoration>
       )}
       <AppText variant='title' align='center' style={styles.title}>
         {title}
@@ -51,6 +59,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.xl,
   },
+  largeState: { paddingHorizontal: spacing.sm, paddingVertical: spacing.lg },
   title: { marginTop: spacing.sm },
   message: { maxWidth: 320 },
   actions: { minWidth: 220, gap: spacing.xs, marginTop: spacing.md },

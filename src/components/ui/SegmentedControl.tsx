@@ -1,9 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/common/useFontScale';
 import { radius, sizes, spacing, useStyles, type Palette } from '@/theme';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+/** Large text fits this many characters in one row of a small phone. */
+const MAX_LARGE_ROW_CHARACTER_COUNT = 15;
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -18,9 +22,17 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
+  const isLargeText = useIsLargeText();
   const styles = useStyles(createStyles);
+  const characterCount = options.map((option) => option.label).join('').length;
+  const isStacked =
+    isLargeText && characterCount > MAX_LARGE_ROW_CHARACTER_COUNT;
   return (
-    <View role='radiogroup' aria-label={label} style={styles.track}>
+    <View
+      role='radiogroup'
+      aria-label={label}
+      style={[styles.track, isStacked && styles.stackedTrack]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -29,14 +41,13 @@ export function SegmentedControl<Value extends string | number>({
             role='radio'
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, !isLargeText && styles.equalSegment]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <AppText
                 variant='label'
                 align='center'
                 color={isSelected ? 'primary' : 'textMuted'}
-                maxFontSizeMultiplier={1.5}
               >
                 {option.label}
               </AppText>
@@ -55,7 +66,9 @@ const createStyles = (colors: Palette) =>
       borderRadius: radius.md,
       backgroundColor: colors.surfaceAlt,
     },
-    segment: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+    stackedTrack: { flexDirection: 'column' },
+    segment: { flexGrow: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+    equalSegment: { flexBasis: 0 },
     thumb: {
       flexGrow: 1,
       justifyContent: 'center',

@@ -1,37 +1,30 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/common/useFontScale';
 import { spacing } from '@/theme';
 
 import { AppText } from './AppText';
 
-interface StatRowProps {
-  stats: { value: string; label: string }[];
+export interface Stat {
+  value: string;
+  label: string;
 }
 
-export function StatRow({ stats }: StatRowProps) {
+export function StatRow({ stats }: { stats: Stat[] }) {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.row}>
+    <View style={isLargeText ? styles.column : styles.row}>
       {stats.map(({ value, label }) => (
         <View
           key={label}
           accessible
           aria-label={`${value} ${label}`}
-          style={styles.stat}
+          style={isLargeText ? styles.inlineStat : styles.stat}
         >
-          <AppText
-            variant='title'
-            align='center'
-            isNumeric
-            maxFontSizeMultiplier={1.3}
-          >
+          <AppText variant='title' align='center' isNumeric>
             {value}
           </AppText>
-          <AppText
-            variant='caption'
-            align='center'
-            color='textMuted'
-            maxFontSizeMultiplier={1.5}
-          >
+          <AppText variant='caption' align='center' color='textMuted'>
             {label}
           </AppText>
         </View>
@@ -43,4 +36,11 @@ export function StatRow({ stats }: StatRowProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   stat: { flexGrow: 1, flexShrink: 1 },
+  column: { gap: spacing.xs },
+  inlineStat: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.md,
+  },
 });

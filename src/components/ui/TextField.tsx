@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import {
+  MAX_FONT_SCALE,
   radius,
   sizes,
   spacing,
@@ -40,7 +41,7 @@ export function TextField({
       <TextInput
         aria-label={label}
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textMuted}
         selectionColor={colors.primary}
         {...props}

@@ -38,7 +38,8 @@ export const settings = {
     mapData: {
       title: 'Map data',
       message:
-        '© OpenStreetMap contributors, under the Open Database License: openstreetmap.org/copyright',
+        // The zero-width space lets large text wrap the address at its slash.
+        '© OpenStreetMap contributors, under the Open Database License: openstreetmap.org/\u200Bcopyright',
     },
     icons: {
       title: 'Icons',

@@ -8,7 +8,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useCodeEntry } from '@/hooks/account/useCodeEntry';
 import { useCodeRequest, type SentCode } from '@/hooks/account/useCodeRequest';
 import { useCountdown } from '@/hooks/account/useCountdown';
-import { spacing, typography } from '@/theme';
+import { getMaxFontScale, spacing, typography } from '@/theme';
 
 import { SignInIntro } from './SignInIntro';
 
@@ -80,7 +80,7 @@ export function CodeStep({
         error={entry.error}
         inputMode='numeric'
         autoComplete='one-time-code'
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={getMaxFontScale('display')}
         onChangeText={entry.changeCode}
         onSubmitEditing={entry.submitCode}
         style={styles.code}

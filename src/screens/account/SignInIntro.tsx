@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Decoration } from '@/components/ui/Decoration';
 import type { IconName } from '@/components/ui/Icon';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { spacing } from '@/theme';
@@ -15,7 +16,9 @@ export function SignInIntro({ icon, heading, message }: SignInIntroProps) {
   return (
     <View style={styles.intro}>
       <View style={styles.headingRow}>
-        <IconCircle name={icon} size={48} />
+        <Decoration>
+          <IconCircle name={icon} size={48} />
+        </Decoration>
         <AppText role='heading' variant='heading' style={styles.heading}>
           {heading}
         </AppText>

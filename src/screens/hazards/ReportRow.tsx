@@ -6,8 +6,10 @@ import { HAZARD_ICONS } from '@/components/hazards/hazardCategories';
 import { formatHazardTime } from '@/components/hazards/hazardTime';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { Decoration } from '@/components/ui/Decoration';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsLargeText } from '@/hooks/common/useFontScale';
 import { useLocationName } from '@/hooks/hazards/useLocationName';
 import type { Report } from '@/store/marks/reportList';
 import { spacing } from '@/theme';
@@ -27,15 +29,18 @@ export const ReportRow = memo(function ReportRow({
   onPress,
 }: ReportRowProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const locationName = useLocationName(id);
   const details = [formatHazardTime(timestampMs), locationName];
   return (
     <Touchable onPress={() => onPress(id)}>
       <Card style={styles.card}>
-        <IconCircle
-          name={HAZARD_ICONS[category]}
-          tone={status === 'expired' ? 'neutral' : 'warning'}
-        />
+        <Decoration>
+          <IconCircle
+            name={HAZARD_ICONS[category]}
+            tone={status === 'expired' ? 'neutral' : 'warning'}
+          />
+        </Decoration>
         <View style={styles.texts}>
           <View style={styles.titleRow}>
             <AppText variant='bodyStrong'>
@@ -43,11 +48,11 @@ export const ReportRow = memo(function ReportRow({
             </AppText>
             <ReportStatusBadge status={status} />
           </View>
-          <AppText variant='caption' color='textMuted' numberOfLines={2}>
+          <AppText variant='caption' color='textMuted' softLineLimit={2}>
             {details.filter(Boolean).join(' · ')}
           </AppText>
           {note ? (
-            <AppText variant='caption' numberOfLines={1}>
+            <AppText variant='caption' numberOfLines={isLargeText ? 2 : 1}>
               {note}
             </AppText>
           ) : null}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Decoration } from '@/components/ui/Decoration';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { spacing } from '@/theme';
 
@@ -14,7 +15,9 @@ export function ReviewPrompt({ count }: { count: number }) {
   return (
     <Card>
       <View style={styles.row}>
-        <IconCircle name='bell-ring-outline' tone='warning' size={48} />
+        <Decoration>
+          <IconCircle name='bell-ring-outline' tone='warning' size={48} />
+        </Decoration>
         <View style={styles.texts}>
           <AppText variant='heading'>
             {t('hazards.review.count', { count })}

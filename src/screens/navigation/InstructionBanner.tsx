@@ -4,6 +4,8 @@ import { Icon } from '@/components/ui/Icon';
 import { getInstruction, getNeedle } from '@/guidance/display';
 import type { GuidanceState } from '@/guidance/types';
 import { useDistanceFormat } from '@/hooks/common/useDistanceFormat';
+import { useIsLargeText } from '@/hooks/common/useFontScale';
+import { useIsMinimalLayout } from '@/hooks/navigation/useIsShortScreen';
 import { selectIsOnline } from '@/store/app/appSlice';
 import { useAppSelector } from '@/store/hooks';
 
@@ -16,7 +18,7 @@ import {
 import { CompassNeedle } from './CompassNeedle';
 import { TurnBanner } from './TurnBanner';
 
-const STATUS_LOOKS = {
+const STATUS_STYLES = {
   arrived: { icon: 'flag-checkered', background: 'bannerSuccess' },
   rerouting: { icon: 'directions-fork', background: 'bannerNeutral' },
   waitingForGps: { icon: 'crosshairs-question', background: 'bannerNeutral' },
@@ -25,7 +27,9 @@ const STATUS_LOOKS = {
 
 export function InstructionBanner({ guidance }: { guidance: GuidanceState }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const formatDistance = useDistanceFormat();
+  const isMinimal = useIsMinimalLayout();
   const instruction = getInstruction(guidance, useAppSelector(selectIsOnline));
   const { name } = guidance.destination;
 
@@ -47,25 +51,35 @@ export function InstructionBanner({ guidance }: { guidance: GuidanceState }) {
             color='onBanner'
           />
         }
-        footer={<BannerText variant='heading'>{reason}</BannerText>}
+        headline={<BannerDistance distanceM={distanceM} />}
+        footer={
+          !isMinimal && <BannerText variant='heading'>{reason}</BannerText>
+        }
       >
-        <BannerDistance distanceM={distanceM} />
-        <BannerText variant='title'>{target}</BannerText>
+        {isMinimal ? (
+          <BannerText variant='bodyStrong'>{reason}</BannerText>
+        ) : (
+          <BannerText variant='title' isName>
+            {target}
+          </BannerText>
+        )}
       </BannerFrame>
     );
   }
 
-  const { icon, background } = STATUS_LOOKS[instruction.kind];
+  const { icon, background } = STATUS_STYLES[instruction.kind];
   const title = t(`navigation.status.${instruction.kind}.title`);
   const message = t(`navigation.status.${instruction.kind}.message`, { name });
   return (
     <BannerFrame
       label={`${title}. ${message}`}
       background={background}
-      icon={<Icon name={icon} size={60} color='onBanner' />}
+      icon={!isLargeText && <Icon name={icon} size={60} color='onBanner' />}
+      headline={<BannerText variant='title'>{title}</BannerText>}
     >
-      <BannerText variant='title'>{title}</BannerText>
-      <BannerText variant='body'>{message}</BannerText>
+      <BannerText variant='body' isName={instruction.kind === 'arrived'}>
+        {message}
+      </BannerText>
     </BannerFrame>
   );
 }

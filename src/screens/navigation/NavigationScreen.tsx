@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,10 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BellBadge } from '@/components/bell/BellBadge';
 import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
 import { hideToast } from '@/components/feedback/toast';
+import { useMapCreditClearance } from '@/components/map/MapCredit';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { getRiderPose } from '@/guidance/display';
+import { useIsLargeText } from '@/hooks/common/useFontScale';
+import { useMeasuredHeight } from '@/hooks/common/useMeasuredHeight';
 import { useFollowCamera } from '@/hooks/navigation/useFollowCamera';
+import { useIsMinimalLayout } from '@/hooks/navigation/useIsShortScreen';
 import { useNavigationScreen } from '@/hooks/navigation/useNavigationScreen';
 import { radius, shadows, sizes, spacing } from '@/theme';
 
@@ -23,12 +27,15 @@ const INITIAL_PANEL_HEIGHT = 170;
 
 export function NavigationScreen() {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const { ride, isRiding, isVoiceOn, isConfirmingEnd, ...actions } =
     useNavigationScreen();
   const pose = ride && getRiderPose(ride.guidance);
   const { mapRef, isFollowing, handlePan, recentre } = useFollowCamera(pose);
-  const [panelHeight, setPanelHeight] = useState(INITIAL_PANEL_HEIGHT);
+  const [panelHeight, measurePanel] = useMeasuredHeight(INITIAL_PANEL_HEIGHT);
+  const creditClearance = useMapCreditClearance();
+  const isMinimal = useIsMinimalLayout();
   // A toast left from planning would cover the first instruction.
   useEffect(() => hideToast(), []);
   if (!ride) return null;
@@ -47,8 +54,12 @@ export function NavigationScreen() {
         <InstructionBanner guidance={ride.guidance} />
         {isRiding && <RideNotices ride={ride} />}
       </View>
-      <View style={[styles.controls, { bottom: panelHeight + spacing.xl }]}>
-        <View style={styles.leftControls}>
+      <View
+        style={[styles.controls, { bottom: panelHeight + creditClearance }]}
+      >
+        <View
+          style={[styles.leftControls, isMinimal && styles.leftControlsRow]}
+        >
           <IconButton
             variant='floating'
             size={sizes.ridingTouchTarget}
@@ -58,10 +69,20 @@ export function NavigationScreen() {
             onPress={actions.toggleVoice}
           />
           <View style={styles.floating}>
-            <BellBadge />
+            <BellBadge isIconOnly={isMinimal} />
           </View>
         </View>
-        {!isFollowing && (
+        {!isFollowing && isLargeText && (
+          <IconButton
+            variant='floating'
+            size={sizes.ridingTouchTarget}
+            icon='crosshairs-gps'
+            color='primary'
+            label={t('navigation.recentre')}
+            onPress={recentre}
+          />
+        )}
+        {!isFollowing && !isLargeText && (
           <Button
             size='riding'
             label={t('navigation.recentre')}
@@ -75,7 +96,7 @@ export function NavigationScreen() {
         ride={ride}
         onMarkHazard={actions.markHazard}
         onEnd={actions.requestEnd}
-        onHeightChange={setPanelHeight}
+        onLayout={measurePanel}
       />
       {isConfirmingEnd && (
         <ConfirmDialog
@@ -114,6 +135,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
+  leftControlsRow: { flexDirection: 'row', alignItems: 'center' },
   floating: { borderRadius: radius.pill, ...shadows.floating },
   recentre: { flexShrink: 1 },
 });

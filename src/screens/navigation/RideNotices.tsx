@@ -6,10 +6,12 @@ import { Banner } from '@/components/feedback/Banner';
 import { HAZARD_ICONS } from '@/components/hazards/hazardCategories';
 import { TRAVEL_MODE_ICONS } from '@/components/route/ManeuverIcon';
 import { AppText } from '@/components/ui/AppText';
+import { Decoration } from '@/components/ui/Decoration';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { findHazardNotice, findTravelModeNotice } from '@/guidance/display';
 import type { GuidanceState } from '@/guidance/types';
 import { useDistanceFormat } from '@/hooks/common/useDistanceFormat';
+import { useIsLargeText } from '@/hooks/common/useFontScale';
 import { useIsShortScreen } from '@/hooks/navigation/useIsShortScreen';
 import { useServices } from '@/services/ServicesContext';
 import { selectBluetoothState } from '@/store/bell/bellSlice';
@@ -29,12 +31,13 @@ function RoadPill({ icon, text, isHazard }: RoadPillProps) {
   const backgroundColor = colors[isHazard ? 'hazard' : 'surface'];
   return (
     <View style={[styles.pill, { backgroundColor }]}>
-      <Icon name={icon} size={28} color={color} />
+      <Decoration>
+        <Icon name={icon} size={28} color={color} />
+      </Decoration>
       <AppText
         variant='heading'
         color={color}
         isNumeric
-        maxFontSizeMultiplier={1.3}
         style={styles.pillText}
       >
         {text}
@@ -44,9 +47,10 @@ function RoadPill({ icon, text, isHazard }: RoadPillProps) {
 }
 
 /** The most urgent thing on the road ahead. */
-function RoadNotice({ guidance }: { guidance: GuidanceState }) {
+function useRoadNotice(guidance: GuidanceState): RoadPillProps | null {
   const { t } = useTranslation();
   const formatDistance = useDistanceFormat();
+  if (guidance.isWaitingForGps) return null;
 
   const hazard = findHazardNotice(guidance);
   if (hazard) {
@@ -54,9 +58,7 @@ function RoadNotice({ guidance }: { guidance: GuidanceState }) {
       category: t(`navigation.notices.hazards.${hazard.category}`),
       distance: formatDistance(hazard.distanceM),
     });
-    return (
-      <RoadPill isHazard icon={HAZARD_ICONS[hazard.category]} text={text} />
-    );
+    return { icon: HAZARD_ICONS[hazard.category], text, isHazard: true };
   }
 
   const stretch = findTravelModeNotice(guidance);
@@ -66,7 +68,7 @@ function RoadNotice({ guidance }: { guidance: GuidanceState }) {
     `navigation.notices.${isAhead ? 'travelModeAhead' : 'travelModeNow'}.${travelMode}`,
     { distance: formatDistance(distanceM) },
   );
-  return <RoadPill icon={TRAVEL_MODE_ICONS[travelMode]} text={text} />;
+  return { icon: TRAVEL_MODE_ICONS[travelMode], text };
 }
 
 /** The most serious fault of the phone or the bell. `isCompact` leaves out its explanation. */
@@ -75,61 +77,60 @@ function DeviceNotice({ ride, isCompact }: { ride: Ride; isCompact: boolean }) {
   const { device } = useServices();
   const isBluetoothOn = useAppSelector(selectBluetoothState) === 'on';
   const { hasLocationFailed, bellLoss, hasSaveFailed, guidance } = ride;
+  const layout = { isFloating: true, isRiding: true, isCompact };
 
   if (hasLocationFailed && guidance.isWaitingForGps) {
     return (
       <Banner
-        isFloating
+        {...layout}
         tone='danger'
         icon='crosshairs-off'
         title={t('navigation.notices.locationFailed')}
         action={{
           label: t('common.openSettings'),
+          icon: 'cog-outline',
           onPress: device.openAppSettings,
         }}
       />
     );
   }
-  if (bellLoss && !isBluetoothOn) return <BluetoothBanner isFloating />;
+  if (bellLoss && !isBluetoothOn) return <BluetoothBanner {...layout} />;
   if (bellLoss) {
     return (
       <Banner
-        isFloating
+        {...layout}
         icon='bell-off'
         title={t('navigation.notices.bellLost')}
-        message={
-          isCompact
-            ? undefined
-            : t(
-                `navigation.notices.${bellLoss.isMuted ? 'bellLostMuted' : 'bellLostSpeaking'}`,
-              )
-        }
+        message={t(
+          `navigation.notices.${bellLoss.isMuted ? 'bellLostMuted' : 'bellLostSpeaking'}`,
+        )}
       />
     );
   }
   if (!hasSaveFailed) return null;
   return (
     <Banner
-      isFloating
+      {...layout}
       icon='database-alert-outline'
       title={t('navigation.notices.saveFailed')}
-      message={
-        isCompact ? undefined : t('navigation.notices.saveFailedMessage')
-      }
+      message={t('navigation.notices.saveFailedMessage')}
     />
   );
 }
 
 export function RideNotices({ ride }: { ride: Ride }) {
-  const { guidance } = ride;
-  const hasRoadNotice =
-    !guidance.isWaitingForGps &&
-    (findHazardNotice(guidance) ?? findTravelModeNotice(guidance)) !== null;
+  const roadNotice = useRoadNotice(ride.guidance);
+  const isLargeText = useIsLargeText();
   const isShortScreen = useIsShortScreen();
+  // Two notices in large text would cover the rider. The device notice returns after the road notice.
+  if (isLargeText && roadNotice) return <RoadPill {...roadNotice} />;
   return (
     <>
-      {hasRoadNotice && <RoadNotice guidance={guidance} />}
-      <DeviceNotice ride={ride} isCompact={isShortScreen && hasRoadNotice} />
+      {roadNotice && <RoadPill {...roadNotice} />}
+      <DeviceNotice
+        ride={ride}
+        isCompact={isShortScreen && (isLargeText || roadNotice !== null)}
+      />
     </>
   );
 }
@@ -142,7 +143,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
-    borderRadius: radius.pill,
+    borderRadius: radius.xl,
     ...shadows.floating,
   },
   pillText: { flexShrink: 1 },

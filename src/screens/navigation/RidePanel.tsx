@@ -1,52 +1,77 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { StatRow } from '@/components/ui/StatRow';
+import { IconButton } from '@/components/ui/IconButton';
+import { StatRow, type Stat } from '@/components/ui/StatRow';
 import { measureRemaining } from '@/guidance/display';
 import { useDistanceFormat } from '@/hooks/common/useDistanceFormat';
+import { useIsLargeText } from '@/hooks/common/useFontScale';
 import { useMarkFeedback } from '@/hooks/navigation/useMarkFeedback';
 import type { Ride } from '@/store/ride/rideSlice';
-import { radius, shadows, spacing, useStyles, type Palette } from '@/theme';
+import {
+  radius,
+  shadows,
+  sizes,
+  spacing,
+  useStyles,
+  type Palette,
+} from '@/theme';
 import { formatClockTime, formatDuration } from '@/utils/format';
 
-const MARK_BUTTON_LOOKS = {
+const MARK_BUTTON_PROPS = {
   idle: { variant: 'hazard', icon: 'alert' },
   recorded: { variant: 'success', icon: 'check-bold' },
   noFix: { variant: 'destructive', icon: 'crosshairs-question' },
   failed: { variant: 'destructive', icon: 'alert-circle' },
 } as const;
 
-function RideStats({ ride }: { ride: Ride }) {
+function useRideStats(ride: Ride): Stat[] {
   const { t } = useTranslation();
   const formatDistance = useDistanceFormat();
   const { guidance, startedAtMs } = ride;
   const remaining = measureRemaining(guidance);
   const locatedAtMs = guidance.locatedAtMs ?? startedAtMs;
   const unknown = t('navigation.stats.unknown');
+  return [
+    {
+      label: t('navigation.stats.time'),
+      value:
+        remaining && !guidance.hasArrived
+          ? formatDuration(remaining.durationS)
+          : unknown,
+    },
+    {
+      label: t('navigation.stats.distance'),
+      value: remaining ? formatDistance(remaining.distanceM) : unknown,
+    },
+    {
+      label: t('navigation.stats.arrival'),
+      value: remaining
+        ? formatClockTime(locatedAtMs + remaining.durationS * 1000)
+        : unknown,
+    },
+  ];
+}
+
+/** Large text fits one row only without the labels, which the units make redundant. */
+function StatValues({ stats }: { stats: Stat[] }) {
+  const styles = useStyles(createStyles);
   return (
-    <StatRow
-      stats={[
-        {
-          label: t('navigation.stats.time'),
-          value:
-            remaining && !guidance.hasArrived
-              ? formatDuration(remaining.durationS)
-              : unknown,
-        },
-        {
-          label: t('navigation.stats.distance'),
-          value: remaining ? formatDistance(remaining.distanceM) : unknown,
-        },
-        {
-          label: t('navigation.stats.arrival'),
-          value: remaining
-            ? formatClockTime(locatedAtMs + remaining.durationS * 1000)
-            : unknown,
-        },
-      ]}
-    />
+    <View style={styles.values}>
+      {stats.map(({ value, label }) => (
+        <AppText
+          key={label}
+          aria-label={`${value} ${label}`}
+          variant='bodyStrong'
+          isNumeric
+        >
+          {value}
+        </AppText>
+      ))}
+    </View>
   );
 }
 
@@ -54,43 +79,60 @@ interface RidePanelProps {
   ride: Ride;
   onMarkHazard(): void;
   onEnd(): void;
-  onHeightChange(height: number): void;
+  onLayout(event: LayoutChangeEvent): void;
 }
 
 export function RidePanel({
   ride,
   onMarkHazard,
   onEnd,
-  onHeightChange,
+  onLayout,
 }: RidePanelProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const markStatus = useMarkFeedback(ride.lastMark) ?? 'idle';
+  const stats = useRideStats(ride);
   const hasEnded = ride.endedAtMs !== null;
   return (
     <View
-      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
-      style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}
+      onLayout={onLayout}
+      style={[
+        styles.panel,
+        isLargeText && styles.largePanel,
+        { paddingBottom: insets.bottom + spacing.md },
+      ]}
     >
-      <RideStats ride={ride} />
+      {isLargeText ? <StatValues stats={stats} /> : <StatRow stats={stats} />}
       <View style={styles.actions}>
         <Button
           size='riding'
-          {...MARK_BUTTON_LOOKS[markStatus]}
+          {...MARK_BUTTON_PROPS[markStatus]}
           label={t(`navigation.markButton.${markStatus}`)}
           isDisabled={hasEnded}
           onPress={onMarkHazard}
-          style={styles.markButton}
+          style={[styles.markButton, isLargeText && styles.largeMarkButton]}
         />
-        <Button
-          size='riding'
-          variant='secondary'
-          label={t('navigation.endRide')}
-          isDisabled={hasEnded}
-          onPress={onEnd}
-          style={styles.endButton}
-        />
+        {isLargeText ? (
+          <IconButton
+            variant='outlined'
+            size={sizes.ridingTouchTarget}
+            icon='close'
+            label={t('navigation.endRide')}
+            isDisabled={hasEnded}
+            onPress={onEnd}
+          />
+        ) : (
+          <Button
+            size='riding'
+            variant='secondary'
+            label={t('navigation.endRide')}
+            isDisabled={hasEnded}
+            onPress={onEnd}
+            style={styles.endButton}
+          />
+        )}
       </View>
     </View>
   );
@@ -107,7 +149,19 @@ const createStyles = (colors: Palette) =>
       backgroundColor: colors.surface,
       ...shadows.sheet,
     },
-    actions: { flexDirection: 'row', gap: spacing.sm },
+    largePanel: {
+      gap: spacing.sm,
+      paddingHorizontal: spacing.md,
+      paddingTop: spacing.sm,
+    },
+    values: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'space-around',
+      columnGap: spacing.md,
+    },
+    actions: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
     markButton: { flex: 2, paddingHorizontal: spacing.sm },
+    largeMarkButton: { paddingHorizontal: 0 },
     endButton: { flex: 1, paddingHorizontal: spacing.sm },
   });

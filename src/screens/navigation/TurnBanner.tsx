@@ -4,6 +4,7 @@ import { ManeuverIcon } from '@/components/route/ManeuverIcon';
 import type { StepAhead } from '@/guidance/display';
 import { capitalize, describeManeuver, describeStep } from '@/guidance/phrases';
 import { useDistanceFormat } from '@/hooks/common/useDistanceFormat';
+import { useIsMinimalLayout } from '@/hooks/navigation/useIsShortScreen';
 
 import {
   BANNER_ICON_SIZE,
@@ -25,6 +26,7 @@ export function TurnBanner({
 }: TurnBannerProps) {
   const { t } = useTranslation();
   const formatDistance = useDistanceFormat();
+  const isMinimal = useIsMinimalLayout();
   const wayName =
     step.streetName ||
     (step.wayType === 'cycleway' && t('navigation.cyclePath'));
@@ -46,8 +48,10 @@ export function TurnBanner({
       icon={
         <ManeuverIcon step={step} size={BANNER_ICON_SIZE} color='onBanner' />
       }
+      headline={<BannerDistance distanceM={distanceM} />}
       footer={
-        following && (
+        following &&
+        !isMinimal && (
           <>
             <BannerText variant='heading'>{t('navigation.then')}</BannerText>
             <ManeuverIcon step={following.step} size={28} color='onBanner' />
@@ -60,8 +64,7 @@ export function TurnBanner({
         )
       }
     >
-      <BannerDistance distanceM={distanceM} />
-      <BannerText variant='title'>
+      <BannerText variant='title' isName>
         {name || capitalize(describeManeuver(step))}
       </BannerText>
     </BannerFrame>

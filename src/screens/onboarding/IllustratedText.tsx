@@ -4,6 +4,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
+import { Decoration } from '@/components/ui/Decoration';
 import { radius, spacing, useStyles, type Palette } from '@/theme';
 
 interface IllustratedTextProps extends PropsWithChildren {
@@ -20,16 +21,18 @@ export function IllustratedText({
   const styles = useStyles(createStyles);
   return (
     <Animated.View key={title} entering={FadeIn} style={styles.page}>
-      <View aria-hidden style={styles.illustration}>
-        <Svg
-          width='100%'
-          height='100%'
-          viewBox='-150 -125 300 250'
-          style={StyleSheet.absoluteFill}
-        >
-          {children}
-        </Svg>
-      </View>
+      <Decoration>
+        <View aria-hidden style={styles.illustration}>
+          <Svg
+            width='100%'
+            height='100%'
+            viewBox='-150 -125 300 250'
+            style={StyleSheet.absoluteFill}
+          >
+            {children}
+          </Svg>
+        </View>
+      </Decoration>
       <AppText role='heading' variant='display'>
         {title}
       </AppText>

@@ -30,11 +30,7 @@ export function OnboardingPage({
   const header = (
     <View style={styles.header}>
       <BrandMark size={30} />
-      <AppText
-        variant='heading'
-        maxFontSizeMultiplier={1.3}
-        style={styles.name}
-      >
+      <AppText variant='heading' style={styles.name}>
         {t('common.appName')}
       </AppText>
       <View

@@ -4,6 +4,7 @@ import type { NamedLocation } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsLargeText } from '@/hooks/common/useFontScale';
 import { useAppSelector } from '@/store/hooks';
 import { selectFavourites } from '@/store/places/placesSlice';
 import {
@@ -22,6 +23,7 @@ export function FavouriteShortcuts({
 }: {
   onSelect(destination: NamedLocation): void;
 }) {
+  const isLargeText = useIsLargeText();
   const styles = useStyles(createStyles);
   const favourites = useAppSelector(selectFavourites);
   if (favourites.length === 0) return null;
@@ -43,8 +45,7 @@ export function FavouriteShortcuts({
             <AppText
               variant='label'
               numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
-              style={styles.name}
+              style={isLargeText ? styles.largeName : styles.name}
             >
               {place.name}
             </AppText>
@@ -69,6 +70,7 @@ const createStyles = (colors: Palette) =>
       alignItems: 'center',
       gap: spacing.sm,
       minHeight: 38,
+      paddingVertical: spacing.xs,
       paddingLeft: spacing.md,
       paddingRight: spacing.lg,
       borderRadius: radius.pill,
@@ -76,4 +78,5 @@ const createStyles = (colors: Palette) =>
       ...shadows.floating,
     },
     name: { maxWidth: 160 },
+    largeName: { maxWidth: 240 },
   });

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BluetoothBanner } from '@/components/bell/BluetoothBanner';
@@ -12,10 +13,16 @@ import { selectIsLocationAllowed } from '@/store/location/locationSlice';
 interface MapNoticeProps {
   isLocating: boolean;
   isOutsideCoverage: boolean;
+  /** Rendered when there is no notice. */
+  fallback?: ReactNode;
 }
 
 /** Shows only the most important notice, so that the map stays visible. */
-export function MapNotice({ isLocating, isOutsideCoverage }: MapNoticeProps) {
+export function MapNotice({
+  isLocating,
+  isOutsideCoverage,
+  fallback,
+}: MapNoticeProps) {
   const { t } = useTranslation();
   const openOfflineRoutes = useOpenOfflineRoutes();
   const isLocationAllowed = useAppSelector(selectIsLocationAllowed);
@@ -63,5 +70,5 @@ export function MapNotice({ isLocating, isOutsideCoverage }: MapNoticeProps) {
       />
     );
   }
-  return null;
+  return fallback;
 }

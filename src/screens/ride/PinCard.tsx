@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
+import { useIsLargeText } from '@/hooks/common/useFontScale';
 import { shadows, spacing } from '@/theme';
 
 interface PinCardProps {
@@ -23,22 +24,18 @@ export function PinCard({
   onClose,
 }: PinCardProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <Card style={shadows.floating}>
       <View style={styles.row}>
         <View aria-live='polite' style={styles.fill}>
-          <AppText
-            variant='heading'
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
-          >
+          <AppText variant='heading' numberOfLines={2}>
             {pin.name}
           </AppText>
           <AppText
             variant='caption'
             color='textMuted'
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
+            numberOfLines={isLargeText ? 1 : 2}
           >
             {isFindingAddress ? t('planning.pin.loading') : pin.address}
           </AppText>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,8 +10,11 @@ import { ViewportHazards } from '@/components/hazards/ViewportHazards';
 import { AppMap } from '@/components/map/AppMap';
 import { CurrentPosition } from '@/components/map/CurrentPosition';
 import { DestinationMarker } from '@/components/map/DestinationMarker';
+import { useMapCreditClearance } from '@/components/map/MapCredit';
 import { ResumeRideBanner } from '@/components/ride/ResumeRideBanner';
 import { IconButton } from '@/components/ui/IconButton';
+import { useIsLargeText } from '@/hooks/common/useFontScale';
+import { useMeasuredHeight } from '@/hooks/common/useMeasuredHeight';
 import { useOpenRouteOptions } from '@/hooks/common/useOpenRouteOptions';
 import { useDroppedPin } from '@/hooks/ride/useDroppedPin';
 import { useRideMap } from '@/hooks/ride/useRideMap';
@@ -26,6 +29,7 @@ import { SearchPill } from './SearchPill';
 
 export function RideScreen() {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const openRouteOptions = useOpenRouteOptions();
   const { mapRef, ...map } = useRideMap();
@@ -34,13 +38,45 @@ export function RideScreen() {
     (state) => selectIsRiding(state) || selectInterruptedRide(state) !== null,
   );
   const [selectedHazard, setSelectedHazard] = useState<Hazard | null>(null);
+  const creditClearance = useMapCreditClearance();
+  const [cardHeight, measureCard] = useMeasuredHeight(0);
+
+  // A native map need not move its camera when its padding changes.
+  const centerPin = useEffectEvent(() => {
+    if (pin) map.showCamera({ center: pin });
+  });
+  useEffect(() => centerPin(), [cardHeight]);
+
+  // One card at a time, so that the map stays visible.
+  const actionCard = pin ? (
+    <PinCard
+      pin={pin}
+      isFindingAddress={isFindingAddress}
+      onShowRoutes={() => openRouteOptions(pin)}
+      onClose={removePin}
+    />
+  ) : (
+    hasUnfinishedRide && <ResumeRideBanner />
+  );
+  // With large text the notice shares the card's slot, and the map centres above that slot.
+  const notice = (
+    <MapNotice
+      isLocating={map.isLocating}
+      isOutsideCoverage={map.isOutsideCoverage}
+      fallback={isLargeText && <PendingMarksBanner />}
+    />
+  );
+  const hasLargeActionCard = isLargeText && !!actionCard;
 
   return (
     <View style={styles.screen}>
       <AppMap
         ref={mapRef}
         initialCamera={map.initialCamera}
-        padding={{ top: insets.top + sizes.button, bottom: 0 }}
+        padding={{
+          top: insets.top + sizes.button,
+          bottom: isLargeText ? cardHeight : 0,
+        }}
         onViewportChange={map.handleViewportChange}
         onPan={map.stopFollowing}
         onPress={removePin}
@@ -62,16 +98,20 @@ export function RideScreen() {
 
       <View style={[styles.top, { paddingTop: insets.top + spacing.sm }]}>
         <SearchPill />
-        <FavouriteShortcuts onSelect={openRouteOptions} />
-        <View style={styles.notice}>
-          <MapNotice
-            isLocating={map.isLocating}
-            isOutsideCoverage={map.isOutsideCoverage}
-          />
-        </View>
+        {!hasLargeActionCard && (
+          <FavouriteShortcuts onSelect={openRouteOptions} />
+        )}
+        {!isLargeText && <View style={styles.notice}>{notice}</View>}
       </View>
 
-      <View style={styles.bottom}>
+      <View
+        style={[
+          styles.bottom,
+          isLargeText
+            ? { gap: creditClearance }
+            : { paddingBottom: creditClearance },
+        ]}
+      >
         <View style={styles.locate}>
           <IconButton
             variant='floating'
@@ -82,18 +122,12 @@ export function RideScreen() {
             onPress={map.showPosition}
           />
         </View>
-        {/* One card at a time, so that the map stays visible. */}
-        {pin ? (
-          <PinCard
-            pin={pin}
-            isFindingAddress={isFindingAddress}
-            onShowRoutes={() => openRouteOptions(pin)}
-            onClose={removePin}
-          />
-        ) : hasUnfinishedRide ? (
-          <ResumeRideBanner />
+        {isLargeText ? (
+          <View onLayout={measureCard} style={styles.largeCard}>
+            {actionCard || notice}
+          </View>
         ) : (
-          <PendingMarksBanner />
+          actionCard || <PendingMarksBanner />
         )}
       </View>
       {selectedHazard && (
@@ -113,8 +147,9 @@ const styles = StyleSheet.create({
   bottom: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.xl,
+
     pointerEvents: 'box-none',
   },
+  largeCard: { paddingBottom: spacing.sm },
   locate: { alignSelf: 'flex-end' },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BellBadge } from '@/components/bell/BellBadge';
 import { AppText } from '@/components/ui/AppText';
+import { Decoration } from '@/components/ui/Decoration';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import {
@@ -25,13 +26,10 @@ export function SearchPill() {
         onPress={() => navigation.navigate('Search')}
         style={styles.search}
       >
-        <Icon name='magnify' size={26} color='textMuted' />
-        <AppText
-          color='textMuted'
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.5}
-          style={styles.placeholder}
-        >
+        <Decoration>
+          <Icon name='magnify' size={26} color='textMuted' />
+        </Decoration>
+        <AppText color='textMuted' numberOfLines={1} style={styles.placeholder}>
           {t('planning.map.search')}
         </AppText>
       </Touchable>
@@ -57,7 +55,9 @@ const createStyles = (colors: Palette) =>
       alignItems: 'center',
       gap: spacing.md,
       minHeight: sizes.button,
-      paddingHorizontal: spacing.lg,
+      paddingLeft: spacing.lg,
+      paddingRight: spacing.xs,
+      paddingVertical: spacing.xs,
     },
     placeholder: { flex: 1, fontSize: 17 },
   });

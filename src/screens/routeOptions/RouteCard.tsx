@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import type { RouteOption } from '@/guidance/routeScore';
 import { useDistanceFormat } from '@/hooks/common/useDistanceFormat';
+import { useFontScale } from '@/hooks/common/useFontScale';
 import { radius, spacing, useStyles, type Palette } from '@/theme';
 import { formatDuration } from '@/utils/format';
 
@@ -22,6 +23,7 @@ interface RouteCardProps {
 export function RouteCard({ route, isSelected, onPress }: RouteCardProps) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const fontScale = useFontScale();
   const distance = useDistanceFormat()(route.distanceM);
   const duration = formatDuration(route.durationS);
   const percent = route.cycleSharePct;
@@ -53,13 +55,17 @@ export function RouteCard({ route, isSelected, onPress }: RouteCardProps) {
         </View>
         <View style={styles.group}>
           <View style={styles.figure}>
-            <Icon name='bike' size={18} color='success' />
+            <Icon name='bike' size={18 * fontScale} color='success' />
             <AppText variant='label' color='success' isNumeric>
               {t('planning.routes.cycleShare', { percent })}
             </AppText>
           </View>
           <View style={styles.figure}>
-            <Icon name='alert-outline' size={17} color={hazardColor} />
+            <Icon
+              name='alert-outline'
+              size={17 * fontScale}
+              color={hazardColor}
+            />
             <AppText variant='label' color={hazardColor} isNumeric>
               {route.hazardCount}
             </AppText>

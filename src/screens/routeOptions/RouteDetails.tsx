@@ -29,12 +29,12 @@ export function RouteDetails({ route, name }: { route: Route; name: string }) {
               { backgroundColor: colors[WAY_TYPE_COLORS[wayType]] },
             ]}
           />
-          <AppText style={styles.fill}>
-            {t(`planning.routes.wayTypes.${wayType}`)}
-          </AppText>
-          <AppText color='textMuted' isNumeric>
-            {formatDistance(distanceM)}
-          </AppText>
+          <View style={styles.texts}>
+            <AppText>{t(`planning.routes.wayTypes.${wayType}`)}</AppText>
+            <AppText color='textMuted' isNumeric>
+              {formatDistance(distanceM)}
+            </AppText>
+          </View>
         </View>
       ))}
       <View style={styles.row}>
@@ -52,5 +52,12 @@ const styles = StyleSheet.create({
   details: { gap: spacing.sm, padding: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   swatch: { width: spacing.xl, height: 6, borderRadius: radius.pill },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   fill: { flex: 1 },
 });

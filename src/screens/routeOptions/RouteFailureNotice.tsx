@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Decoration } from '@/components/ui/Decoration';
 import type { IconName } from '@/components/ui/Icon';
 import { IconCircle } from '@/components/ui/IconCircle';
 import type { RouteFailure } from '@/hooks/routeOptions/useRouteOptions';
@@ -29,16 +30,14 @@ export function RouteFailureNotice({
   return (
     <Card role='alert'>
       <View style={styles.row}>
-        <IconCircle name={icon} tone='warning' />
+        <Decoration>
+          <IconCircle name={icon} tone='warning' />
+        </Decoration>
         <View style={styles.texts}>
-          <AppText variant='bodyStrong' maxFontSizeMultiplier={1.4}>
+          <AppText variant='bodyStrong'>
             {t(`planning.routes.failures.${failure}.title`)}
           </AppText>
-          <AppText
-            variant='caption'
-            color='textMuted'
-            maxFontSizeMultiplier={1.4}
-          >
+          <AppText variant='caption' color='textMuted'>
             {t(`planning.routes.failures.${failure}.message`)}
           </AppText>
         </View>

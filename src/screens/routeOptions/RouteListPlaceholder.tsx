@@ -35,5 +35,5 @@ const createStyles = (colors: Palette) =>
       borderRadius: radius.md,
       backgroundColor: colors.surfaceAlt,
     },
-    label: { flex: 1 },
+    label: { flex: 1, paddingVertical: spacing.sm },
   });

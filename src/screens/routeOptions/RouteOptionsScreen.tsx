@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
+import { FloatingBackButton } from '@/components/ui/FloatingBackButton';
+import { useIsLargeText } from '@/hooks/common/useFontScale';
 import { useRouteOptions } from '@/hooks/routeOptions/useRouteOptions';
 import {
   SHEET_HANDLE_HEIGHT,
@@ -12,6 +13,8 @@ import {
 } from '@/hooks/routeOptions/useRouteSheet';
 import { useTripOrigin } from '@/hooks/routeOptions/useTripOrigin';
 import type { RootScreenProps } from '@/navigators/types';
+import { useAppSelector } from '@/store/hooks';
+import { selectIsLocationAllowed } from '@/store/location/locationSlice';
 import { radius, shadows, spacing, useStyles, type Palette } from '@/theme';
 
 import { RouteDetails } from './RouteDetails';
@@ -21,11 +24,13 @@ import { RouteListPlaceholder } from './RouteListPlaceholder';
 import { RouteOptionsMap } from './RouteOptionsMap';
 import { TripActions } from './TripActions';
 import { TripHeader } from './TripHeader';
+import { TripNotices } from './TripNotices';
 
 export function RouteOptionsScreen({
   navigation,
   route: { params },
 }: RootScreenProps<'RouteOptions'>) {
+  const isLargeText = useIsLargeText();
   const { destination } = params;
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
@@ -33,6 +38,7 @@ export function RouteOptionsScreen({
   const { origin, isMapCenter, planFromMapCenter } = useTripOrigin();
   const { routes, selectedRoute, failure, selectRoute, retry } =
     useRouteOptions(origin, destination);
+  const isLocationAllowed = useAppSelector(selectIsLocationAllowed);
   const { sheetRef, ...sheet } = useRouteSheet();
 
   return (
@@ -46,14 +52,7 @@ export function RouteOptionsScreen({
         padding={sheet.mapPadding}
         onSelect={selectRoute}
       />
-      <View style={[styles.back, { top: insets.top + spacing.sm }]}>
-        <IconButton
-          variant='floating'
-          icon='arrow-left'
-          label={t('common.back')}
-          onPress={navigation.goBack}
-        />
-      </View>
+      <FloatingBackButton onPress={navigation.goBack} />
 
       <BottomSheet
         ref={sheetRef}
@@ -73,9 +72,12 @@ export function RouteOptionsScreen({
               destination={destination}
               route={selectedRoute}
               isOriginMapCenter={isMapCenter}
+              hasBlockingNotice={failure !== null || !isLocationAllowed}
               isExpanded={sheet.isExpanded}
               onToggle={sheet.toggle}
             />
+            {/* In the footer, large notices would cover the sheet. */}
+            {isLargeText && <TripNotices route={selectedRoute} />}
             {selectedRoute && (
               <RouteList
                 routes={routes}
@@ -112,6 +114,7 @@ export function RouteOptionsScreen({
         onLayout={sheet.measureFooter}
         style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
       >
+        {!isLargeText && <TripNotices route={selectedRoute} />}
         <TripActions
           origin={origin}
           destination={destination}
@@ -126,7 +129,7 @@ export function RouteOptionsScreen({
 const createStyles = (colors: Palette) =>
   StyleSheet.create({
     screen: { flex: 1, justifyContent: 'flex-end' },
-    back: { position: 'absolute', left: spacing.lg },
+
     sheet: {
       borderRadius: radius.xl,
       backgroundColor: colors.surface,

@@ -2,9 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { NamedLocation, Route } from '@/api/types';
-import { LowBatteryBanner } from '@/components/bell/LowBatteryBanner';
-import { LocationBanner } from '@/components/location/LocationBanner';
-import { DownloadStatus } from '@/components/offline/DownloadStatus';
 import { SaveOfflineButton } from '@/components/offline/SaveOfflineButton';
 import { FavouriteButton } from '@/components/places/FavouriteButton';
 import { Button } from '@/components/ui/Button';
@@ -32,38 +29,33 @@ export function TripActions({
   const startRide = useStartRide();
   const isLocationAllowed = useAppSelector(selectIsLocationAllowed);
   return (
-    <>
-      {isLocationAllowed ? <LowBatteryBanner /> : <LocationBanner />}
-      {route && <DownloadStatus route={route} />}
-      <View style={styles.row}>
-        <FavouriteButton location={destination} />
-        {route && origin && (
-          <SaveOfflineButton
-            route={route}
-            origin={origin}
-            destination={destination}
-          />
-        )}
-        <Button
-          icon={offersCompassRide ? 'compass-outline' : 'navigation'}
-          label={t(
-            offersCompassRide
-              ? 'planning.routes.compassRide'
-              : 'planning.routes.start',
-          )}
-          // After a transient failure, Try again is the main action.
-          variant={failure === 'other' ? 'secondary' : 'primary'}
-          maxTextScale={1.4}
-          isDisabled={!isLocationAllowed || (!route && !offersCompassRide)}
-          onPress={() => startRide({ destination, route: route ?? null })}
-          style={styles.start}
+    <View style={styles.row}>
+      <FavouriteButton location={destination} />
+      {route && origin && (
+        <SaveOfflineButton
+          route={route}
+          origin={origin}
+          destination={destination}
         />
-      </View>
-    </>
+      )}
+      <Button
+        icon={offersCompassRide ? 'compass-outline' : 'navigation'}
+        label={t(
+          offersCompassRide
+            ? 'planning.routes.compassRide'
+            : 'planning.routes.start',
+        )}
+        // After a transient failure, Try again is the main action.
+        variant={failure === 'other' ? 'secondary' : 'primary'}
+        isDisabled={!isLocationAllowed || (!route && !offersCompassRide)}
+        onPress={() => startRide({ destination, route: route ?? null })}
+        style={styles.start}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  start: { flex: 1 },
+  start: { flex: 1, paddingHorizontal: spacing.xs },
 });

@@ -5,9 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { DownloadRow } from '@/components/offline/DownloadRow';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { Decoration } from '@/components/ui/Decoration';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useDistanceFormat } from '@/hooks/common/useDistanceFormat';
+import { useIsLargeText } from '@/hooks/common/useFontScale';
 import { getRouteSizeBytes, type SavedRoute } from '@/offline/savedRoute';
 import { spacing } from '@/theme';
 import { formatByteCount, formatDuration } from '@/utils/format';
@@ -21,6 +23,7 @@ export const SavedRouteCard = memo(function SavedRouteCard({
 }: {
   savedRoute: SavedRoute;
 }) {
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const formatDistance = useDistanceFormat();
   const figures = [
@@ -36,9 +39,13 @@ export const SavedRouteCard = memo(function SavedRouteCard({
         }
         style={styles.summary}
       >
-        <RouteThumbnail path={savedRoute.thumbnailPath} />
-        <View style={styles.texts}>
-          <AppText variant='bodyStrong' numberOfLines={2}>
+        <Decoration>
+          <RouteThumbnail path={savedRoute.thumbnailPath} />
+        </Decoration>
+        <View
+          style={[styles.texts, !isLargeText && styles.textsBesideThumbnail]}
+        >
+          <AppText variant='bodyStrong' softLineLimit={2}>
             {savedRoute.name}
           </AppText>
           <AppText variant='caption' color='textMuted' isNumeric>
@@ -57,5 +64,6 @@ export const SavedRouteCard = memo(function SavedRouteCard({
 const styles = StyleSheet.create({
   card: { padding: spacing.md, gap: spacing.sm },
   summary: { flexDirection: 'row', alignItems: 'center' },
-  texts: { flex: 1, gap: spacing.xs, marginLeft: spacing.md },
+  texts: { flex: 1, gap: spacing.xs },
+  textsBesideThumbnail: { marginLeft: spacing.md },
 });

@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Step } from '@/api/types';
 import { LocationBanner } from '@/components/location/LocationBanner';
 import { StepList } from '@/components/route/StepList';
-import { IconButton } from '@/components/ui/IconButton';
+import { FloatingBackButton } from '@/components/ui/FloatingBackButton';
+import { useIsLargeText } from '@/hooks/common/useFontScale';
 import type { RouteDetails, SavedRoute } from '@/offline/savedRoute';
 import { radius, shadows, spacing, useStyles, type Palette } from '@/theme';
 import { isHazardExpired } from '@/utils/hazardAge';
@@ -43,7 +43,7 @@ export function SavedRouteView({
   details,
   onBack,
 }: SavedRouteViewProps) {
-  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { route } = details;
@@ -62,14 +62,7 @@ export function SavedRouteView({
           isMapStored={savedRoute.storedTileCount > 0}
           coveredHeight={radius.xl}
         />
-        <View style={[styles.backButton, { top: insets.top + spacing.sm }]}>
-          <IconButton
-            variant='floating'
-            icon='arrow-left'
-            label={t('common.back')}
-            onPress={onBack}
-          />
-        </View>
+        <FloatingBackButton onPress={onBack} />
       </View>
       <View style={styles.sheet}>
         <FlatList
@@ -79,18 +72,22 @@ export function SavedRouteView({
           windowSize={7}
           contentContainerStyle={styles.content}
           ListHeaderComponent={
-            <RouteSummary
-              savedRoute={savedRoute}
-              route={route}
-              hazardCount={hazards.length}
-            />
+            <View style={styles.header}>
+              {/* In the footer, a large banner would cover the list. */}
+              {isLargeText && <LocationBanner />}
+              <RouteSummary
+                savedRoute={savedRoute}
+                route={route}
+                hazardCount={hazards.length}
+              />
+            </View>
           }
         />
       </View>
       <View
         style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
       >
-        <LocationBanner />
+        {!isLargeText && <LocationBanner />}
         <RouteActionBar savedRoute={savedRoute} layout='footer' />
       </View>
     </View>
@@ -105,7 +102,7 @@ const createStyles = (colors: Palette) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.surface },
     map: { flex: 1 },
-    backButton: { position: 'absolute', left: spacing.lg },
+
     sheet: {
       flex: 1,
       marginTop: -radius.xl,
@@ -116,6 +113,7 @@ const createStyles = (colors: Palette) =>
       ...shadows.sheet,
     },
     content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+    header: { gap: spacing.md },
     footer: {
       gap: spacing.sm,
       paddingHorizontal: spacing.lg,

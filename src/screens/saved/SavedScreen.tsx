@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useIsLargeText } from '@/hooks/common/useFontScale';
 import { useGpxImport } from '@/hooks/saved/useGpxImport';
 import type { TabParamList } from '@/navigators/types';
 import { useAppSelector } from '@/store/hooks';
@@ -24,6 +26,7 @@ export function SavedScreen({
   route,
 }: BottomTabScreenProps<TabParamList, 'Saved'>) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const gpxImport = useGpxImport();
   const hasOnlyRoutes = useAppSelector(
     (state) =>
@@ -33,6 +36,7 @@ export function SavedScreen({
   const [initialSection] = useState<(typeof SECTIONS)[number]>(
     hasOnlyRoutes ? 'routes' : 'favourites',
   );
+  const isImporting = gpxImport.status.kind === 'importing';
   const section = route.params?.section ?? initialSection;
 
   function handleImport(): void {
@@ -48,16 +52,25 @@ export function SavedScreen({
         <ScreenHeader
           title={t('common.tabs.saved')}
           action={
-            <Button
-              variant='text'
-              size='compact'
-              icon='file-import-outline'
-              label={t('gpx.import')}
-              isDisabled={gpxImport.status.kind === 'importing'}
-              maxTextScale={1.4}
-              onPress={handleImport}
-              style={styles.importButton}
-            />
+            isLargeText ? (
+              <IconButton
+                icon='file-import-outline'
+                color='primary'
+                label={t('gpx.import')}
+                isDisabled={isImporting}
+                onPress={handleImport}
+              />
+            ) : (
+              <Button
+                variant='text'
+                size='compact'
+                icon='file-import-outline'
+                label={t('gpx.import')}
+                isDisabled={isImporting}
+                onPress={handleImport}
+                style={styles.importButton}
+              />
+            )
           }
         />
       }

@@ -47,17 +47,10 @@ export function LocationSection<Location extends NamedLocation>({
             tone={tone}
             title={location.name}
             subtitle={location.address}
-            detail={
-              position && (
-                <AppText
-                  variant='caption'
-                  color='textMuted'
-                  isNumeric
-                  maxFontSizeMultiplier={1.3}
-                >
-                  {formatDistance(measureDistanceM(position, location))}
-                </AppText>
-              )
+            value={
+              position
+                ? formatDistance(measureDistanceM(position, location))
+                : undefined
             }
             onPress={() => onSelect(location)}
           />

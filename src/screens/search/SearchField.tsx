@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import {
+  MAX_FONT_SCALE,
   radius,
   sizes,
   spacing,
@@ -42,7 +43,7 @@ export function SearchField({
         autoCorrect={false}
         returnKeyType='search'
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         keyboardAppearance={scheme}
         placeholderTextColor={colors.textMuted}
         selectionColor={colors.primary}

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,12 +9,14 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { Decoration } from '@/components/ui/Decoration';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useBellStatus } from '@/hooks/bell/useBellStatus';
 import { usePairedBell } from '@/hooks/bell/usePairedBell';
 import type { BellDevice } from '@/store/bell/bellSlice';
 import { spacing, tones } from '@/theme';
+import { formatShortDate } from '@/utils/format';
 
 const BRIGHTNESS_LEVELS = [1, 2, 3, 4, 5];
 const VOLUME_LEVELS = [0, 1, 2, 3];
@@ -34,10 +35,12 @@ export function PairedBell({ device }: { device: BellDevice }) {
   return (
     <>
       <Card style={styles.row}>
-        <BellIllustration
-          size={84}
-          pattern={bell.isConnected ? 'turn' : 'off'}
-        />
+        <Decoration>
+          <BellIllustration
+            size={84}
+            pattern={bell.isConnected ? 'turn' : 'off'}
+          />
+        </Decoration>
         <View style={styles.fill}>
           <AppText variant='heading'>{device.name}</AppText>
           <AppText variant='label' color={tones[status.tone].foreground}>
@@ -47,7 +50,7 @@ export function PairedBell({ device }: { device: BellDevice }) {
             {bell.isConnected
               ? t('bell.firmware', { version: device.firmware })
               : t('bell.searching', {
-                  date: dayjs(device.lastSeenMs).format('D MMM'),
+                  date: formatShortDate(device.lastSeenMs),
                 })}
           </AppText>
         </View>
@@ -101,7 +104,7 @@ export function PairedBell({ device }: { device: BellDevice }) {
         {SIGNALS.map(({ name, pattern, color }) => (
           <ListRow
             key={name}
-            picture={
+            illustration={
               <BellIllustration size={64} pattern={pattern} color={color} />
             }
             title={t(`bell.signals.${name}.title`)}

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { useOpenOfflineRoutes } from '@/hooks/common/useOpenOfflineRoutes';
 import { useAppSelector } from '@/store/hooks';
@@ -20,11 +19,7 @@ export function StorageRow() {
       icon='database-outline'
       title={t('offline.storage.title')}
       subtitle={t('offline.storage.routeCount', { count: routeCount })}
-      detail={
-        <AppText color='textMuted' isNumeric maxFontSizeMultiplier={1.3}>
-          {formatByteCount(storedBytes)}
-        </AppText>
-      }
+      value={formatByteCount(storedBytes)}
       onPress={openOfflineRoutes}
     />
   );

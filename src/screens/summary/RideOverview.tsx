@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { Decoration } from '@/components/ui/Decoration';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { StatRow } from '@/components/ui/StatRow';
 import type { RideRecord } from '@/database/rideRepository';
@@ -44,17 +45,19 @@ export function RideOverview({ ride }: { ride: RideRecord | null }) {
   return (
     <>
       <View style={styles.header}>
-        <IconCircle
-          name={hasArrived ? 'flag-checkered' : 'bike'}
-          tone={hasArrived ? 'success' : 'primary'}
-          size={56}
-        />
+        <Decoration>
+          <IconCircle
+            name={hasArrived ? 'flag-checkered' : 'bike'}
+            tone={hasArrived ? 'success' : 'primary'}
+            size={56}
+          />
+        </Decoration>
         <View style={styles.texts}>
           <AppText role='heading' variant='display'>
             {t(hasArrived ? 'summary.arrived' : 'summary.ended')}
           </AppText>
           {ride && (
-            <AppText color='textMuted' numberOfLines={2}>
+            <AppText color='textMuted' softLineLimit={2}>
               {hasArrived
                 ? ride.destination.name
                 : t('summary.towards', { name: ride.destination.name })}

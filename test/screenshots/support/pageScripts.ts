@@ -43,7 +43,7 @@ interface Fiber {
 }
 
 /**
- * Emulates the phone's text size setting. React Native Web drops the props that limit scaling,
+ * Resizes text as the phone's text size setting does. React Native Web drops the props that limit scaling,
  * so they are read from each element's React fiber.
  */
 export function scaleText(textScale: number): void {
@@ -85,9 +85,8 @@ export function scaleText(textScale: number): void {
   }
 }
 
-/** Describes each visible control that has no label, no role, or a touch target under 48 points. */
-export function findControlFaults(): string[] {
-  const MIN_TARGET_SIZE = 48;
+/** Describes each visible control that has no label, no role, or a touch target under `minTargetSize` points. */
+export function findControlFaults(minTargetSize: number): string[] {
   const selector =
     '[tabindex="0"], button, input, select, textarea, [role=button], [role=tab]';
   return (
@@ -108,7 +107,68 @@ export function findControlFaults(): string[] {
         const size = Math.min(control.offsetWidth, control.offsetHeight);
         if (!label) return `No label: ${control.outerHTML.slice(0, 200)}`;
         if (!control.role && control.matches('div')) return `No role: ${label}`;
-        return size < MIN_TARGET_SIZE ? `${size}-point target: ${label}` : [];
+        return size < minTargetSize ? `${size}-point target: ${label}` : [];
       })
   );
+}
+
+/** Describes each visible word that is split across lines, clipped at the side, or off screen. Names may end in an ellipsis. */
+export function findTextFaults(): string[] {
+  const WORD_PATTERN = /[\p{L}\d]+/gu;
+  const TOLERANCE = 1;
+
+  /** The horizontal range in which `element` is drawn, or null if it may overflow on purpose. */
+  function getClipRange(element: Element): [number, number] | null {
+    let [left, right] = [0, window.innerWidth];
+    for (let box: Element | null = element; box; box = box.parentElement) {
+      const { overflowX, textOverflow, fontVariantNumeric } =
+        getComputedStyle(box);
+      const isTruncatedName =
+        textOverflow === 'ellipsis' &&
+        fontVariantNumeric === 'normal' &&
+        !box.closest('[role=tab]');
+      const isCarousel =
+        overflowX === 'auto' && getComputedStyle(box).overflowY === 'hidden';
+      if (isTruncatedName || isCarousel) return null;
+      if (overflowX === 'visible') continue;
+      const bounds = box.getBoundingClientRect();
+      [left, right] = [
+        Math.max(left, bounds.left),
+        Math.min(right, bounds.right),
+      ];
+    }
+    return [left, right];
+  }
+
+  return [...document.querySelectorAll('[dir=auto], [dir=auto] span')]
+    .filter(
+      (element) =>
+        element.checkVisibility() &&
+        !element.closest(
+          '[aria-hidden=true], .panel, .maplibregl-marker, textarea',
+        ),
+    )
+    .flatMap((element) => {
+      const clipRange = getClipRange(element);
+      const textNodes = [...element.childNodes].filter(
+        (node) => node instanceof Text,
+      );
+      return textNodes.flatMap((node) =>
+        [...node.data.matchAll(WORD_PATTERN)].flatMap(({ 0: word, index }) => {
+          const range = new Range();
+          range.setStart(node, index);
+          range.setEnd(node, index + word.length);
+          const lineCount = new Set(
+            [...range.getClientRects()].map(({ top }) => top),
+          ).size;
+          if (lineCount > 1) return `Split "${word}" in: ${node.data}`;
+          const { left, right } = range.getBoundingClientRect();
+          const isClipped =
+            clipRange &&
+            (left < clipRange[0] - TOLERANCE ||
+              right > clipRange[1] + TOLERANCE);
+          return isClipped ? `Clipped "${word}" in: ${node.data}` : [];
+        }),
+      );
+    });
 }
