@@ -3,7 +3,11 @@ import type { Fix } from '@/services/location';
 
 import { getRouteLine, measureLineBearingDeg } from './routeLine';
 import { updateTracking } from './tracking';
-import { createTurnCue, updateTurnPrompts } from './turnPrompts';
+import {
+  createTurnCue,
+  isPromptImminent,
+  updateTurnPrompts,
+} from './turnPrompts';
 import type { Cue, GuidanceState, GuidanceUpdate, Tracking } from './types';
 
 const DEPART_CHORD_M = 20;
@@ -18,8 +22,9 @@ function createDepartCues(tracking: Tracking): Cue[] {
     fromM: offsetM,
     toM: offsetM + DEPART_CHORD_M,
   });
-  // A turn that is already being prompted is not announced twice.
-  const turn = tracking.promptedStage ? null : createTurnCue(tracking, 'far');
+  // The turn would be announced twice in a row.
+  const hasOwnPrompt = tracking.promptedStage || isPromptImminent(tracking);
+  const turn = hasOwnPrompt ? null : createTurnCue(tracking, 'far');
   return [{ type: 'depart', step, bearingDeg, turn }];
 }
 

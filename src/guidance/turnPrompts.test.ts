@@ -51,6 +51,23 @@ describe('turn prompts', () => {
     },
   );
 
+  it.each([
+    { legM: 60, isAnnounced: false },
+    { legM: 100, isAnnounced: true },
+    { legM: 160, isAnnounced: false },
+  ])(
+    'announces a turn $legM m ahead at departure only if its prompt is not imminent',
+    ({ legM, isAnnounced }) => {
+      const rider = new GuidanceRider(
+        buildGridRoute([0, 0], [0, legM], [-500, legM]),
+      );
+      rider.rideThrough([0, 20]);
+      expect(rider.getCues('depart').map(({ turn }) => turn !== null)).toEqual([
+        isAnnounced,
+      ]);
+    },
+  );
+
   it.each([0, 1, 2, 3, 4, 5, 6])(
     'cues before the junction at 25 km/h, starting %i m along',
     (startM) => {

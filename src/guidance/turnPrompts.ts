@@ -16,6 +16,8 @@ const PASSED_MARGIN_M = 8;
 /** A turn this far behind was passed without fixes, and its prompt would mislead. */
 const STALE_DISTANCE_M = 30;
 const MAX_CHAINED_LEG_M = 60;
+/** About the distance ridden while one prompt is spoken. */
+const IMMINENT_PROMPT_DISTANCE_M = 30;
 
 function getStepOffsetM({ route }: Tracking, stepIndex: number): number {
   return getRouteLine(route).stepOffsetsM[stepIndex] ?? 0;
@@ -57,6 +59,16 @@ function findDueStage(tracking: Tracking, leadM: number): TurnStage | null {
   if (distanceM <= FAR_PROMPT_DISTANCE_M)
     return legM >= FAR_PROMPT_DISTANCE_M ? 'far' : null;
   return null;
+}
+
+/** Whether the far or the near prompt is about to become due. */
+export function isPromptImminent(tracking: Tracking): boolean {
+  const distanceM = measureDistanceToTurnM(tracking);
+  return [NEAR_PROMPT_DISTANCE_M, FAR_PROMPT_DISTANCE_M].some(
+    (promptDistanceM) =>
+      distanceM > promptDistanceM &&
+      distanceM <= promptDistanceM + IMMINENT_PROMPT_DISTANCE_M,
+  );
 }
 
 const rankStage = (stage: TurnStage | null): number =>
