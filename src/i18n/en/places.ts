@@ -21,7 +21,7 @@ export const places = {
   },
   empty: {
     title: 'No favourites yet',
-    message: 'Search for a place, then tap the star to keep it here.',
+    message: 'Choose a place, then tap the star beside Start to keep it here.',
     action: 'Find a place',
   },
   backup: {
