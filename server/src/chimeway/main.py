@@ -17,6 +17,7 @@ from chimeway.geocoding import router as geocoding
 from chimeway.hazards import router as hazards
 from chimeway.hazards import stream as hazard_stream
 from chimeway.hazards.broadcast import HazardBroadcaster
+from chimeway.malloc_arenas import limit_malloc_arenas
 from chimeway.middleware.error_boundary import ErrorBoundaryMiddleware
 from chimeway.middleware.overload import ConcurrencyLimitMiddleware, DeadlineMiddleware
 from chimeway.middleware.request_limits import RequestLimitsMiddleware
@@ -32,6 +33,7 @@ from chimeway.tiles import router as tiles
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     # Raises for a weak secret, which stops the start.
     get_token_secret()
+    limit_malloc_arenas()
     # Covers a start without `get_uvicorn_options`.
     logging.getLogger("uvicorn.access").disabled = True
     app.state.hazard_broadcaster = HazardBroadcaster()

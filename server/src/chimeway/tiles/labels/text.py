@@ -36,7 +36,8 @@ class ShapedText(NamedTuple):
     width: float
 
 
-@lru_cache(maxsize=4096)
+# A result takes about 3 KB. The cache spans the labels of a few tiles, each of which is shaped repeatedly.
+@lru_cache(maxsize=256)
 def shape_text(text: str, weight: str) -> ShapedText:
     """Shape one line. `weight` names a Roboto style. A line that no installed font covers has no glyphs."""
     glyphs: list[Glyph] = []
