@@ -47,6 +47,8 @@ class RenderPool:
 
     def close(self) -> None:
         self._executor.shutdown()
+        # Releases the barrier's semaphores. uvicorn exits by a signal, which runs no finalizer.
+        del self._executor
 
     async def _render_in_process(self, job: TileJob) -> bytes:
         executor = self._executor
