@@ -14,7 +14,7 @@ MAX_JOINED_WORD_COUNT = 2
 TYPO_PREFIX_LENGTH = 6
 
 
-@lru_cache(maxsize=16384)
+@lru_cache(maxsize=1024)
 def list_name_terms(words: Words) -> Sequence[tuple[str, int, int]]:
     """Return the terms that find a name, each with the (start, end) index range of the words that it covers.
 
