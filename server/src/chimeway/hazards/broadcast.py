@@ -23,6 +23,7 @@ CHANNEL_NAME = "hazards"
 RECONNECT_DELAY_S = 1
 PING_INTERVAL_S = 15
 MAX_QUEUED_MESSAGE_COUNT = 256
+DISPATCH_BATCH_SIZE = 32
 
 
 def publish_hazard(hazard: Hazard) -> None:
@@ -104,10 +105,17 @@ class HazardBroadcaster:
                 # A write is the only way to detect a connection that was dropped silently.
                 await subscription.ping()
             elif message["type"] == "message":
-                self._dispatch_event(message["data"].decode())
+                await self._dispatch_event(message["data"].decode())
 
-    def _dispatch_event(self, event: str) -> None:
+    async def _dispatch_event(self, event: str) -> None:
         hazard = StreamEvent.model_validate_json(event).hazard
-        for subscriber in self._subscribers:
-            if subscriber.box and subscriber.box.contains_point(hazard.lat, hazard.lon):
-                subscriber.queue_message(event)
+        recipients = [
+            subscriber
+            for subscriber in self._subscribers
+            if subscriber.box and subscriber.box.contains_point(hazard.lat, hazard.lon)
+        ]
+        for count, subscriber in enumerate(recipients, start=1):
+            subscriber.queue_message(event)
+            if count % DISPATCH_BATCH_SIZE == 0:
+                # Otherwise one iteration of the event loop sends every message, while requests wait.
+                await asyncio.sleep(0)
