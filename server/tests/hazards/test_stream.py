@@ -1,7 +1,10 @@
+from contextlib import ExitStack
+
 import pytest
 from fastapi.testclient import TestClient
 
 from chimeway.hazards import stream
+from chimeway.hazards.broadcast import DISPATCH_BATCH_SIZE
 from chimeway.main import create_app
 
 PATH = "/hazards/stream"
@@ -28,6 +31,18 @@ def test_only_reports_inside_the_box_arrive(websocket, submit_report):
     hazard = submit_report().json()
 
     assert websocket.receive_json() == {"hazard": hazard}
+
+
+def test_report_reaches_more_subscribers_than_one_batch(client, submit_report):
+    with ExitStack() as stack:
+        websockets = [
+            stack.enter_context(client.websocket_connect(PATH)) for _ in range(DISPATCH_BATCH_SIZE + 1)
+        ]
+        for websocket in websockets:
+            subscribe_to_box(websocket, UTRECHT_BOX)
+        hazard = submit_report().json()
+
+        assert all(websocket.receive_json() == {"hazard": hazard} for websocket in websockets)
 
 
 def test_new_box_replaces_the_previous_one(websocket, submit_report):
