@@ -1,5 +1,6 @@
-import type { NamedLocation, Route } from '@/api/types';
+import type { Coordinate, NamedLocation, Position, Route } from '@/api/types';
 import type { RideProgress } from '@/guidance/guidance';
+import { toPosition } from '@/utils/geo';
 
 import type { Database } from './database';
 
@@ -21,7 +22,11 @@ export interface RideRecord extends RideCheckpoint {
   startedAtMs: number;
 }
 
-interface RideRow extends Omit<RideRecord, 'destination' | 'route'> {
+interface RideRow extends Omit<
+  RideRecord,
+  'destination' | 'route' | 'odometerAnchor'
+> {
+  odometerAnchorJson: string | null;
   destinationJson: string;
   routeJson: string;
 }
@@ -30,14 +35,22 @@ const SELECT_RIDES = `
   SELECT id, state, saved_route_id AS savedRouteId, started_at_ms AS startedAtMs,
     updated_at_ms AS updatedAtMs, ended_at_ms AS endedAtMs, offset_m AS offsetM,
     approach_length_m AS approachLengthM, ridden_distance_m AS riddenDistanceM,
-    reroute_count AS rerouteCount, destination_json AS destinationJson, route_json AS routeJson
+    reroute_count AS rerouteCount, destination_json AS destinationJson, route_json AS routeJson,
+    (SELECT json_object('lat', lat, 'lon', lon) FROM track_point
+      WHERE ride_id = ride.id ORDER BY distance_m DESC LIMIT 1) AS odometerAnchorJson
   FROM ride`;
 
-function parseRow({ destinationJson, routeJson, ...row }: RideRow): RideRecord {
+function parseRow({
+  destinationJson,
+  routeJson,
+  odometerAnchorJson,
+  ...row
+}: RideRow): RideRecord {
   return {
     ...row,
     destination: JSON.parse(destinationJson),
     route: JSON.parse(routeJson),
+    odometerAnchor: odometerAnchorJson ? JSON.parse(odometerAnchorJson) : null,
   };
 }
 
@@ -73,14 +86,41 @@ export async function findUnfinishedRide(
   return row?.endedAtMs === null ? parseRow(row) : null;
 }
 
+/** Returns the line that was ridden: the positions between which `riddenDistanceM` was measured. */
+export async function listTrackPositions(
+  database: Database,
+  rideId: string,
+): Promise<Position[]> {
+  const rows = await database.selectRows<Coordinate>(
+    'SELECT lat, lon FROM track_point WHERE ride_id = ? ORDER BY distance_m',
+    [rideId],
+  );
+  return rows.map(toPosition);
+}
+
+/** A GPS jump adds no distance, so the position after it replaces the one before it. */
+async function writeTrackPoint(
+  database: Database,
+  { id, riddenDistanceM, odometerAnchor }: RideCheckpoint,
+): Promise<void> {
+  if (!odometerAnchor) return;
+  await database.runStatement(
+    'INSERT OR REPLACE INTO track_point (ride_id, distance_m, lat, lon) VALUES (?, ?, ?, ?)',
+    [id, riddenDistanceM, odometerAnchor.lat, odometerAnchor.lon],
+  );
+}
+
 export async function writeRide(
   database: Database,
   ride: RideRecord,
 ): Promise<void> {
+  // INSERT OR REPLACE would delete the row, and its track points with it.
   await database.runStatement(
-    `INSERT OR REPLACE INTO ride (state, updated_at_ms, ended_at_ms, offset_m, approach_length_m,
+    `INSERT INTO ride (state, updated_at_ms, ended_at_ms, offset_m, approach_length_m,
       ridden_distance_m, reroute_count, id, saved_route_id, started_at_ms, destination_json, route_json)
-    VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+    ON CONFLICT (id) DO UPDATE SET state = ?1, updated_at_ms = ?2, ended_at_ms = ?3, offset_m = ?4,
+      approach_length_m = ?5, ridden_distance_m = ?6, reroute_count = ?7, route_json = ?12`,
     [
       ...getCheckpointValues(ride),
       ride.savedRouteId,
@@ -89,6 +129,7 @@ export async function writeRide(
       JSON.stringify(ride.route),
     ],
   );
+  await writeTrackPoint(database, ride);
 }
 
 /** Cheaper than `writeRide`, because it does not serialize the route. */
@@ -102,6 +143,7 @@ export async function writeRideCheckpoint(
     WHERE id = ?`,
     getCheckpointValues(checkpoint),
   );
+  await writeTrackPoint(database, checkpoint);
 }
 
 export async function deleteRidesBefore(

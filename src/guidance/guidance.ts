@@ -1,5 +1,5 @@
 // The entry points of guidance. Each is a pure function from a state and an event to the next state and its cues.
-import type { NamedLocation, Route } from '@/api/types';
+import type { Coordinate, NamedLocation, Route } from '@/api/types';
 import type { Fix } from '@/services/location';
 
 import { hasReachedDestination } from './arrival';
@@ -31,6 +31,7 @@ export interface RideProgress {
   offsetM: number;
   approachLengthM: number;
   riddenDistanceM: number;
+  odometerAnchor: Coordinate | null;
   rerouteCount: number;
 }
 
@@ -42,7 +43,10 @@ export function createGuidance(
   return {
     destination,
     tracking: route && createTracking(route, { ...progress, keepsLine }, nowMs),
-    motion: createMotion(progress?.riddenDistanceM ?? 0),
+    motion: createMotion(
+      progress?.riddenDistanceM ?? 0,
+      progress?.odometerAnchor,
+    ),
     locatedAtMs: null,
     isWaitingForGps: true,
     hasArrived: false,
@@ -61,6 +65,7 @@ export function getRideProgress(state: GuidanceState): RideProgress {
     offsetM: state.tracking?.offsetM ?? 0,
     approachLengthM: state.tracking?.approachLengthM ?? 0,
     riddenDistanceM: state.motion.riddenDistanceM,
+    odometerAnchor: state.motion.odometerAnchor,
     rerouteCount: state.rerouteCount,
   };
 }

@@ -1,3 +1,4 @@
+import type { Coordinate } from '@/api/types';
 import type { Fix } from '@/services/location';
 import { measureDistanceM } from '@/utils/geo';
 
@@ -12,12 +13,15 @@ const MIN_ODOMETER_STEP_M = 10;
 /** A longer step back in time is a change of the phone's clock. */
 const MAX_REORDER_DELAY_MS = 10_000;
 
-export const createMotion = (riddenDistanceM: number): Motion => ({
+export const createMotion = (
+  riddenDistanceM: number,
+  odometerAnchor: Coordinate | null = null,
+): Motion => ({
   fix: null,
   outliers: [],
   headingDeg: null,
   riddenDistanceM,
-  odometerAnchor: null,
+  odometerAnchor,
 });
 
 /** A less accurate fix can still place a hazard mark, but does not move the guidance. */

@@ -1,3 +1,4 @@
+// `track_point.distance_m` is the ridden distance at that point.
 export const createRides = `
   CREATE TABLE ride (
     id TEXT PRIMARY KEY,
@@ -13,4 +14,12 @@ export const createRides = `
     destination_json TEXT NOT NULL,
     route_json TEXT NOT NULL
   );
+
+  CREATE TABLE track_point (
+    ride_id TEXT NOT NULL REFERENCES ride ON DELETE CASCADE,
+    distance_m REAL NOT NULL,
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    PRIMARY KEY (ride_id, distance_m)
+  ) WITHOUT ROWID;
 `;

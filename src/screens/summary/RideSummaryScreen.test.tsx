@@ -1,6 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { measureDistanceM, toCoordinate } from '@/utils/geo';
+
 import { signInAs } from '../../../test/support/accounts';
+import { locateGridPoint } from '../../../test/support/guidanceRider';
 import { getMarkStates } from '../../../test/support/marks';
 import {
   openTab,
@@ -8,7 +11,9 @@ import {
   renderApp,
   typeText,
 } from '../../../test/support/renderApp';
+import { renderRide } from '../../../test/support/renderRide';
 import { chooseCategory, finishRide } from '../../../test/support/summarySteps';
+import { getRide, rideThrough } from '../../../test/support/testRide';
 
 test('a ride without marks offers only Done', async () => {
   await finishRide(await renderApp(), 0);
@@ -17,6 +22,23 @@ test('a ride without marks offers only Done', async () => {
   await pressButton('Done');
 
   expect(screen.getByRole('button', { name: 'Where to?' })).toBeOnTheScreen();
+});
+
+test('the map of a rerouted ride draws the line from its start', async () => {
+  const phone = await renderRide();
+  await rideThrough(phone, [0, 100], [-80, 100]);
+  await pressButton('Mark hazard');
+  await pressButton('End Ride');
+  await pressButton('End and see summary');
+  await screen.findByText('Ride ended');
+
+  const { positions } = screen
+    .getAllByTestId('map-line', { includeHiddenElements: true })
+    .at(-1)!.props;
+  expect(getRide(phone).guidance.rerouteCount).toBeGreaterThan(0);
+  expect(
+    measureDistanceM(toCoordinate(positions[0]), locateGridPoint([0, 0])),
+  ).toBeLessThan(10);
 });
 
 test('a mark is titled with its address', async () => {

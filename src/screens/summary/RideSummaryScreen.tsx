@@ -18,11 +18,8 @@ export function RideSummaryScreen({
   route,
 }: RootScreenProps<'RideSummary'>) {
   const { t } = useTranslation();
-  const { ride, marks } = useRideSummary(route.params.rideId);
+  const { ride, trackPositions, marks } = useRideSummary(route.params.rideId);
   if (ride === undefined) return <Screen />;
-  // After a reroute, the stored route is only the last part of the ride.
-  const routePositions =
-    ride?.rerouteCount === 0 ? ride.route?.geometry.coordinates : undefined;
 
   return (
     <Screen
@@ -36,7 +33,7 @@ export function RideSummaryScreen({
     >
       <MarkList
         marks={marks}
-        routePositions={routePositions}
+        routePositions={trackPositions}
         header={
           <View style={styles.header}>
             <RideOverview ride={ride} />
@@ -49,7 +46,7 @@ export function RideSummaryScreen({
           ride?.state === 'arrived' ? (
             <ArrivalCard
               destination={ride.destination}
-              positions={routePositions}
+              positions={trackPositions}
             />
           ) : (
             <ScreenState

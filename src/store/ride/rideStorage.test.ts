@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 
-import { findRide } from '@/database/rideRepository';
+import { findRide, listTrackPositions } from '@/database/rideRepository';
+import { measureDistanceM, toCoordinate } from '@/utils/geo';
 
 import { restartFakeServices } from '../../../test/fakes/fakeServices';
 import {
@@ -132,6 +133,84 @@ describe('an app that the system starts in the background for a fix', () => {
     const { store, services } = await restartInBackground(6 * MINUTE_MS);
     expect(services.location.isRideUpdating).toBe(false);
     expect(selectInterruptedRide(store.getState())).not.toBeNull();
+  });
+});
+
+describe('the stored track', () => {
+  async function readTrack(phone: TestPhone) {
+    const { database } = phone.services;
+    const { id } = getRide(phone);
+    const points = (await listTrackPositions(database, id)).map(toCoordinate);
+    return {
+      lengthM: points
+        .slice(1)
+        .reduce(
+          (sumM, point, index) =>
+            sumM + measureDistanceM(points[index]!, point),
+          0,
+        ),
+      passes: (gridPoint: GridPoint) =>
+        points.some(
+          (point) => measureDistanceM(point, locateGridPoint(gridPoint)) < 15,
+        ),
+      ride: await findRide(database, id),
+    };
+  }
+
+  const DETOUR: GridPoint[] = [
+    [0, 0],
+    [0, 200],
+    [-150, 200],
+    [-150, 0],
+    [-400, 0],
+  ];
+
+  async function rideDetour() {
+    const phone = await startTestRide();
+    await rideThrough(phone, ...DETOUR);
+    await phone.store.dispatch(endRide());
+    return readTrack(phone);
+  }
+
+  it('passes each corner of a ride with several reroutes', async () => {
+    const { ride, passes } = await rideDetour();
+    expect(ride?.rerouteCount).toBeGreaterThan(1);
+    expect(DETOUR.filter(passes)).toEqual(DETOUR);
+  });
+
+  it('is as long as the ridden distance', async () => {
+    const { ride, lengthM } = await rideDetour();
+    expect(ride?.riddenDistanceM).toBeCloseTo(lengthM);
+  });
+
+  it('continues across a restart, and counts the gap', async () => {
+    const phone = await startTestRide();
+    await rideThrough(phone, [0, 0], [0, 200]);
+    const restarted = await killAndRestart(phone, MINUTE_MS, [0, 300]);
+    await restarted.store.dispatch(resumeRide());
+    await rideThrough(restarted, [0, 400]);
+
+    const { ride, lengthM } = await readTrack(restarted);
+    expect(lengthM).toBeGreaterThan(380);
+    expect(ride?.riddenDistanceM).toBeCloseTo(lengthM);
+  });
+
+  it('omits a GPS jump and its return', async () => {
+    const phone = await startTestRide();
+    await rideThrough(phone, [0, 100]);
+    await repeatFix(phone, 3, [5000, 100]);
+    await repeatFix(phone, 3, [0, 100]);
+    await rideThrough(phone, [0, 200]);
+
+    expect((await readTrack(phone)).lengthM).toBeLessThan(210);
+  });
+
+  it('is deleted with its ride', async () => {
+    const phone = await startTestRide();
+    await rideThrough(phone, [0, 100]);
+    await killAndRestart(phone, 8 * 24 * 60 * MINUTE_MS);
+
+    expect((await readTrack(phone)).lengthM).toBe(0);
   });
 });
 

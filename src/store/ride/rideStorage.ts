@@ -60,7 +60,7 @@ export const saveRide =
       dispatch(rideChanged({ hasSaveFailed }));
   };
 
-/** Saves the running ride when its route changes, and its progress every CHECKPOINT_INTERVAL_MS. */
+/** Saves the running ride when its route changes, and its progress with each track point or after CHECKPOINT_INTERVAL_MS. */
 export const saveRideOnChange = (): AppThunk => (dispatch) => {
   let savedAtMs = 0;
   dispatch(
@@ -72,8 +72,11 @@ export const saveRideOnChange = (): AppThunk => (dispatch) => {
         const previous = selectActiveRide(getOriginalState());
         const hasNewRoute =
           ride.guidance.tracking?.route !== previous?.guidance.tracking?.route;
-        if (!hasNewRoute && Date.now() - savedAtMs < CHECKPOINT_INTERVAL_MS)
-          return;
+        const hasNewTrackPoint =
+          ride.guidance.motion.odometerAnchor !==
+          previous?.guidance.motion.odometerAnchor;
+        const isDue = Date.now() - savedAtMs >= CHECKPOINT_INTERVAL_MS;
+        if (!hasNewRoute && !hasNewTrackPoint && !isDue) return;
         savedAtMs = Date.now();
         const needsRoute = hasNewRoute || ride.hasSaveFailed;
         await dispatch(
