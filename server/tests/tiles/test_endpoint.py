@@ -1,9 +1,17 @@
 from io import BytesIO
 
+import numpy as np
 import pytest
 from PIL import Image
 
-from tests.tiles.support import build_square, create_job
+from tests.tiles.support import STREET, build_square, create_job
+
+STREET_POSITIONS = [(-150, 0), (150, 0)]
+
+
+def fetch_layer(client, town, layer):
+    response = client.get(town.get_url(), params={"layer": layer})
+    return Image.open(BytesIO(response.content)).convert("RGBA")
 
 
 @pytest.mark.parametrize("zoom", [0, 8, 15, 19])
@@ -19,6 +27,36 @@ def test_each_theme_has_its_own_image_and_etag(client, town):
     light, dark = (client.get(town.get_url(), params=params) for params in ({}, {"theme": "dark"}))
     assert light.content != dark.content
     assert light.headers["etag"] != dark.headers["etag"]
+
+
+def test_base_layer_draws_a_named_street_like_an_unnamed_one(client, town):
+    town.add_way(STREET_POSITIONS, {**STREET, "name": "Mill Lane"})
+    town.import_map()
+    named, base = fetch_layer(client, town, "all"), fetch_layer(client, town, "base")
+    del town.ways[-1].tags["name"]
+    town.import_map()
+    assert named != base == fetch_layer(client, town, "all")
+
+
+def test_labels_layer_over_the_base_layer_matches_the_whole_tile(client, town):
+    town.add_way(STREET_POSITIONS, {**STREET, "name": "Mill Lane"})
+    town.import_map()
+    whole, base, labels = (fetch_layer(client, town, layer) for layer in ("all", "base", "labels"))
+    difference = np.asarray(Image.alpha_composite(base, labels), dtype=int) - np.asarray(whole)
+    # The edge of a halo is not anti-aliased in the overlay.
+    assert np.abs(difference).max() < 32
+
+
+def test_labels_layer_is_transparent_without_labels(client, town):
+    town.add_way(STREET_POSITIONS, STREET)
+    town.import_map()
+    assert fetch_layer(client, town, "labels").getbbox() is None
+
+
+def test_default_layer_is_the_whole_tile(client, town):
+    town.import_map()
+    default, whole = (client.get(town.get_url(), params=params) for params in ({}, {"layer": "all"}))
+    assert default.headers["etag"] == whole.headers["etag"]
 
 
 def test_matching_etag_gets_304(client, town):
@@ -58,7 +96,8 @@ def test_index_beyond_the_grid_gets_404(client):
 
 
 @pytest.mark.parametrize(
-    "path", ["20/0/0", "-1/0/0", "3/x/0", "3/0/-1", f"3/{10**400}/0", "3/0/0?theme=sepia"]
+    "path",
+    ["20/0/0", "-1/0/0", "3/x/0", "3/0/-1", f"3/{10**400}/0", "3/0/0?theme=sepia", "3/0/0?layer=roads"],
 )
-def test_invalid_address_or_theme_gets_422(client, path):
+def test_invalid_address_or_option_gets_422(client, path):
     assert client.get(f"/tiles/{path}").status_code == 422

@@ -1,8 +1,9 @@
-"""Identifies one tile image: its address, its theme and the region versions that it shows."""
+"""Identifies one tile image: its address, theme and layer, and the region versions that it shows."""
 
 import hashlib
 from collections.abc import Sequence
 from dataclasses import dataclass
+from enum import StrEnum
 from pathlib import Path
 
 from chimeway.regions.models import Region, get_version_directory
@@ -13,14 +14,23 @@ from chimeway.tiles.style import STYLE_VERSION
 from chimeway.tiles.themes import Theme
 
 
+class TileLayer(StrEnum):
+    """`base` has no names or symbols, for a map that rotates. `labels` has only those, as an overlay."""
+
+    ALL = "all"
+    BASE = "base"
+    LABELS = "labels"
+
+
 @dataclass(frozen=True)
 class TileJob:
     tile: Tile
     theme: Theme
+    layer: TileLayer
     coverages: dict[int, Bounds]
     """The coverage of each region that can affect the tile, by version id."""
     content_key: str
-    """Changes with the style, the theme and each import of those regions."""
+    """Changes with the style, the theme, the layer and each import of those regions."""
 
     @property
     def etag(self) -> str:
@@ -33,13 +43,15 @@ class TileJob:
         return get_version_directory(max(self.coverages)) / f"tiles/{self.content_key}/{zoom}/{x}/{y}.png"
 
 
-def create_tile_job(tile: Tile, theme: Theme, regions: Sequence[Region]) -> TileJob | None:
+def create_tile_job(
+    tile: Tile, theme: Theme, regions: Sequence[Region], layer: TileLayer = TileLayer.ALL
+) -> TileJob | None:
     """Return None if `tile` is outside each of `regions`."""
     vicinity = tile.bounds.expand(
         (CONFLICT_RANGE_PT + TILE_SIZE_PT) * get_metres_per_point(min(tile.zoom, MAX_LABEL_ZOOM))
     )
     coverages = {}
-    key_parts = [str(STYLE_VERSION), theme.value]
+    key_parts = [str(STYLE_VERSION), theme.value, layer.value]
     for region in regions:
         coverage = get_region_coverage(region)
         if coverage.intersects(vicinity):
@@ -48,7 +60,7 @@ def create_tile_job(tile: Tile, theme: Theme, regions: Sequence[Region]) -> Tile
     if not any(coverage.intersects(tile.bounds) for coverage in coverages.values()):
         return None
     content_key = hashlib.blake2s(" ".join(key_parts).encode(), digest_size=8).hexdigest()
-    return TileJob(tile, theme, coverages, content_key)
+    return TileJob(tile, theme, layer, coverages, content_key)
 
 
 def get_region_coverage(region: Region) -> Bounds:

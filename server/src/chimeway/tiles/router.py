@@ -12,7 +12,7 @@ from chimeway.regions.catalog import list_regions
 from chimeway.settings import get_settings
 from chimeway.tiles.cache import read_cached_tile
 from chimeway.tiles.grid import MAX_ZOOM, Tile
-from chimeway.tiles.job import create_tile_job
+from chimeway.tiles.job import TileLayer, create_tile_job
 from chimeway.tiles.render_pool import RenderPool
 from chimeway.tiles.themes import Theme
 
@@ -44,9 +44,10 @@ async def get_tile(
     x: TileIndex,
     y: TileIndex,
     theme: Theme = Theme.LIGHT,
+    layer: TileLayer = TileLayer.ALL,
     if_none_match: Annotated[str, Header()] = "",
 ) -> Response:
-    job = create_tile_job(Tile(z, x, y), theme, await run_in_threadpool(list_regions))
+    job = create_tile_job(Tile(z, x, y), theme, await run_in_threadpool(list_regions), layer)
     if job is None or max(x, y) >= 2**z:
         raise ApiError(404, "outside_coverage", f"Tile {z}/{x}/{y} is outside every imported region.")
     headers = {"ETag": job.etag, "Cache-Control": CACHE_CONTROL}
