@@ -1,14 +1,13 @@
 import type { Position } from '@/api/types';
 
 import { getMetresPerUnit, projectLine, type PlanePoint } from './projection';
-import { encodeTileId, getAncestorId } from './tileId';
+import { AXIS_SIZE, encodeTileId, getAncestorId } from './tileId';
 import { MAX_STORED_ZOOM, MIN_STORED_ZOOM } from './tilePaths';
 
 const CORRIDOR_RADIUS_M = 200;
 const SAMPLE_SPACING_M = 40;
 /** Circles of this radius around the samples cover the corridor between them too. */
 const SAMPLE_RADIUS_M = Math.hypot(CORRIDOR_RADIUS_M, SAMPLE_SPACING_M / 2);
-const AXIS_SIZE = 2 ** MAX_STORED_ZOOM;
 
 /** Returns every vertex, and points between them at most SAMPLE_SPACING_M apart. */
 function sampleLine(points: PlanePoint[]): PlanePoint[] {

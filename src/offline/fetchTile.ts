@@ -1,10 +1,9 @@
 import type { AxiosInstance } from 'axios';
 
 import { toApiFailure } from '@/api/httpClient';
-import type { ColorScheme } from '@/theme';
 import { getBackoffDelayMs, MAX_BACKOFF_DELAY_MS } from '@/utils/backoff';
 
-import type { Tile } from './tilePaths';
+import type { Tile, TileVariant } from './tilePaths';
 
 const MAX_ATTEMPT_COUNT = 4;
 
@@ -24,14 +23,14 @@ function waitForRetry(delayMs: number, signal: AbortSignal): Promise<void> {
 /** Resolves to the tile's PNG, or to null outside the server's coverage. Retries transient failures. */
 export async function fetchTile(
   http: AxiosInstance,
-  scheme: ColorScheme,
+  { scheme, layer }: TileVariant,
   { z, x, y }: Tile,
   signal: AbortSignal,
 ): Promise<Uint8Array | null> {
   for (let attemptCount = 1; ; attemptCount++) {
     try {
       const response = await http.get<ArrayBuffer>(`/tiles/${z}/${x}/${y}`, {
-        params: { theme: scheme },
+        params: { theme: scheme, layer },
         responseType: 'arraybuffer',
         signal,
       });

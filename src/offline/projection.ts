@@ -1,4 +1,5 @@
 import type { Position } from '@/api/types';
+import { EQUATOR_LENGTH_M } from '@/utils/geo';
 
 const MAX_MERCATOR_LATITUDE = 85.05;
 
@@ -26,6 +27,5 @@ export function projectLine(positions: Position[]): PlanePoint[] {
 
 /** Returns the ground length of one projected unit at `y`. */
 export function getMetresPerUnit(y: number): number {
-  const equatorLengthM = 40_075_017;
-  return equatorLengthM / Math.cosh((0.5 - y) * 2 * Math.PI);
+  return EQUATOR_LENGTH_M / Math.cosh((0.5 - y) * 2 * Math.PI);
 }

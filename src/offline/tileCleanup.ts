@@ -6,7 +6,7 @@ import {
 import type { Services } from '@/services';
 
 import { decodeTileId } from './tileId';
-import { getStoredTilePath, STORED_SCHEMES } from './tilePaths';
+import { getStoredTilePath, STORED_VARIANTS } from './tilePaths';
 
 /** File deletion blocks the JavaScript thread. The queries between batches let the UI run. */
 const BATCH_SIZE = 100;
@@ -22,8 +22,8 @@ export async function deleteUnusedTiles({
     // Marked first, so that an app kill cannot leave a tile that counts as stored without its files.
     await updateTileSizes(database, tileIds, null);
     for (const tile of tileIds.map(decodeTileId)) {
-      for (const scheme of STORED_SCHEMES) {
-        await files.deleteFile(getStoredTilePath(scheme, tile));
+      for (const variant of STORED_VARIANTS) {
+        await files.deleteFile(getStoredTilePath(variant, tile));
       }
     }
     await deleteTiles(database, tileIds);

@@ -6,9 +6,9 @@ import type { Services } from '@/services';
 import { fetchTile } from './fetchTile';
 import type { TileTotals } from './savedRoute';
 import { decodeTileId, getAncestorId } from './tileId';
-import { getStoredTilePath, STORED_SCHEMES } from './tilePaths';
+import { getStoredTilePath, STORED_VARIANTS } from './tilePaths';
 
-/** Each worker requests one tile in every theme at a time. */
+/** Each worker requests one tile in every variant at a time. */
 const WORKER_COUNT = 3;
 
 /** Left free, so that rides and hazard marks can still be written. */
@@ -31,9 +31,9 @@ async function storeTile(
   }
   const tile = decodeTileId(tileId);
   const images = await Promise.all(
-    STORED_SCHEMES.map(async (scheme) => ({
-      path: getStoredTilePath(scheme, tile),
-      bytes: await fetchTile(http, scheme, tile, signal),
+    STORED_VARIANTS.map(async (variant) => ({
+      path: getStoredTilePath(variant, tile),
+      bytes: await fetchTile(http, variant, tile, signal),
     })),
   );
   let sizeBytes = 0;

@@ -1,6 +1,7 @@
 import { MAX_STORED_ZOOM, type Tile } from './tilePaths';
 
-const AXIS_SIZE = 2 ** MAX_STORED_ZOOM;
+/** Tiles per axis at MAX_STORED_ZOOM. */
+export const AXIS_SIZE = 2 ** MAX_STORED_ZOOM;
 
 /** Packs a tile into one integer. Ascending IDs have ascending zooms. */
 export const encodeTileId = ({ z, x, y }: Tile): number =>

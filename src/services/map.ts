@@ -10,9 +10,12 @@ export interface Camera {
   headingDeg?: number;
 }
 
-export interface Viewport {
-  center: Coordinate;
-  zoom: number;
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Viewport extends Camera {
   bbox: BoundingBox;
 }
 
@@ -22,7 +25,7 @@ export interface MapPadding {
 }
 
 export type TileSource =
-  | { kind: 'server'; urlTemplate: string }
+  | { kind: 'server'; urlTemplate: string; maxZoom: number }
   /** `directory` holds `{z}/{x}/{y}` files up to `maxZoom`; deeper zooms are scaled up. */
   | { kind: 'stored'; directory: string; maxZoom: number };
 
@@ -33,13 +36,16 @@ export interface MapHandle {
 export interface MapViewProps extends PropsWithChildren {
   ref?: Ref<MapHandle>;
   initialCamera: Camera;
-  tiles: TileSource;
+  /** In drawing order. */
+  tileSources: TileSource[];
   scheme: ColorScheme;
-  /** Whether the platform's own map shows where `tiles` has none. */
+  /** Whether the platform's own map shows where `tileSources` have no tile. */
   showsBaseMap: boolean;
   /** The covered edges. The camera's centre is the centre of the remaining area. */
   padding: MapPadding;
   isInteractive: boolean;
+  /** It must be true for a heading other than 0, which Apple Maps otherwise ignores. */
+  isRotatable: boolean;
   /** Fires when `moveCamera` starts to work. */
   onReady(): void;
   onViewportChange(viewport: Viewport): void;
@@ -59,10 +65,13 @@ export interface MapLineProps {
 /** Phones draw `children` to a bitmap, so change the marker's `key` when its look changes. */
 export interface MapMarkerProps extends PropsWithChildren {
   coordinate: Coordinate;
+  /** The height, and the default of `width`. */
   size: number;
+  width?: number;
   label: string;
   zIndex: number;
-  anchor?: 'center' | 'bottom';
+  /** The point that lies on `coordinate`, as fractions of the size from the top left. The default is the centre. */
+  anchor?: Point;
   onPress?(): void;
 }
 

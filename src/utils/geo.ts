@@ -5,6 +5,8 @@ import { bearingToAzimuth } from '@turf/helpers';
 
 import type { BoundingBox, Coordinate, Position } from '@/api/types';
 
+export const EQUATOR_LENGTH_M = 40_075_017;
+
 export const toPosition = ({ lat, lon }: Coordinate): Position => [lon, lat];
 
 export const toCoordinate = ([lon, lat]: Position): Coordinate => ({

@@ -24,11 +24,9 @@ test('Acceptance check 8: Offline route', async () => {
 
   expect(selectIsRiding(store.getState())).toBe(true);
   expect(screen.getByLabelText(/turn left onto Canal Path/)).toBeOnTheScreen();
-  expect(screen.getByTestId('map').props.tiles).toEqual({
-    kind: 'stored',
-    directory: '/documents/tiles/light',
-    maxZoom: 16,
-  });
+  expect(screen.getByTestId('map').props.tileSources).toEqual([
+    { kind: 'stored', directory: '/documents/tiles/light', maxZoom: 16 },
+  ]);
   // The zoom 16 tile at the start of the route.
   expect(offlineServices.files.files.has('tiles/light/16/33700/21620')).toBe(
     true,

@@ -1,4 +1,9 @@
-import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useState,
+} from 'react';
 import { Pressable, View } from 'react-native';
 
 import type {
@@ -10,7 +15,8 @@ import type {
 
 /** Renders each map element as a view with a test ID that exposes the element's props. */
 function FakeMapView({ ref, children, ...props }: MapViewProps) {
-  useImperativeHandle(ref, () => ({ moveCamera: () => undefined }), []);
+  const [handle] = useState(() => ({ moveCamera: jest.fn() }));
+  useImperativeHandle(ref, () => handle, [handle]);
   const reportReady = useEffectEvent(() => {
     const { center, zoom } = props.initialCamera;
     props.onReady();
@@ -27,7 +33,7 @@ function FakeMapView({ ref, children, ...props }: MapViewProps) {
   });
   useEffect(() => reportReady(), []);
   return (
-    <View testID='map' {...props}>
+    <View testID='map' {...props} {...handle}>
       {children}
     </View>
   );

@@ -1,5 +1,7 @@
 import { AxiosError } from 'axios';
 
+import { getStoredTileDirectory } from '@/offline/tilePaths';
+
 import { TILE_BYTES } from './fakeApi';
 import type { FakeServices } from './fakeServices';
 
@@ -22,7 +24,11 @@ export function serveTiles({ api, http, network }: FakeServices): TileServer {
   const apiAdapter = api.createAdapter(network);
   http.defaults.adapter = async (config) => {
     if (!config.url?.startsWith('/tiles/')) return apiAdapter(config);
-    const path = config.url.replace('/tiles', `tiles/${config.params.theme}`);
+    const { theme: scheme, layer } = config.params;
+    const path = config.url.replace(
+      '/tiles',
+      getStoredTileDirectory({ scheme, layer }),
+    );
     server.requestedPaths.push(path);
     await new Promise((resolve) => setTimeout(resolve, TILE_LATENCY_MS));
     if (!network.isConnected) {

@@ -1,7 +1,7 @@
 import { listCorridorTileIds } from '@/offline/corridor';
 import type { RouteDetails } from '@/offline/savedRoute';
 import { decodeTileId } from '@/offline/tileId';
-import { getStoredTilePath } from '@/offline/tilePaths';
+import { getStoredTilePath, STORED_VARIANTS } from '@/offline/tilePaths';
 import { selectDownloadState } from '@/store/savedRoutes/downloadState';
 import { saveRoute } from '@/store/savedRoutes/savedRouteActions';
 import { selectSavedRoutes } from '@/store/savedRoutes/savedRoutesSlice';
@@ -20,10 +20,9 @@ export const OVERLAPPING = buildRouteDetails([
 export function listExpectedPaths({ route }: RouteDetails): string[] {
   return listCorridorTileIds(route.geometry.coordinates)
     .map(decodeTileId)
-    .flatMap((tile) => [
-      getStoredTilePath('light', tile),
-      getStoredTilePath('dark', tile),
-    ])
+    .flatMap((tile) =>
+      STORED_VARIANTS.map((variant) => getStoredTilePath(variant, tile)),
+    )
     .sort();
 }
 

@@ -9,9 +9,10 @@ import { useLibreMap } from './mapContext';
 export function BrowserMapMarker({
   coordinate,
   size,
+  width = size,
   label,
   zIndex,
-  anchor = 'center',
+  anchor = { x: 0.5, y: 0.5 },
   onPress,
   children,
 }: MapMarkerProps) {
@@ -21,7 +22,7 @@ export function BrowserMapMarker({
     element.role = 'presentation';
     element.ariaLabel = '';
     Object.assign(element.style, { zIndex, pointerEvents: 'none' });
-    return new Marker({ element, anchor, subpixelPositioning: true });
+    return new Marker({ element, subpixelPositioning: true });
   });
   const { lat, lon } = coordinate;
 
@@ -43,9 +44,11 @@ export function BrowserMapMarker({
         display: 'flex',
         alignItems: 'center',
         justifyContent: 'center',
-        width: size,
+        position: 'relative',
+        width,
         height: size,
         pointerEvents: onPress ? 'auto' : 'none',
+        translate: `${(0.5 - anchor.x) * width}px ${(0.5 - anchor.y) * size}px`,
         cursor: 'pointer',
       }}
     >

@@ -49,6 +49,7 @@ export function BrowserMapView({ ref, children, ...props }: MapViewProps) {
     props.onViewportChange({
       center: { lat, lon: lng },
       zoom: libreMap.getZoom() + ZOOM_OFFSET,
+      headingDeg: libreMap.getBearing(),
       bbox: [southWest.lng, southWest.lat, northEast.lng, northEast.lat],
     });
   });
@@ -104,8 +105,19 @@ export function BrowserMapView({ ref, children, ...props }: MapViewProps) {
   }, [map]);
 
   useEffect(() => {
-    if (map) showTiles(map, props.tiles);
-  }, [map, props.tiles]);
+    if (map) showTiles(map, props.tileSources);
+  }, [map, props.tileSources]);
+
+  useEffect(() => {
+    if (!map || !props.isInteractive) return;
+    if (props.isRotatable) {
+      map.dragRotate.enable();
+      map.touchZoomRotate.enableRotation();
+    } else {
+      map.dragRotate.disable();
+      map.touchZoomRotate.disableRotation();
+    }
+  }, [map, props.isInteractive, props.isRotatable]);
 
   useEffect(() => {
     map?.setPadding(toPaddingOptions({ top, bottom }));

@@ -4,9 +4,8 @@ import type { TileSource } from '@/services/map';
 
 import { readStoredFile } from '../browserFiles';
 
-const LAYER_ID = 'tiles';
+const LAYER_ID_PREFIX = 'tiles';
 const STORED_PROTOCOL = 'stored';
-const MAX_SERVER_ZOOM = 19;
 
 addProtocol(STORED_PROTOCOL, async ({ url }) => ({
   // MapLibre draws an empty buffer as a transparent tile.
@@ -15,23 +14,27 @@ addProtocol(STORED_PROTOCOL, async ({ url }) => ({
     new ArrayBuffer(0),
 }));
 
-export function showTiles(map: LibreMap, tiles: TileSource): void {
-  if (map.getLayer(LAYER_ID)) map.removeLayer(LAYER_ID).removeSource(LAYER_ID);
-  const source =
-    tiles.kind === 'server'
-      ? { tiles: [tiles.urlTemplate], maxzoom: MAX_SERVER_ZOOM }
-      : {
-          tiles: [`${STORED_PROTOCOL}://${tiles.directory}/{z}/{x}/{y}`],
-          maxzoom: tiles.maxZoom,
-        };
-  map.addSource(LAYER_ID, { type: 'raster', tileSize: 256, ...source });
-  map.addLayer(
-    {
-      id: LAYER_ID,
+const getUrlTemplate = (source: TileSource): string =>
+  source.kind === 'server'
+    ? source.urlTemplate
+    : `${STORED_PROTOCOL}://${source.directory}/{z}/{x}/{y}`;
+
+export function showTiles(map: LibreMap, sources: TileSource[]): void {
+  for (const id of map.getLayersOrder()) {
+    if (id.startsWith(LAYER_ID_PREFIX)) map.removeLayer(id).removeSource(id);
+  }
+  const [lowestLineId] = map.getLayersOrder();
+  for (const [index, source] of sources.entries()) {
+    const id = `${LAYER_ID_PREFIX}${index}`;
+    map.addSource(id, {
       type: 'raster',
-      source: LAYER_ID,
-      paint: { 'raster-fade-duration': 0 },
-    },
-    map.getLayersOrder()[0],
-  );
+      tileSize: 256,
+      tiles: [getUrlTemplate(source)],
+      maxzoom: source.maxZoom,
+    });
+    map.addLayer(
+      { id, type: 'raster', source: id, paint: { 'raster-fade-duration': 0 } },
+      lowestLineId,
+    );
+  }
 }

@@ -10,15 +10,13 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { getTileUrlTemplate } from '@/api/tileUrl';
 import type { BoundingBox, Position, Region } from '@/api/types';
-import { getStoredTileDirectory, MAX_STORED_ZOOM } from '@/offline/tilePaths';
+import { measureTurnDeg } from '@/guidance/routeLine';
 import type {
   Camera,
   MapHandle,
   MapPadding,
   MapViewProps,
-  TileSource,
   Viewport,
 } from '@/services/map';
 import { useServices } from '@/services/ServicesContext';
@@ -30,11 +28,13 @@ import { containsCoordinate } from '@/utils/geo';
 
 import { fitCamera, type Size } from './camera';
 import { MapCredit } from './MapCredit';
+import { useTileSources } from './useTileSources';
 
 const NO_PADDING: MapPadding = { top: 0, bottom: 0 };
 const WORLD_CAMERA: Camera = { center: { lat: 30, lon: 0 }, zoom: 2 };
 const FIT_MARGIN = 40;
-const FIT_DURATION_MS = 400;
+const ANIMATION_DURATION_MS = 400;
+const NORTH_UP_TOLERANCE_DEG = 1;
 
 interface AppMapProps
   extends
@@ -48,6 +48,8 @@ interface AppMapProps
   /** Draws the offline routes' tiles even while online, which uses no data. */
   prefersStoredTiles?: boolean;
   isInteractive?: boolean;
+  /** Lets `moveCamera` rotate the map, and hides the labels. Once false, the map turns north up to show them. */
+  isHeadingUp?: boolean;
   onViewportChange?(viewport: Viewport): void;
 }
 
@@ -62,24 +64,6 @@ function isInsideRegion(
   );
 }
 
-function useTileSource(prefersStoredTiles: boolean): TileSource {
-  const { apiUrl, files } = useServices();
-  const { scheme } = useTheme();
-  const isOnline = useAppSelector(selectIsOnline);
-  const usesStoredTiles = prefersStoredTiles || !isOnline;
-  return useMemo(
-    () =>
-      usesStoredTiles
-        ? {
-            kind: 'stored',
-            directory: files.resolvePath(getStoredTileDirectory(scheme)),
-            maxZoom: MAX_STORED_ZOOM,
-          }
-        : { kind: 'server', urlTemplate: getTileUrlTemplate(apiUrl, scheme) },
-    [apiUrl, files, scheme, usesStoredTiles],
-  );
-}
-
 /** The map with Chimeway's tiles and their credit. It fills its parent. */
 export function AppMap({
   ref,
@@ -88,6 +72,7 @@ export function AppMap({
   padding = NO_PADDING,
   prefersStoredTiles = false,
   isInteractive = true,
+  isHeadingUp = false,
   onViewportChange,
   children,
   ...gestureHandlers
@@ -96,7 +81,11 @@ export function AppMap({
   const { colors, scheme } = useTheme();
   const isMotionReduced = useReducedMotion();
   const regions = useRegions();
-  const tiles = useTileSource(prefersStoredTiles);
+  const isOnline = useAppSelector(selectIsOnline);
+  const usesStoredTiles = prefersStoredTiles || !isOnline;
+  const [isRotated, setIsRotated] = useState(isHeadingUp);
+  if (isHeadingUp && !isRotated) setIsRotated(true);
+  const tileSources = useTileSources(usesStoredTiles, !isRotated);
   const viewRef = useRef<MapHandle>(null);
   const pendingCameraRef = useRef<Partial<Camera> | null>(null);
   const [isReady, setIsReady] = useState(false);
@@ -114,12 +103,13 @@ export function AppMap({
         : null,
     [fitPositions, size, top, bottom],
   );
-  const fitDurationMs = isInteractive && !isMotionReduced ? FIT_DURATION_MS : 0;
+  const animationDurationMs =
+    isInteractive && !isMotionReduced ? ANIMATION_DURATION_MS : 0;
 
   useEffect(() => {
     if (isReady && fittedCamera)
-      viewRef.current?.moveCamera(fittedCamera, fitDurationMs);
-  }, [isReady, fittedCamera, fitDurationMs]);
+      viewRef.current?.moveCamera(fittedCamera, animationDurationMs);
+  }, [isReady, fittedCamera, animationDurationMs]);
 
   useEffect(() => {
     if (isReady && pendingCameraRef.current)
@@ -139,7 +129,15 @@ export function AppMap({
     [isReady, isMotionReduced],
   );
 
+  /** Runs when the camera is at rest, so that it does not compete with a gesture. */
+  function restoreNorthUp({ headingDeg = 0 }: Viewport): void {
+    if (Math.abs(measureTurnDeg(0, headingDeg)) < NORTH_UP_TOLERANCE_DEG)
+      setIsRotated(false);
+    else viewRef.current?.moveCamera({ headingDeg: 0 }, animationDurationMs);
+  }
+
   function handleViewportChange(viewport: Viewport): void {
+    if (isRotated && !isHeadingUp) restoreNorthUp(viewport);
     setIsCovered(isInsideRegion(viewport.bbox, regions ?? []));
     onViewportChange?.(viewport);
   }
@@ -152,11 +150,12 @@ export function AppMap({
       <map.View
         ref={viewRef}
         initialCamera={initialCamera ?? fittedCamera ?? WORLD_CAMERA}
-        tiles={tiles}
+        tileSources={tileSources}
         scheme={scheme}
-        showsBaseMap={tiles.kind === 'server' && !isCovered}
+        showsBaseMap={!usesStoredTiles && !isCovered}
         padding={padding}
         isInteractive={isInteractive}
+        isRotatable={isRotated}
         onReady={() => setIsReady(true)}
         onViewportChange={handleViewportChange}
         {...gestureHandlers}

@@ -6,7 +6,7 @@ import type { Coordinate } from '@/api/types';
 import { useServices } from '@/services/ServicesContext';
 import { useTheme } from '@/theme';
 
-const SIZE = 40;
+export const DESTINATION_MARKER_SIZE = 40;
 
 export const DestinationMarker = memo(function DestinationMarker({
   coordinate,
@@ -20,12 +20,16 @@ export const DestinationMarker = memo(function DestinationMarker({
     <map.Marker
       key={scheme}
       coordinate={coordinate}
-      size={SIZE}
-      anchor='bottom'
+      size={DESTINATION_MARKER_SIZE}
+      anchor={{ x: 0.5, y: 1 }}
       zIndex={60}
       label={t('common.map.destination')}
     >
-      <Svg width={SIZE} height={SIZE} viewBox='0 0 40 40'>
+      <Svg
+        width={DESTINATION_MARKER_SIZE}
+        height={DESTINATION_MARKER_SIZE}
+        viewBox='0 0 40 40'
+      >
         <Path
           d='M20 38.5C14 31 7 24 7 14.5a13 13 0 0 1 26 0C33 24 26 31 20 38.5Z'
           fill={colors.pin}

@@ -4,8 +4,8 @@ import { toMercator, toWgs84 } from '@turf/projection';
 
 import type { Position } from '@/api/types';
 import type { Camera } from '@/services/map';
+import { EQUATOR_LENGTH_M } from '@/utils/geo';
 
-const WORLD_WIDTH_M = 40_075_017;
 const TILE_SIZE = 256;
 const MAX_FIT_ZOOM = 16.5;
 
@@ -16,7 +16,7 @@ export interface Size {
 
 /** Returns the Web Mercator metres that one point covers at `zoom`. */
 export const getMercatorResolution = (zoom: number): number =>
-  WORLD_WIDTH_M / TILE_SIZE / 2 ** zoom;
+  EQUATOR_LENGTH_M / TILE_SIZE / 2 ** zoom;
 
 /** Returns the north-up camera that shows all of `positions` inside `size`. */
 export function fitCamera(positions: Position[], size: Size): Camera {

@@ -1,5 +1,5 @@
 // `route_json` is the last column, so that listing the routes never reads its overflow pages.
-// `tile.size_bytes` covers every theme. It is NULL until downloaded, and 0 outside the server's coverage.
+// `tile.size_bytes` covers every theme and layer. It is NULL until downloaded, and 0 outside the server's coverage.
 // `tile_download` caches each route's totals, so that the list needs no join over its tiles.
 export const createSavedRoutes = `
   CREATE TABLE saved_route (

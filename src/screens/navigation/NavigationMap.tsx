@@ -16,9 +16,13 @@ import { useAppSelector } from '@/store/hooks';
 import type { Ride } from '@/store/ride/rideSlice';
 import { selectDownloadState } from '@/store/savedRoutes/downloadState';
 import { selectSavedRoute } from '@/store/savedRoutes/savedRoutesSlice';
+import { spacing } from '@/theme';
 
+import { listNamedTurns } from './calloutLayout';
 import { RiderPuck, PUCK_SIZE } from './RiderPuck';
 import { RouteProgress } from './RouteProgress';
+import { CalloutSizer, TurnCallout } from './TurnCallout';
+import { useCallouts } from './useCallouts';
 
 /** The share of the visible map that lies behind the rider. */
 const SHARE_BEHIND_RIDER = 0.22;
@@ -28,6 +32,8 @@ interface NavigationMapProps {
   ride: Ride;
   pose: RiderPose | null;
   isFollowing: boolean;
+  /** From the top of the screen to the bottom of the banner and its notices. */
+  bannerHeight?: number;
   panelHeight: number;
   onPan(): void;
 }
@@ -61,6 +67,7 @@ export function NavigationMap({
   ride,
   pose,
   isFollowing,
+  bannerHeight = 0,
   panelHeight,
   onPan,
 }: NavigationMapProps) {
@@ -75,25 +82,58 @@ export function NavigationMap({
     [routeHazards],
   );
 
-  const visibleHeight = useSafeAreaFrame().height - panelHeight;
+  const { width, height } = useSafeAreaFrame();
+  const visibleHeight = height - panelHeight;
   const behindHeight = Math.round(visibleHeight * SHARE_BEHIND_RIDER);
   const padding = useMemo(
     () => ({ top: visibleHeight - 2 * behindHeight, bottom: panelHeight }),
     [visibleHeight, behindHeight, panelHeight],
   );
 
+  const [followZoom, setFollowZoom] = useState(RIDING_ZOOM);
+  const { callouts, recordSize } = useCallouts(
+    pose && isFollowing
+      ? {
+          pose,
+          zoom: followZoom,
+          visibleBox: {
+            x: width / 2,
+            y: (bannerHeight + visibleHeight) / 2,
+            width: width - 2 * spacing.xs,
+            height: visibleHeight - bannerHeight - 2 * spacing.xs,
+          },
+          riderPoint: { x: width / 2, y: visibleHeight - behindHeight },
+        }
+      : null,
+    tracking,
+  );
+
   return (
     <>
+      {listNamedTurns(tracking).map(({ text }) => (
+        <CalloutSizer key={text} text={text} onMeasure={recordSize} />
+      ))}
       <AppMap
         ref={ref}
         initialCamera={initialCamera}
         padding={padding}
         prefersStoredTiles={hasStoredTiles && !isAwayFromSavedLine(tracking)}
+        isHeadingUp={isFollowing}
         onPan={onPan}
+        onViewportChange={({ zoom }) =>
+          setFollowZoom(isFollowing ? zoom : RIDING_ZOOM)
+        }
       >
         {tracking && (
           <RouteProgress route={tracking.route} offsetM={tracking.offsetM} />
         )}
+        {callouts.map((callout) => (
+          <TurnCallout
+            key={callout.text}
+            callout={callout}
+            isNext={callout.step === tracking?.route.steps[tracking.stepIndex]}
+          />
+        ))}
         <HazardMarkers hazards={hazards} />
         <DestinationMarker coordinate={destination} />
         {pose && !isFollowing && <PositionMarker coordinate={pose} />}

@@ -193,14 +193,14 @@ describe('the map of a saved route, while online,', () => {
 
   it('uses the stored tiles on the line', async () => {
     await rideSavedRoute();
-    expect(screen.getByTestId('map').props.tiles.kind).toBe('stored');
+    expect(screen.getByTestId('map').props.tileSources[0].kind).toBe('stored');
   });
 
   it('uses the server’s tiles away from the line', async () => {
     const phone = await rideSavedRoute();
     phone.services.routing.planRoutes.mockResolvedValue([]);
     await repeatFix(phone, 3, [300, 100]);
-    expect(screen.getByTestId('map').props.tiles.kind).toBe('server');
+    expect(screen.getByTestId('map').props.tileSources[0].kind).toBe('server');
   });
 });
 

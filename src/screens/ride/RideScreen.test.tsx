@@ -48,7 +48,7 @@ test('the map switches to stored tiles while offline', async () => {
   const { services } = await renderApp();
   act(() => services.network.setOnline(false));
 
-  expect(screen.getByTestId('map').props.tiles.kind).toBe('stored');
+  expect(screen.getByTestId('map').props.tileSources[0].kind).toBe('stored');
 });
 
 test('the offline banner opens the offline routes', async () => {

@@ -12,9 +12,10 @@ const TRACKING_DURATION_MS = 500;
 export function NativeMapMarker({
   coordinate,
   size,
+  width = size,
   label,
   zIndex,
-  anchor = 'center',
+  anchor = { x: 0.5, y: 0.5 },
   onPress,
   children,
 }: MapMarkerProps) {
@@ -27,13 +28,13 @@ export function NativeMapMarker({
     return () => clearTimeout(timer);
   }, []);
 
-  const isBottomAnchored = anchor === 'bottom';
   return (
     <Marker
       coordinate={toLatLng(coordinate)}
       accessibilityLabel={label}
-      anchor={{ x: 0.5, y: isBottomAnchored ? 1 : 0.5 }}
-      centerOffset={{ x: 0, y: isBottomAnchored ? -size / 2 : 0 }}
+      // Google Maps reads `anchor`, and Apple Maps `centerOffset`.
+      anchor={anchor}
+      centerOffset={{ x: (0.5 - anchor.x) * width, y: (0.5 - anchor.y) * size }}
       zIndex={zIndex}
       tracksViewChanges={tracksViewChanges}
       onPress={() => onPress?.()}
@@ -41,7 +42,7 @@ export function NativeMapMarker({
       <View
         collapsable={false}
         style={{
-          width: size,
+          width,
           height: size,
           alignItems: 'center',
           justifyContent: 'center',

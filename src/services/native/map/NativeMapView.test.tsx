@@ -16,6 +16,7 @@ jest.mock('react-native-maps', () => ({
 const SERVER_TILES: TileSource = {
   kind: 'server',
   urlTemplate: 'https://api.test/{z}/{x}/{y}',
+  maxZoom: 19,
 };
 const STORED_TILES: TileSource = {
   kind: 'stored',
@@ -25,12 +26,13 @@ const STORED_TILES: TileSource = {
 
 const createMap = (props: Partial<MapViewProps>) => (
   <NativeMapView
-    tiles={SERVER_TILES}
+    tileSources={[SERVER_TILES]}
     initialCamera={{ center: { lat: 52, lon: 5 }, zoom: 15 }}
     scheme='light'
     showsBaseMap={false}
     padding={{ top: 0, bottom: 0 }}
     isInteractive
+    isRotatable={false}
     onReady={jest.fn()}
     onViewportChange={jest.fn()}
     {...props}
@@ -38,7 +40,7 @@ const createMap = (props: Partial<MapViewProps>) => (
 );
 
 function renderTileProps(tiles: TileSource) {
-  render(createMap({ tiles }));
+  render(createMap({ tileSources: [tiles] }));
   return screen.UNSAFE_getByType(UrlTile).props;
 }
 
@@ -54,14 +56,32 @@ test('stored tiles are read offline and scaled up beyond their zoom', () => {
   });
 });
 
+test('an overlay lies above the first source, and does not replace it', () => {
+  const overlay = { ...STORED_TILES, directory: '/labels/light' };
+  render(createMap({ tileSources: [STORED_TILES, overlay] }));
+
+  expect(
+    screen.UNSAFE_getAllByType(UrlTile).map(({ props }) => props),
+  ).toMatchObject([
+    { tileCachePath: '/tiles/light', zIndex: 0, shouldReplaceMapContent: true },
+    {
+      tileCachePath: '/labels/light',
+      zIndex: 1,
+      shouldReplaceMapContent: false,
+    },
+  ]);
+});
+
 test('a line is mounted again after new tiles, which would cover it on iOS', () => {
   const onMount = jest.fn();
   function Line() {
     useEffect(() => void onMount(), []);
     return null;
   }
-  render(createMap({ tiles: SERVER_TILES, children: <Line /> }));
-  screen.rerender(createMap({ tiles: STORED_TILES, children: <Line /> }));
+  render(createMap({ tileSources: [SERVER_TILES], children: <Line /> }));
+  screen.rerender(
+    createMap({ tileSources: [STORED_TILES], children: <Line /> }),
+  );
 
   expect(onMount).toHaveBeenCalledTimes(2);
 });

@@ -8,12 +8,11 @@ import type { MapViewProps, TileSource } from '@/services/map';
 import { fromLatLng, toNativeCamera, toViewport } from './nativeCamera';
 
 const TILE_SIZE_PX = 512;
-const MAX_SERVER_ZOOM = 19;
 
 function getTileProps(tiles: TileSource) {
   // Server tiles get no cache path: iOS would store error bodies as tiles, and Android waits 500 ms per miss.
   return tiles.kind === 'server'
-    ? { urlTemplate: tiles.urlTemplate, maximumZ: MAX_SERVER_ZOOM }
+    ? { urlTemplate: tiles.urlTemplate, maximumZ: tiles.maxZoom }
     : {
         urlTemplate: `file://${tiles.directory}/{z}/{x}/{y}`,
         tileCachePath: tiles.directory,
@@ -25,11 +24,12 @@ function getTileProps(tiles: TileSource) {
 export function NativeMapView({
   ref,
   initialCamera,
-  tiles,
+  tileSources,
   scheme,
   showsBaseMap,
   padding,
   isInteractive,
+  isRotatable,
   onReady,
   onViewportChange,
   onPress,
@@ -43,7 +43,7 @@ export function NativeMapView({
   const [initialNativeCamera] = useState(() =>
     toNativeCamera(initialCamera, viewHeight),
   );
-  const tileProps = getTileProps(tiles);
+  const tileLayers = tileSources.map(getTileProps);
 
   useImperativeHandle(
     ref,
@@ -67,7 +67,7 @@ export function NativeMapView({
     cameraRef.current = {
       center: viewport.center,
       zoom: viewport.zoom,
-      headingDeg: camera.heading,
+      headingDeg: viewport.headingDeg,
     };
     onViewportChange(viewport);
   }
@@ -87,6 +87,7 @@ export function NativeMapView({
         }
         mapPadding={{ ...padding, left: 0, right: 0 }}
         userInterfaceStyle={scheme}
+        rotateEnabled={isRotatable}
         pitchEnabled={false}
         toolbarEnabled={false}
         showsCompass={false}
@@ -104,13 +105,16 @@ export function NativeMapView({
         }
       >
         {/* Apple Maps draws the overlay that was added last on top, so the lines remount after new tiles. */}
-        <Fragment key={tileProps.urlTemplate}>
-          <UrlTile
-            {...tileProps}
-            tileSize={TILE_SIZE_PX}
-            shouldReplaceMapContent={!showsBaseMap}
-            zIndex={0}
-          />
+        <Fragment key={tileLayers.map(({ urlTemplate }) => urlTemplate).join()}>
+          {tileLayers.map((tileProps, index) => (
+            <UrlTile
+              key={tileProps.urlTemplate}
+              {...tileProps}
+              tileSize={TILE_SIZE_PX}
+              shouldReplaceMapContent={index === 0 && !showsBaseMap}
+              zIndex={index}
+            />
+          ))}
           {children}
         </Fragment>
       </MapView>

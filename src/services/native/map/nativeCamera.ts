@@ -56,6 +56,7 @@ export function toViewport(
     zoom: camera.altitude
       ? Math.log2(computeAltitudeM(0, center.lat, viewHeight) / camera.altitude)
       : (camera.zoom ?? 0),
+    headingDeg: camera.heading,
     bbox: [
       wrapLongitude(region.longitude - halfWidthDeg),
       Math.max(-90, region.latitude - halfHeightDeg),
