@@ -10,6 +10,7 @@ test('a new rider pairs the bell, plans a trip, misses a turn and arrives', asyn
     'Allow all the time',
     'Pair my bell',
     'Connect',
+    'Learn its signals',
     'Start riding',
   ]) {
     await phone.pressButton(label);

@@ -18,7 +18,9 @@ test('permissions allowed and a bell paired', async ({
   await phone.pressButton('Pair my bell');
   await screenshots.capture('pairing', phone.getButton('Connect'));
   await phone.pressButton('Connect');
-  await screenshots.capture('paired', phone.getButton('Start riding'));
+  await screenshots.capture('paired', phone.getButton('Learn its signals'));
+  await phone.pressButton('Learn its signals');
+  await screenshots.capture('signals', phone.getButton('Start riding'));
 });
 
 test('everything declined', async ({ page, phone, screenshots }) => {

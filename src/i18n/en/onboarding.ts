@@ -31,6 +31,7 @@ export const onboarding = {
   paired: {
     title: 'Your bell is ready',
     message: 'It will connect by itself whenever it’s nearby.',
-    action: 'Start riding',
+    action: 'Learn its signals',
   },
+  finish: 'Start riding',
 } as const;

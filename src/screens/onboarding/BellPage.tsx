@@ -13,6 +13,7 @@ import { useAppSelector } from '@/store/hooks';
 import { IllustratedText } from './IllustratedText';
 import { HandlebarDrawing } from './illustrations';
 import { OnboardingPage } from './OnboardingPage';
+import { PairedPage } from './PairedPage';
 
 export function BellPage({ onFinish }: { onFinish(): void }) {
   const { t } = useTranslation();
@@ -25,23 +26,7 @@ export function BellPage({ onFinish }: { onFinish(): void }) {
     void pairing.startScan();
   }
 
-  if (isPaired) {
-    return (
-      <OnboardingPage
-        name='bell'
-        actions={
-          <Button label={t('onboarding.paired.action')} onPress={onFinish} />
-        }
-      >
-        <IllustratedText
-          title={t('onboarding.paired.title')}
-          message={t('onboarding.paired.message')}
-        >
-          <HandlebarDrawing isPaired />
-        </IllustratedText>
-      </OnboardingPage>
-    );
-  }
+  if (isPaired) return <PairedPage onFinish={onFinish} />;
   return (
     <OnboardingPage
       name='bell'

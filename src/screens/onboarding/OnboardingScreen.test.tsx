@@ -20,6 +20,15 @@ async function openLocationPage(promptAnswer: 'allow' | 'deny') {
   return services;
 }
 
+async function pairBell() {
+  const { bell } = await openLocationPage('allow');
+  await pressButton('Not now');
+  await pressButton('Pair my bell');
+  await advanceTime(1000);
+  await pressButton('Connect');
+  return bell;
+}
+
 test('asks for location while using, then in the background', async () => {
   const { location } = await openLocationPage('allow');
   await pressButton('Allow location');
@@ -38,14 +47,17 @@ test('links to the settings once location is denied permanently', async () => {
 });
 
 test('pairs a bell', async () => {
-  const { bell } = await openLocationPage('allow');
-  await pressButton('Not now');
-  await pressButton('Pair my bell');
-  await advanceTime(1000);
-  await pressButton('Connect');
+  const bell = await pairBell();
 
   expect(bell.isConnected).toBe(true);
   expect(screen.getByText('Your bell is ready')).toBeOnTheScreen();
+});
+
+test('explains the signals of a paired bell', async () => {
+  await pairBell();
+  await pressButton('Learn its signals');
+
+  expect(screen.getByText('Blue: a turn')).toBeOnTheScreen();
 });
 
 test('skipping the bell leads to the map', async () => {

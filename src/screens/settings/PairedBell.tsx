@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BellIllustration } from '@/components/bell/BellIllustration';
+import { BellSignals } from '@/components/bell/BellSignals';
 import { BluetoothBanner } from '@/components/bell/BluetoothBanner';
 import { LowBatteryBanner } from '@/components/bell/LowBatteryBanner';
 import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
@@ -10,7 +11,6 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Decoration } from '@/components/ui/Decoration';
-import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useBellStatus } from '@/hooks/bell/useBellStatus';
 import { usePairedBell } from '@/hooks/bell/usePairedBell';
@@ -20,13 +20,6 @@ import { formatShortDate } from '@/utils/format';
 
 const BRIGHTNESS_LEVELS = [1, 2, 3, 4, 5];
 const VOLUME_LEVELS = [0, 1, 2, 3];
-
-const SIGNALS = [
-  { name: 'turn', pattern: 'turn', color: 'bellLight' },
-  { name: 'bearing', pattern: 'bearing', color: 'bellDomeLight' },
-  { name: 'hazard', pattern: 'all', color: 'hazard' },
-  { name: 'reroute', pattern: 'all', color: 'bellLightReroute' },
-] as const;
 
 export function PairedBell({ device }: { device: BellDevice }) {
   const { t } = useTranslation();
@@ -100,18 +93,7 @@ export function PairedBell({ device }: { device: BellDevice }) {
       </Card>
 
       <SectionTitle title={t('bell.signals.title')} />
-      <Card layout='rows'>
-        {SIGNALS.map(({ name, pattern, color }) => (
-          <ListRow
-            key={name}
-            illustration={
-              <BellIllustration size={64} pattern={pattern} color={color} />
-            }
-            title={t(`bell.signals.${name}.title`)}
-            subtitle={t(`bell.signals.${name}.message`)}
-          />
-        ))}
-      </Card>
+      <BellSignals />
 
       <Button
         variant='destructiveText'
