@@ -8,16 +8,23 @@ import { buildThumbnailPath } from '@/offline/thumbnailPath';
 
 import type { Database } from './database';
 
+type SavedRouteRow = Omit<
+  SavedRoute,
+  'origin' | 'destination' | 'isCancelled'
+> & {
+  origin: string;
+  destination: string;
+  isCancelled: number | null;
+};
+
 /** Newest first. */
 export async function listSavedRoutes(
   database: Database,
 ): Promise<SavedRoute[]> {
-  const rows = await database.selectRows<
-    Omit<SavedRoute, 'isCancelled'> & { isCancelled: number | null }
-  >(
+  const rows = await database.selectRows<SavedRouteRow>(
     `SELECT id, fingerprint, name, saved_at_ms AS savedAtMs, distance_m AS distanceM,
        duration_s AS durationS, thumbnail_path AS thumbnailPath, data_bytes AS dataBytes,
-       is_cancelled AS isCancelled,
+       origin_json AS origin, destination_json AS destination, is_cancelled AS isCancelled,
        ifnull(tile_count, 0) AS tileCount,
        ifnull(stored_tile_count, 0) AS storedTileCount,
        ifnull(uncovered_tile_count, 0) AS uncoveredTileCount,
@@ -25,7 +32,12 @@ export async function listSavedRoutes(
      FROM saved_route LEFT JOIN tile_download ON route_id = id
      ORDER BY saved_route.rowid DESC`,
   );
-  return rows.map((row) => ({ ...row, isCancelled: row.isCancelled === 1 }));
+  return rows.map((row) => ({
+    ...row,
+    origin: JSON.parse(row.origin),
+    destination: JSON.parse(row.destination),
+    isCancelled: row.isCancelled === 1,
+  }));
 }
 
 export async function findRouteDetails(

@@ -1,8 +1,11 @@
-import type { NamedLocation, Route } from '@/api/types';
+import type { Coordinate, NamedLocation, Route } from '@/api/types';
+import { findMinimum } from '@/guidance/routeLine';
+import { measureDistanceM } from '@/utils/geo';
 import { cleanUserText } from '@/utils/userText';
 
 export const MAX_SAVED_ROUTE_COUNT = 50;
 export const MAX_ROUTE_NAME_LENGTH = 80;
+const SAME_DESTINATION_DISTANCE_M = 100;
 
 export interface RouteDetails {
   route: Route;
@@ -22,6 +25,8 @@ export interface TileTotals {
 /** What the list shows of a saved route. The geometry stays in the database. */
 export interface SavedRoute extends TileTotals {
   id: string;
+  origin: NamedLocation;
+  destination: NamedLocation;
   fingerprint: string;
   name: string;
   savedAtMs: number;
@@ -51,6 +56,22 @@ export function getRouteFingerprint({ distanceM, geometry }: Route): string {
     (fraction) => coordinates[Math.round(fraction * (coordinates.length - 1))],
   );
   return [distanceM, coordinates.length, ...samples].join(';');
+}
+
+/** Returns, of the routes that end at `destination`, the one that starts nearest to `origin`. */
+export function findRouteTo(
+  savedRoutes: SavedRoute[],
+  origin: Coordinate,
+  destination: Coordinate,
+): SavedRoute | undefined {
+  return findMinimum(
+    savedRoutes.filter(
+      (route) =>
+        measureDistanceM(route.destination, destination) <=
+        SAME_DESTINATION_DISTANCE_M,
+    ),
+    (route) => measureDistanceM(route.origin, origin),
+  );
 }
 
 /** Returns `name` on one line, cut to MAX_ROUTE_NAME_LENGTH code points. */

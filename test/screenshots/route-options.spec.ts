@@ -45,6 +45,14 @@ test('routes found', async ({ api, phone, screenshots }) => {
     timeout: 120_000,
   });
   await screenshots.capture('saved', phone.getButton('Saved offline'));
+
+  await phone.setOnline(false);
+  await phone.restart();
+  await phone.pressButton(DESTINATION_NAME);
+  await screenshots.capture(
+    'offline-with-saved-route',
+    phone.getText('Use your offline route'),
+  );
 });
 
 test('routes missing', async ({ api, phone, screenshots }) => {

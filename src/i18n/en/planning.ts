@@ -66,6 +66,7 @@ export const planning = {
     label_other:
       '{{duration}}, {{distance}}, {{percent}}% cycle-friendly, {{count}} hazards',
     start: 'Start',
+    useSavedRoute: 'Use your offline route',
     compassRide: 'Ride by compass',
     wayTypesTitle: 'On this route',
     stepsTitle: 'Directions',

@@ -55,6 +55,36 @@ test.each([
   expect(screen.getByRole('button', { name: 'Ride by compass' })).toBeEnabled();
 });
 
+describe('when planning fails', () => {
+  async function failWithSavedRoute(destinationName: string) {
+    const { services, store } = await renderApp();
+    await chooseDestination('Riverside Park');
+    await pressButton('Save offline');
+    await pressButton('Back');
+    await pressButton('Back');
+    act(() => services.location.emitFix({ lat: 52.091, lon: 5.12 }));
+    services.routing.planRoutes.mockRejectedValue(new Error('Network Error'));
+    await chooseDestination(destinationName);
+    return store;
+  }
+
+  test('the saved route to that destination can be ridden', async () => {
+    const store = await failWithSavedRoute('Riverside Park');
+    await pressButton(/Use your offline route/);
+    await advanceTime(100);
+    await pressButton('Start');
+
+    expect(selectActiveRoute(store.getState())).not.toBeNull();
+  });
+
+  test('a saved route to another destination is not offered', async () => {
+    await failWithSavedRoute('Corner Bakery');
+
+    expect(screen.getByText('Routes didn’t load')).toBeOnTheScreen();
+    expect(screen.queryByText('Use your offline route')).toBeNull();
+  });
+});
+
 test('a new fix does not plan the routes again', async () => {
   const { services } = await renderApp();
   await chooseDestination('Riverside Park');

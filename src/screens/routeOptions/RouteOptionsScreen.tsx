@@ -22,6 +22,7 @@ import { RouteFailureNotice } from './RouteFailureNotice';
 import { RouteList } from './RouteList';
 import { RouteListPlaceholder } from './RouteListPlaceholder';
 import { RouteOptionsMap } from './RouteOptionsMap';
+import { SavedRouteOffer } from './SavedRouteOffer';
 import { TripActions } from './TripActions';
 import { TripHeader } from './TripHeader';
 import { TripNotices } from './TripNotices';
@@ -84,6 +85,9 @@ export function RouteOptionsScreen({
                 selectedRoute={selectedRoute}
                 onSelect={selectRoute}
               />
+            )}
+            {failure && origin && (
+              <SavedRouteOffer origin={origin} destination={destination} />
             )}
             {failure && (
               <RouteFailureNotice failure={failure} onRetry={retry} />
