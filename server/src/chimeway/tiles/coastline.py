@@ -5,8 +5,7 @@ import shapely
 from shapely.ops import nearest_points
 
 from chimeway.sphere import FloatArray
-from chimeway.tiles.grid import Bounds
-from chimeway.tiles.polygons import GeometryArray
+from chimeway.tiles.grid import Bounds, GeometryArray
 
 SIDE_OFFSET_M = 0.05
 FRAME_OVERSHOOT_M = 1

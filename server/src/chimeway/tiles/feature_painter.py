@@ -5,9 +5,8 @@ import shapely
 import skia
 
 from chimeway.tiles import style
-from chimeway.tiles.grid import Tile
+from chimeway.tiles.grid import GeometryArray, Tile
 from chimeway.tiles.paints import create_fill_paint, create_stroke_paint
-from chimeway.tiles.polygons import GeometryArray
 from chimeway.tiles.queries import LayerGeometries
 from chimeway.tiles.style import Fill, Stroke, interpolate_width
 

@@ -5,8 +5,11 @@ from collections.abc import Iterator
 from typing import NamedTuple, Self
 
 import numpy as np
+from numpy.typing import NDArray
 
 from chimeway.sphere import FloatArray
+
+GeometryArray = NDArray[np.object_]
 
 SRID = 3857
 EQUATORIAL_RADIUS_M = 6_378_137

@@ -4,12 +4,9 @@ from collections.abc import Iterator, Sequence
 
 import numpy as np
 import shapely
-from numpy.typing import NDArray
 from scipy.spatial.distance import pdist
 
-from chimeway.tiles.grid import Bounds, Tile, project_coordinates
-
-GeometryArray = NDArray[np.object_]
+from chimeway.tiles.grid import Bounds, GeometryArray, Tile, project_coordinates
 
 MAX_VERTEX_COUNT = 1000
 MAX_SPLIT_ZOOM = 15

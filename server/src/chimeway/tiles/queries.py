@@ -8,12 +8,11 @@ import shapely
 from sqlalchemy import ColumnElement, LargeBinary
 from sqlmodel import Session, col, func, select
 
-from chimeway.tiles.grid import SRID, Bounds, Tile, get_metres_per_point
+from chimeway.tiles.grid import SRID, Bounds, GeometryArray, Tile, get_metres_per_point
 from chimeway.tiles.labels.classes import MAX_LABEL_ZOOM
 from chimeway.tiles.labels.collisions import CONFLICT_RANGE_PT, create_obstacle, drop_conflicting_labels
 from chimeway.tiles.labels.label import MAX_WIDTH_PT, Label
 from chimeway.tiles.models import DETAIL_ZOOMS, MapFeature, MapLabel
-from chimeway.tiles.polygons import GeometryArray
 from chimeway.tiles.style import BRIDGE_MIN_ZOOM
 
 STROKE_MARGIN_PT = 48

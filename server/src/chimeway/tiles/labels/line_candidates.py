@@ -5,7 +5,7 @@ import shapely
 from numpy.typing import NDArray
 
 from chimeway.sphere import FloatArray
-from chimeway.tiles.polygons import GeometryArray
+from chimeway.tiles.grid import GeometryArray
 
 SAMPLE_COUNT = 7
 MIN_LENGTH_RATIO = 0.8
