@@ -1,5 +1,10 @@
 import type { Coordinate, Maneuver, Route, Step } from '@/api/types';
-import { measureBearingDeg, measureDistanceM, toPosition } from '@/utils/geo';
+import {
+  measureBearingDeg,
+  measureDistanceM,
+  measureTurnDeg,
+  toPosition,
+} from '@/utils/geo';
 
 const SPEED_MPS = 5;
 const STREET_NAMES = [
@@ -16,12 +21,11 @@ function getManeuver(
 ): Maneuver {
   if (!previous) return 'depart';
   if (!next) return 'arrive';
-  const turnDeg =
-    (measureBearingDeg(point, next) -
-      measureBearingDeg(previous, point) +
-      360) %
-    360;
-  return turnDeg < 180 ? 'turnRight' : 'turnLeft';
+  const turnDeg = measureTurnDeg(
+    measureBearingDeg(previous, point),
+    measureBearingDeg(point, next),
+  );
+  return turnDeg >= 0 ? 'turnRight' : 'turnLeft';
 }
 
 /** Builds a route along straight legs between `points`, with a step at each point. */

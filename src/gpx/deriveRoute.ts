@@ -4,12 +4,12 @@ import {
   getRouteLine,
   locateOffset,
   measureLineBearingDeg,
-  measureTurnDeg,
   sliceLine,
   type OffsetRange,
   type RouteLine,
 } from '@/guidance/routeLine';
 import { classifyTurn } from '@/guidance/spliceRoute';
+import { measureTurnDeg } from '@/utils/geo';
 
 import { createTimeSlicer, type TimeSlicer } from './timeSlicer';
 

@@ -1,8 +1,12 @@
 import type { Coordinate } from '@/api/types';
 import type { BearingFrame } from '@/bell/frames';
-import { measureBearingDeg, measureDistanceM } from '@/utils/geo';
+import {
+  measureBearingDeg,
+  measureDistanceM,
+  measureTurnDeg,
+} from '@/utils/geo';
 
-import { getRouteLine, locateOffset, measureTurnDeg } from './routeLine';
+import { getRouteLine, locateOffset } from './routeLine';
 import type { Cue, GuidanceState, GuidanceUpdate } from './types';
 
 const BEARING_INTERVAL_MS = 2000;
@@ -20,7 +24,7 @@ export function getCompassTarget({
     : destination;
 }
 
-export const isLedToRoute = ({ tracking }: GuidanceState): boolean =>
+export const isCompassTargetOnRoute = ({ tracking }: GuidanceState): boolean =>
   tracking !== null && tracking.rejoinOffsetM !== null;
 
 export function createCompassCues(state: GuidanceState): Cue[] {
@@ -32,7 +36,7 @@ export function createCompassCues(state: GuidanceState): Cue[] {
       type: 'followCompass',
       bearingDeg: measureBearingDeg(fix, target),
       distanceM: measureDistanceM(fix, target),
-      isToRoute: isLedToRoute(state),
+      isToRoute: isCompassTargetOnRoute(state),
     },
   ];
 }

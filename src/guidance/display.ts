@@ -2,7 +2,11 @@
 import type { Coordinate, HazardCategory, Step } from '@/api/types';
 import { measureDistanceM } from '@/utils/geo';
 
-import { createBearingFrame, getCompassTarget, isLedToRoute } from './bearing';
+import {
+  createBearingFrame,
+  getCompassTarget,
+  isCompassTargetOnRoute,
+} from './bearing';
 import { findHazardsAhead } from './hazardWarnings';
 import { getRouteLine, locateOffset, measureLineBearingDeg } from './routeLine';
 import { isOnLine } from './tracking';
@@ -59,7 +63,7 @@ export function getInstruction(
   if (state.isWaitingForGps || !motion.fix) return { kind: 'waitingForGps' };
   const compass = {
     distanceM: measureDistanceM(motion.fix, getCompassTarget(state)),
-    isToRoute: isLedToRoute(state),
+    isToRoute: isCompassTargetOnRoute(state),
   };
   switch (tracking?.status) {
     case undefined:

@@ -1,6 +1,7 @@
 import type { Hazard, Route } from '@/api/types';
+import { findMinimum } from '@/utils/math';
 
-import { findMinimum, findProjections, getRouteLine } from './routeLine';
+import { findProjections, getRouteLine } from './routeLine';
 import type {
   GuidanceState,
   GuidanceUpdate,

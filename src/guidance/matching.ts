@@ -3,17 +3,15 @@ import { degreesToRadians } from '@turf/helpers';
 
 import type { Coordinate } from '@/api/types';
 import type { Fix } from '@/services/location';
-import { measureDistanceM } from '@/utils/geo';
+import { measureDistanceM, measureTurnDeg } from '@/utils/geo';
+import { clamp, findMinimum } from '@/utils/math';
 
 import { getCourseDeg } from './motion';
 import {
-  clamp,
-  findMinimum,
   findNearestOffsetM,
   findProjections,
   getRouteLine,
   locateOffset,
-  measureTurnDeg,
   type Projection,
 } from './routeLine';
 import type { Tracking } from './types';
@@ -183,10 +181,10 @@ export function findRejoinOffsetM(
   const hasRiddenLine = offsetM > approachLengthM;
   if (!hasRiddenLine && isStartingLoop(tracking)) return fromM;
 
-  const strayM = measureDistanceM(locateOffset(line, fromM), position);
+  const deviationM = measureDistanceM(locateOffset(line, fromM), position);
   const toM = Math.min(
     getMaxJoinOffsetM(tracking),
-    fromM + Math.max(MIN_REJOIN_WINDOW_M, 3 * strayM),
+    fromM + Math.max(MIN_REJOIN_WINDOW_M, 3 * deviationM),
   );
   const nearestM = findNearestOffsetM(line, position, { fromM, toM });
   return nearestM === fromM && !hasRiddenLine

@@ -8,6 +8,7 @@ import {
   toCoordinate,
   toPosition,
 } from '@/utils/geo';
+import { clamp, findMinimum } from '@/utils/math';
 
 interface Segment {
   start: Coordinate;
@@ -69,13 +70,6 @@ export function getRouteLine(route: Route): RouteLine {
   linesByRoute.set(route, line);
   return line;
 }
-
-export const clamp = (value: number, min: number, max: number): number =>
-  Math.min(max, Math.max(min, value));
-
-/** Returns the turn from `fromDeg` to `toDeg`, in [-180, 180); positive is clockwise. */
-export const measureTurnDeg = (fromDeg: number, toDeg: number): number =>
-  ((((toDeg - fromDeg) % 360) + 540) % 360) - 180;
 
 function getSegment({ segments }: RouteLine, index: number): Segment {
   const segment = segments[index];
@@ -169,14 +163,6 @@ export function findProjections(
     index += 1;
   }
   return projections;
-}
-
-export function findMinimum<Item>(
-  items: Item[],
-  computeCost: (item: Item) => number,
-): Item | undefined {
-  const costs = items.map(computeCost);
-  return items[costs.indexOf(Math.min(...costs))];
 }
 
 /** Approximates the offset in `range` nearest to `coordinate`, at any distance, by sampling ever finer. */

@@ -1,11 +1,11 @@
 import type { Maneuver, Route, Step } from '@/api/types';
+import { measureTurnDeg } from '@/utils/geo';
 
 import {
   findSegmentIndex,
   getRouteLine,
   locateOffset,
   measureLineBearingDeg,
-  measureTurnDeg,
   sliceLine,
 } from './routeLine';
 

@@ -51,7 +51,7 @@ export function createTracking(
     offsetM,
     peakOffsetM: offsetM,
     matchedAtMs: 0,
-    strideM: 0,
+    offsetDeltaM: 0,
     offRouteFixCount: 0,
     reversedFixCount: 0,
     rejoinOffsetM: null,
@@ -89,7 +89,7 @@ function joinLine(tracking: Tracking, fix: Fix, match: Projection): Tracking {
     offsetM,
     peakOffsetM: offsetM,
     matchedAtMs: fix.timestampMs,
-    strideM: 0,
+    offsetDeltaM: 0,
     offRouteFixCount: 0,
     reversedFixCount: 0,
     rejoinOffsetM: null,
@@ -118,7 +118,7 @@ function followLine(previous: Tracking, fix: Fix, match: Projection): Tracking {
     ...previous,
     offsetM,
     matchedAtMs: fix.timestampMs,
-    strideM: offsetM - previous.offsetM,
+    offsetDeltaM: offsetM - previous.offsetM,
     offRouteFixCount: 0,
   };
 

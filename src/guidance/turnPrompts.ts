@@ -1,8 +1,9 @@
 import { TURN_STAGES } from '@/bell/frameCodec';
 import type { TurnStage } from '@/bell/frames';
 import type { Fix } from '@/services/location';
+import { clamp } from '@/utils/math';
 
-import { clamp, getRouteLine } from './routeLine';
+import { getRouteLine } from './routeLine';
 import type { Tracking, TurnCue } from './types';
 
 export const FAR_PROMPT_DISTANCE_M = 150;
@@ -35,14 +36,14 @@ export function measureLegM(tracking: Tracking, stepIndex: number): number {
 export const measureDistanceToTurnM = (tracking: Tracking): number =>
   getStepOffsetM(tracking, tracking.stepIndex) - tracking.offsetM;
 
-function isTurnDone(tracking: Tracking, nextStrideM: number): boolean {
+function isTurnDone(tracking: Tracking, nextOffsetDeltaM: number): boolean {
   if (tracking.stepIndex >= tracking.route.steps.length - 1) return false;
   const passedM = -measureDistanceToTurnM(tracking);
   if (tracking.promptedStage !== 'now') return passedM > STALE_DISTANCE_M;
   const nextLegM = measureLegM(tracking, tracking.stepIndex + 1);
   return (
     passedM >= Math.min(PASSED_MARGIN_M, nextLegM / 4) ||
-    passedM + nextStrideM >= nextLegM
+    passedM + nextOffsetDeltaM >= nextLegM
   );
 }
 
@@ -107,16 +108,16 @@ export function updateTurnPrompts(
   previous: Tracking,
   fix: Fix,
 ): { tracking: Tracking; cue: TurnCue | null } {
-  const speedMps = fix.speedMps ?? Math.max(0, previous.strideM);
-  const nextStrideM = Math.max(speedMps, previous.strideM);
+  const speedMps = fix.speedMps ?? Math.max(0, previous.offsetDeltaM);
+  const nextOffsetDeltaM = Math.max(speedMps, previous.offsetDeltaM);
   const leadM = clamp(
-    nextStrideM + speedMps * REACTION_TIME_S + fix.accuracyM / 2,
+    nextOffsetDeltaM + speedMps * REACTION_TIME_S + fix.accuracyM / 2,
     MIN_AT_TURN_LEAD_M,
     MAX_AT_TURN_LEAD_M,
   );
 
   let tracking = previous;
-  while (isTurnDone(tracking, nextStrideM)) {
+  while (isTurnDone(tracking, nextOffsetDeltaM)) {
     tracking = {
       ...tracking,
       stepIndex: tracking.stepIndex + 1,

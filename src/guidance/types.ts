@@ -45,7 +45,7 @@ export interface Tracking {
   peakOffsetM: number;
   matchedAtMs: number;
   /** How far `offsetM` moved on the latest fix. */
-  strideM: number;
+  offsetDeltaM: number;
   offRouteFixCount: number;
   reversedFixCount: number;
   /** The offset that a rider who is not on the line is led to; null leads to the destination. */

@@ -29,6 +29,10 @@ export function measureBearingDeg(from: Coordinate, to: Coordinate): number {
   return bearingToAzimuth(bearing(toPosition(from), toPosition(to)));
 }
 
+/** Returns the turn from `fromDeg` to `toDeg`, in [-180, 180); positive is clockwise. */
+export const measureTurnDeg = (fromDeg: number, toDeg: number): number =>
+  ((((toDeg - fromDeg) % 360) + 540) % 360) - 180;
+
 export function offsetCoordinate(
   origin: Coordinate,
   distanceM: number,

@@ -11,7 +11,6 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { BoundingBox, Position, Region } from '@/api/types';
-import { measureTurnDeg } from '@/guidance/routeLine';
 import type {
   Camera,
   MapHandle,
@@ -24,7 +23,7 @@ import { selectIsOnline } from '@/store/app/appSlice';
 import { useAppSelector } from '@/store/hooks';
 import { useRegions } from '@/store/regions/regionsApi';
 import { useTheme } from '@/theme';
-import { containsCoordinate } from '@/utils/geo';
+import { containsCoordinate, measureTurnDeg } from '@/utils/geo';
 
 import { fitCamera, type Size } from './camera';
 import { MapCredit } from './MapCredit';

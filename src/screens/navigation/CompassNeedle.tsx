@@ -6,8 +6,8 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/Icon';
-import { measureTurnDeg } from '@/guidance/routeLine';
 import type { ColorName } from '@/theme';
+import { measureTurnDeg } from '@/utils/geo';
 
 const ROTATION_DURATION_MS = 300;
 

@@ -1,8 +1,8 @@
 // Switches the phone's sensors on for a ride, and off after it.
 import { applyCompassHeading, applyTime } from '@/guidance/guidance';
-import { measureTurnDeg } from '@/guidance/routeLine';
 import { i18n } from '@/i18n';
 import type { Unsubscribe } from '@/services/subscription';
+import { measureTurnDeg } from '@/utils/geo';
 import { createMutex } from '@/utils/mutex';
 
 import type { RootState } from '..';
@@ -15,7 +15,7 @@ const TICK_INTERVAL_MS = 500;
 /** The compass reports many times a second, and smaller changes are jitter. */
 const MIN_HEADING_CHANGE_DEG = 3;
 
-const runExclusively = createMutex();
+const runExclusive = createMutex();
 
 /**
  * Starts or stops the location task to match the ride. Calls are serialized, so that a stop never overtakes
@@ -24,7 +24,7 @@ const runExclusively = createMutex();
 export const syncRideUpdates =
   (): AppThunk<Promise<void>> =>
   (dispatch, getState, { location }) =>
-    runExclusively(async () => {
+    runExclusive(async () => {
       const ride = selectActiveRide(getState());
       if (!ride) return location.stopRideUpdates();
       if (!selectIsForeground(getState())) return;

@@ -27,7 +27,7 @@ const MAX_RESUMABLE_AGE_HOURS = 12;
 const RETENTION_DAYS = 7;
 
 /** Keeps writes in order, so that a checkpoint never overwrites the end of its ride. */
-const runExclusively = createMutex();
+const runExclusive = createMutex();
 
 function toRideRecord(ride: Ride): RideRecord {
   const { id, savedRouteId, startedAtMs, endedAtMs, guidance } = ride;
@@ -49,7 +49,7 @@ export const saveRide =
   (ride: Ride, write = writeRide): AppThunk<Promise<void>> =>
   async (dispatch, getState, { database }) => {
     const record = toRideRecord(ride);
-    const hasSaveFailed = await runExclusively(() =>
+    const hasSaveFailed = await runExclusive(() =>
       write(database, record),
     ).then(
       () => false,
