@@ -20,6 +20,8 @@ export interface RideRecord extends RideCheckpoint {
   route: Route | null;
   savedRouteId: string | null;
   startedAtMs: number;
+  /** The total of the interruptions that do not count as riding time. */
+  pausedMs: number;
 }
 
 interface RideRow extends Omit<
@@ -32,7 +34,7 @@ interface RideRow extends Omit<
 }
 
 const SELECT_RIDES = `
-  SELECT id, state, saved_route_id AS savedRouteId, started_at_ms AS startedAtMs,
+  SELECT id, state, saved_route_id AS savedRouteId, started_at_ms AS startedAtMs, paused_ms AS pausedMs,
     updated_at_ms AS updatedAtMs, ended_at_ms AS endedAtMs, offset_m AS offsetM,
     approach_length_m AS approachLengthM, ridden_distance_m AS riddenDistanceM,
     reroute_count AS rerouteCount, destination_json AS destinationJson, route_json AS routeJson,
@@ -117,16 +119,18 @@ export async function writeRide(
   // INSERT OR REPLACE would delete the row, and its track points with it.
   await database.runStatement(
     `INSERT INTO ride (state, updated_at_ms, ended_at_ms, offset_m, approach_length_m,
-      ridden_distance_m, reroute_count, id, saved_route_id, started_at_ms, destination_json, route_json)
-    VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+      ridden_distance_m, reroute_count, id, saved_route_id, started_at_ms, destination_json, route_json,
+      paused_ms)
+    VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
     ON CONFLICT (id) DO UPDATE SET state = ?1, updated_at_ms = ?2, ended_at_ms = ?3, offset_m = ?4,
-      approach_length_m = ?5, ridden_distance_m = ?6, reroute_count = ?7, route_json = ?12`,
+      approach_length_m = ?5, ridden_distance_m = ?6, reroute_count = ?7, route_json = ?12, paused_ms = ?13`,
     [
       ...getCheckpointValues(ride),
       ride.savedRouteId,
       ride.startedAtMs,
       JSON.stringify(ride.destination),
       JSON.stringify(ride.route),
+      ride.pausedMs,
     ],
   );
   await writeTrackPoint(database, ride);

@@ -5,6 +5,7 @@ export const createRides = `
     state TEXT NOT NULL,
     saved_route_id TEXT,
     started_at_ms INTEGER NOT NULL,
+    paused_ms INTEGER NOT NULL,
     updated_at_ms INTEGER NOT NULL,
     ended_at_ms INTEGER,
     offset_m REAL NOT NULL,

@@ -19,7 +19,10 @@ function RideStats({ ride }: { ride: RideRecord }) {
   const { t } = useTranslation();
   const units = useAppSelector(selectUnits);
   const endedAtMs = ride.endedAtMs ?? ride.updatedAtMs;
-  const durationS = Math.max(1, (endedAtMs - ride.startedAtMs) / 1000);
+  const durationS = Math.max(
+    1,
+    (endedAtMs - ride.startedAtMs - ride.pausedMs) / 1000,
+  );
   const speed =
     convertLength(ride.riddenDistanceM, 'meters', LENGTH_UNITS[units]) /
     (durationS / 3600);

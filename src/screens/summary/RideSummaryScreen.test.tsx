@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { measureDistanceM, toCoordinate } from '@/utils/geo';
 
+import { restartFakeServices } from '../../../test/fakes/fakeServices';
 import { signInAs } from '../../../test/support/accounts';
 import { locateGridPoint } from '../../../test/support/guidanceRider';
 import { getMarkStates } from '../../../test/support/marks';
@@ -13,7 +14,11 @@ import {
 } from '../../../test/support/renderApp';
 import { renderRide } from '../../../test/support/renderRide';
 import { chooseCategory, finishRide } from '../../../test/support/summarySteps';
-import { getRide, rideThrough } from '../../../test/support/testRide';
+import {
+  getRide,
+  rideThrough,
+  startTestRide,
+} from '../../../test/support/testRide';
 
 test('a ride without marks offers only Done', async () => {
   await finishRide(await renderApp(), 0);
@@ -39,6 +44,20 @@ test('the map of a rerouted ride draws the line from its start', async () => {
   expect(
     measureDistanceM(toCoordinate(positions[0]), locateGridPoint([0, 0])),
   ).toBeLessThan(10);
+});
+
+test('the time and the speed omit a two-hour interruption', async () => {
+  const interrupted = await startTestRide();
+  await rideThrough(interrupted, [0, 300]);
+  jest.clearAllTimers();
+  jest.advanceTimersByTime(2 * 60 * 60_000);
+  await renderApp({ services: restartFakeServices(interrupted.services) });
+  await pressButton('Resume ride');
+  await pressButton('End Ride');
+  await pressButton('End and see summary');
+
+  expect(await screen.findByText('1 min')).toBeOnTheScreen();
+  expect(screen.getByText(/^1[78]$/)).toBeOnTheScreen();
 });
 
 test('a mark is titled with its address', async () => {

@@ -35,6 +35,9 @@ import { saveRide } from './rideStorage';
 /** An older fix of the map does not start the guidance. */
 const MAX_INITIAL_FIX_AGE_MS = 30_000;
 
+/** The system restarts a killed app within moments. After longer, the rider decides whether to resume. */
+export const MAX_RESTART_DURATION_MS = 5 * 60_000;
+
 export interface RidePlan {
   destination: NamedLocation;
   /** Null for a ride by compass. */
@@ -94,13 +97,18 @@ export const guideByFix = (fix: Fix): AppThunk =>
 const beginRide =
   (
     { destination, route, savedRouteId = null }: RidePlan,
-    identity: Pick<RideRecord, 'id' | 'startedAtMs'>,
+    {
+      id,
+      startedAtMs,
+      pausedMs,
+    }: Pick<RideRecord, 'id' | 'startedAtMs' | 'pausedMs'>,
     progress?: RideProgress,
   ): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
     const ride: Ride = {
-      id: identity.id,
-      startedAtMs: identity.startedAtMs,
+      id,
+      startedAtMs,
+      pausedMs,
       savedRouteId,
       endedAtMs: null,
       isSummaryReady: false,
@@ -127,17 +135,29 @@ const beginRide =
 export const startRide =
   (plan: RidePlan): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { device }) => {
-    const identity = { id: device.createUuid(), startedAtMs: Date.now() };
-    await Promise.all([
-      dispatch(endRide()),
-      dispatch(beginRide(plan, identity)),
-    ]);
+    const header = {
+      id: device.createUuid(),
+      startedAtMs: Date.now(),
+      pausedMs: 0,
+    };
+    await Promise.all([dispatch(endRide()), dispatch(beginRide(plan, header))]);
   };
 
+/** An interruption longer than MAX_RESTART_DURATION_MS is a pause, and adds neither time nor distance. */
 export const resumeRide =
   (): AppThunk<Promise<void>> => async (dispatch, getState) => {
     const record = selectInterruptedRide(getState());
-    if (record) await dispatch(beginRide(record, record, record));
+    if (!record) return;
+    const interruptionMs = Date.now() - record.updatedAtMs;
+    const resumed =
+      interruptionMs > MAX_RESTART_DURATION_MS
+        ? {
+            ...record,
+            pausedMs: record.pausedMs + interruptionMs,
+            odometerAnchor: null,
+          }
+        : record;
+    await dispatch(beginRide(resumed, resumed, resumed));
   };
 
 export const markHazard =

@@ -10,6 +10,7 @@ export interface Ride {
   id: string;
   savedRouteId: string | null;
   startedAtMs: number;
+  pausedMs: number;
   endedAtMs: number | null;
   /** True once the last write has settled, because the summary reads the ride from the database. */
   isSummaryReady: boolean;

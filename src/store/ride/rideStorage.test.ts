@@ -90,6 +90,17 @@ describe('an app that is killed mid-ride', () => {
     });
   });
 
+  it('adds no distance for a move during a pause', async () => {
+    const phone = await startTestRide();
+    await rideThrough(phone, [0, 100]);
+    const restarted = await killAndRestart(phone, 6 * MINUTE_MS, [0, 400]);
+    await restarted.store.dispatch(resumeRide());
+    await rideThrough(restarted, [0, 450]);
+    expect(getRide(restarted).guidance.motion.riddenDistanceM).toBeLessThan(
+      155,
+    );
+  });
+
   it('does not offer a ride after 12 hours', async () => {
     const { store } = await killAndRestart(
       await startTestRide(),

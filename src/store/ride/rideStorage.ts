@@ -30,12 +30,13 @@ const RETENTION_DAYS = 7;
 const runExclusive = createMutex();
 
 function toRideRecord(ride: Ride): RideRecord {
-  const { id, savedRouteId, startedAtMs, endedAtMs, guidance } = ride;
+  const { id, savedRouteId, startedAtMs, pausedMs, endedAtMs, guidance } = ride;
   return {
     id,
     state: getRideState(ride),
     savedRouteId,
     startedAtMs,
+    pausedMs,
     updatedAtMs: Date.now(),
     endedAtMs,
     destination: guidance.destination,

@@ -10,15 +10,13 @@ import {
   advanceGuidance,
   guideByFix,
   markHazard,
+  MAX_RESTART_DURATION_MS,
   resumeRide,
 } from './rideActions';
 import { handleBellConnection } from './rideOutput';
 import { runSensorsDuringRides, syncRideUpdates } from './rideSensors';
 import { selectInterruptedRide, selectIsRiding } from './rideSlice';
 import { restoreInterruptedRide, saveRideOnChange } from './rideStorage';
-
-/** The system restarts a killed app within moments. After longer, the rider decides whether to resume. */
-const MAX_UNATTENDED_RESUME_AGE_MS = 5 * 60_000;
 
 /** True when the system, not the rider, has started the app in the middle of a ride. */
 const shouldResumeUnattended =
@@ -27,7 +25,7 @@ const shouldResumeUnattended =
     return (
       record !== null &&
       !selectIsForeground(getState()) &&
-      Date.now() - record.updatedAtMs <= MAX_UNATTENDED_RESUME_AGE_MS
+      Date.now() - record.updatedAtMs <= MAX_RESTART_DURATION_MS
     );
   };
 
