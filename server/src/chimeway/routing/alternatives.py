@@ -76,7 +76,7 @@ class PathSelection:
         max_cost, max_length_m, max_main_road_m = self._criteria
         if path.cost > max_cost or length_m > max_length_m or main_road_m > max_main_road_m:
             return False
-        if _has_loop(self._graph.landmarks.head_nodes, path.arcs):
+        if _has_loop(self._graph.bounds.head_nodes, path.arcs):
             return False
         lengths_m = path.measure_lengths_m(self._graph)
         for other_path, other_length_m in zip(self.paths, self._lengths_m, strict=True):

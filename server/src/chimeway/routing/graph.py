@@ -25,6 +25,7 @@ FERRY_MODE = TRAVEL_MODES.index("ferry")
 CLOSED_COST = 0
 NO_ROUNDABOUT = -1
 LANDMARK_COUNT = 16
+UNLIMITED_REACH = 2**30
 
 
 class Decision(IntEnum):
@@ -88,10 +89,14 @@ class Turns(NamedTuple):
     """For each arc, the arc that it copies, or itself."""
 
 
-class Landmarks(NamedTuple):
+class Bounds(NamedTuple):
+    """What lets a search skip arcs."""
+
     head_nodes: Int32Array
-    costs: Int32Array
+    landmark_costs: Int32Array
     """A lower bound of the cost between each node and each landmark."""
+    reaches: Int32Array
+    """For each arc, the greatest cost to the nearer end of a path that uses it."""
 
 
 class Roundabouts(NamedTuple):
@@ -119,7 +124,7 @@ class Graph(NamedTuple):
     forward: TurnTable
     backward: TurnTable
     turns: Turns
-    landmarks: Landmarks
+    bounds: Bounds
     roundabouts: Roundabouts
     names: Names
 

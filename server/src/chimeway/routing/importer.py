@@ -7,6 +7,7 @@ from chimeway.routing.arrays import Int32Array, Int64Array, build_offsets
 from chimeway.routing.build.attributes import apply_profiles, cut_private_through_routes
 from chimeway.routing.build.connectivity import compute_landmark_costs, label_edge_components
 from chimeway.routing.build.driving_side import infer_left_hand_traffic
+from chimeway.routing.build.reaches import compute_reaches
 from chimeway.routing.build.reader import OsmNetwork, read_network
 from chimeway.routing.build.restrictions import apply_restrictions
 from chimeway.routing.build.roundabouts import build_roundabouts, find_rings
@@ -18,7 +19,7 @@ from chimeway.routing.graph import (
     FERRY_MODE,
     Edges,
     Graph,
-    Landmarks,
+    Bounds,
     Names,
     Turns,
     TurnTable,
@@ -67,7 +68,7 @@ def build_graph(network: OsmNetwork) -> Graph:
             match_costs=compute_match_costs(turns, arcs, base_arcs)[forward_order],
             base_arcs=base_arcs,
         ),
-        landmarks=Landmarks(head_nodes=topology.head_nodes[base_arcs], costs=landmark_costs),
+        bounds=Bounds(head_nodes=topology.head_nodes[base_arcs], landmark_costs=landmark_costs, reaches=compute_reaches(topology, arcs, forward, base_arcs),),
         roundabouts=roundabouts,
         names=_build_names(network),
     )

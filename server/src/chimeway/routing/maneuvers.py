@@ -134,7 +134,7 @@ class ManeuverFinder:
         center_lon, center_lat = centers[roundabout].tolist()
         points = self._line.coordinates[indexes[first] : indexes[last] + 1].tolist()
         bearings = [measure_bearing(center_lon, center_lat, lon, lat) for lon, lat in points]
-        sweep_deg = sum(wrap_angle(second - first) for first, second in pairwise(bearings))
+        sweep_deg = sum(wrap_angle(next_bearing - bearing) for bearing, next_bearing in pairwise(bearings))
         if not is_on_ring and abs(sweep_deg) < MIN_OUTER_SWEEP_DEG:
             return None
         tolerance_deg = RING_EXIT_TOLERANCE_DEG if is_on_ring else OUTER_EXIT_TOLERANCE_DEG

@@ -44,7 +44,7 @@ def plan_paths(
     max_cost = round(MAX_COST_PER_DIRECT_M * direct_distance_m) + MAX_COST_ALLOWANCE
     for origin_snap, destination_snap in _list_snap_pairs(workspace.graph, request, origins, destinations):
         trip = Trip(workspace, origin_snap.positions, destination_snap.positions)
-        if origin_snap.component != destination_snap.component and trip.has_trapped_end():
+        if origin_snap.component != destination_snap.component and trip.has_isolated_end():
             continue
         path, narrow, wide = _search_best_path(trip, max_cost)
         if path:

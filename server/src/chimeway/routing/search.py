@@ -6,7 +6,7 @@ import numpy as np
 from numba import njit
 
 from chimeway.routing.arrays import Int32Array, create_resident_zeros
-from chimeway.routing.graph import LANDMARK_COUNT, Landmarks, TurnTable
+from chimeway.routing.graph import LANDMARK_COUNT, Bounds, TurnTable
 
 # Columns of `Tree.labels`. LINK chains the labels of a queue bucket, and is SETTLED once the cost is final.
 ARC, COST, PARENT, LINK = range(4)
@@ -17,6 +17,8 @@ BUCKET_COUNT = 2**20
 # Enough for nearly every trip within a city. The memory of further labels is released after the request.
 RESIDENT_LABEL_COUNT = 2**19
 MAX_TERMINAL_COUNT = 1024
+# Within this cost of a source or a goal, no arc is pruned by its reach.
+REACH_MARGIN = 400
 INFINITE_COST = 2**31 - 1
 
 
@@ -47,7 +49,7 @@ class Limits(NamedTuple):
     min_slack: int = 0
     max_slack: int = 0
     bound_weight: float = 1.0
-    """Scales the landmark bounds. Above 1 the search is faster, and its path up to this factor dearer."""
+    """Scales the landmark bounds. Above 1 the search is faster, and its path up to this factor costlier."""
     bound_correction: float = 0.0
     """Within the slack, lower bounds are scaled up by this part of the error that they had at the start."""
     max_label_count: int = 2**31 - 1
@@ -91,10 +93,10 @@ def find_label(labels: Int32Array, label_indexes: Int32Array, end_index: int, ar
 
 
 @njit(cache=True, nogil=True)
-def search(
+def grow_tree(
     tree: Tree,
     table: TurnTable,
-    landmarks: Landmarks,
+    bounds: Bounds,
     guide: Tree | None,
     scratch: Scratch,
     sources: Terminals,
@@ -103,14 +105,14 @@ def search(
 ) -> tuple[int, int]:
     """Grow `tree` from `sources`, and return the cheapest goal's label and total cost, or NO_LABEL.
 
-    Landmarks give the lower bounds, unless `guide` is the tree of the opposite search. Its costs are exact
-    bounds, the search stays on the arcs that it settled, and `scratch.arc_penalties` apply.
+    `bounds` direct and prune the search, unless `guide` is the tree of the opposite search. Its costs are
+    exact bounds, the search stays on the arcs that it settled, and `scratch.arc_penalties` apply.
     """
     labels, label_indexes = tree.labels, tree.label_indexes
     buckets, arc_penalties = scratch
     offsets, adjacent_arcs, turn_costs = table
-    head_nodes, landmark_costs = landmarks
-    lows, highs = _bound_goal_landmarks(landmarks, goals)
+    head_nodes, landmark_costs, reaches = bounds
+    lows, highs = _bound_goal_landmarks(bounds, goals)
     goal_arcs, goal_costs = goals
     bound_weight = limits.bound_weight
     if guide is not None:
@@ -135,7 +137,7 @@ def search(
     max_key = min(limits.max_cost, min_key + BUCKET_COUNT - 1)
     bucket = 0
 
-    def push(end_index: int, arc: int, cost: int, parent: int) -> int:
+    def push_label(end_index: int, arc: int, cost: int, parent: int) -> int:
         """Add a label if it improves on the arc's current one, and return the number added."""
         nonlocal bucket
         current = find_label(labels, label_indexes, end_index, arc)
@@ -152,11 +154,12 @@ def search(
 
     end_index = 1
     for index in range(min(len(sources.arcs), MAX_TERMINAL_COUNT)):
-        end_index += push(end_index, sources.arcs[index], sources.costs[index], NO_LABEL)
+        end_index += push_label(end_index, sources.arcs[index], sources.costs[index], NO_LABEL)
 
     best_label, best_cost = NO_LABEL, INFINITE_COST
     popped_count = 0
     bound_error = 0.0
+    reach_margin = REACH_MARGIN + max(_get_max_cost(sources), _get_max_cost(goals))
     while popped_count < end_index - 1:
         label = buckets[bucket]
         if label == NO_LABEL:
@@ -177,11 +180,14 @@ def search(
                 slack = min(max(int(best_cost * limits.stretch), limits.min_slack), limits.max_slack)
                 max_key = min(max_key, best_cost + slack)
                 bound_error = limits.bound_correction * max(best_cost / max(min_key, 1) - 1, 0.0)
+        nearer_end_cost = min(cost, int((key - cost) / bound_weight)) - reach_margin
         for turn in range(offsets[arc], offsets[arc + 1]):
             next_arc, next_cost = adjacent_arcs[turn], cost + turn_costs[turn]
             if guide is not None:
                 next_cost += arc_penalties[next_arc]
-            end_index += push(end_index, next_arc, next_cost, label)
+            elif reaches[next_arc] < nearer_end_cost - turn_costs[turn]:
+                continue
+            end_index += push_label(end_index, next_arc, next_cost, label)
         if end_index > limits.max_label_count:
             # The loop continues only to empty the buckets.
             max_key = -1
@@ -190,13 +196,18 @@ def search(
 
 
 @njit(cache=True, nogil=True)
-def _bound_goal_landmarks(landmarks: Landmarks, goals: Terminals) -> tuple[Int32Array, Int32Array]:
+def _get_max_cost(terminals: Terminals) -> int:
+    return int(terminals.costs.max()) if len(terminals.costs) else 0
+
+
+@njit(cache=True, nogil=True)
+def _bound_goal_landmarks(bounds: Bounds, goals: Terminals) -> tuple[Int32Array, Int32Array]:
     """Return, per landmark, the limits that make the triangle inequality hold for every goal."""
     lows = np.full(LANDMARK_COUNT, INFINITE_COST // 2, np.int32)
     highs = np.full(LANDMARK_COUNT, -INFINITE_COST // 2, np.int32)
     for index in range(len(goals.arcs)):
         for landmark in range(LANDMARK_COUNT):
-            cost = landmarks.costs[landmarks.head_nodes[goals.arcs[index]], landmark]
+            cost = bounds.landmark_costs[bounds.head_nodes[goals.arcs[index]], landmark]
             lows[landmark] = min(lows[landmark], cost + goals.costs[index])
             highs[landmark] = max(highs[landmark], cost - goals.costs[index])
     return lows, highs

@@ -9,10 +9,10 @@ from chimeway.schemas import Coordinate
 
 SEARCH_RADII_M = (30, 60, 200, 600, 1500)
 # Metres added to a way's distance, so that a slightly farther but likelier way wins.
-WALK_HANDICAP_M = 30
-PRIVATE_HANDICAP_M = 15
-OFF_GROUND_HANDICAP_M = 18
-ACROSS_HEADING_HANDICAP_M = 15
+WALK_PENALTY_M = 30
+PRIVATE_PENALTY_M = 15
+OFF_GROUND_PENALTY_M = 18
+ACROSS_HEADING_PENALTY_M = 15
 # Ways within this much of the best are all tried, since a position fix cannot tell them apart.
 TOLERANCE_M = 8
 TOLERANCE_COST_PER_M = 15
@@ -33,7 +33,7 @@ class Snap(NamedTuple):
 
     component: int
     distance_m: float
-    """Includes the handicaps."""
+    """Includes the penalties."""
     positions: list[ArcPosition]
 
 
@@ -49,7 +49,7 @@ def snap_to_nearest(graph: Graph, point: Coordinate, heading_deg: float | None) 
 def snap_point(graph: Graph, point: Coordinate, heading_deg: float | None, radius_m: float) -> list[Snap]:
     """Return one snap for each component within `radius_m`, nearest first."""
     rated_projections = sorted(
-        (projection.distance_m + get_handicap_m(graph, projection, heading_deg), projection)
+        (projection.distance_m + get_penalty_m(graph, projection, heading_deg), projection)
         for projection in find_nearby_edges(graph.grid, graph.shapes, point.lon, point.lat, radius_m)
     )
     snaps: dict[int, Snap] = {}
@@ -80,16 +80,16 @@ def list_arc_positions(
     return positions
 
 
-def get_handicap_m(graph: Graph, projection: Projection, heading_deg: float | None) -> float:
+def get_penalty_m(graph: Graph, projection: Projection, heading_deg: float | None) -> float:
     edge, modes = projection.edge, graph.arcs.travel_modes
     is_walked = modes.item(2 * edge) != RIDE_MODE and modes.item(2 * edge + 1) != RIDE_MODE
-    handicap_m = WALK_HANDICAP_M * is_walked + PRIVATE_HANDICAP_M * bool(graph.edges.is_private.item(edge))
+    penalty_m = WALK_PENALTY_M * is_walked + PRIVATE_PENALTY_M * bool(graph.edges.is_private.item(edge))
     if heading_deg is None:
-        return handicap_m + OFF_GROUND_HANDICAP_M * bool(graph.edges.is_off_ground.item(edge))
+        return penalty_m + OFF_GROUND_PENALTY_M * bool(graph.edges.is_off_ground.item(edge))
     # The heading distinguishes a bridge from the street under it, and the two halves of a divided road.
     deviation_deg = min(
         abs(wrap_angle(projection.bearing_deg + 180 * is_backward - heading_deg))
         for is_backward in range(2)
         if graph.arcs.costs.item(2 * edge + is_backward) != CLOSED_COST
     )
-    return handicap_m + ACROSS_HEADING_HANDICAP_M * deviation_deg / 90
+    return penalty_m + ACROSS_HEADING_PENALTY_M * deviation_deg / 90

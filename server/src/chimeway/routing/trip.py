@@ -14,7 +14,7 @@ from chimeway.routing.search import (
     PARENT,
     Limits,
     Terminals,
-    search,
+    grow_tree,
     trace_arcs,
 )
 from chimeway.routing.snapping import ArcPosition
@@ -86,7 +86,7 @@ def _list_copies(graph: Graph, arcs: Int32Array) -> Int32Array:
     return np.array([arc_count + copy for copies in ranges for copy in copies], np.int32)
 
 
-def _is_trapped(table: TurnTable, source_arcs: Iterable[int], goal_arcs: Container[int]) -> bool:
+def _is_isolated(table: TurnTable, source_arcs: Iterable[int], goal_arcs: Container[int]) -> bool:
     """Return whether at most MAX_ISLAND_ARC_COUNT arcs are reachable, and no goal is among them."""
     pending_arcs = list(source_arcs)
     reached_arcs = set(pending_arcs)
@@ -122,11 +122,11 @@ class Trip:
         """The size of the backward tree."""
         return self.workspace.backward_tree.end_index.item()
 
-    def has_trapped_end(self) -> bool:
+    def has_isolated_end(self) -> bool:
         """Return whether an end lies on a small island, which a search from the other end is slow to show."""
         return self._find_direct_path(None) is None and (
-            _is_trapped(self.graph.forward, self._departures, self._arrivals)
-            or _is_trapped(self.graph.backward, self._arrivals, self._departures)
+            _is_isolated(self.graph.forward, self._departures, self._arrivals)
+            or _is_isolated(self.graph.backward, self._arrivals, self._departures)
         )
 
     def search_backward(self, limits: Limits) -> Path | None:
@@ -136,8 +136,8 @@ class Trip:
         if direct_path:
             limits = limits._replace(max_cost=direct_path.cost + limits.min_slack)
         tree = workspace.backward_tree
-        label, cost = search(
-            tree, graph.backward, graph.landmarks, None, workspace.scratch, self._goals, self._sources, limits
+        label, cost = grow_tree(
+            tree, graph.backward, graph.bounds, None, workspace.scratch, self._goals, self._sources, limits
         )
         if label == NO_LABEL or (direct_path and direct_path.cost <= cost):
             return direct_path
@@ -189,10 +189,10 @@ class Trip:
 
     def _search_guided(self, sources: Terminals, goals: Terminals, limits: Limits) -> tuple[int, int]:
         workspace, graph = self.workspace, self.graph
-        return search(
+        return grow_tree(
             workspace.forward_tree,
             graph.forward,
-            graph.landmarks,
+            graph.bounds,
             workspace.backward_tree,
             workspace.scratch,
             sources,

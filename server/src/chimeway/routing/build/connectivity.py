@@ -9,11 +9,14 @@ from chimeway.routing.build.topology import Topology
 from chimeway.routing.graph import CLOSED_COST, LANDMARK_COUNT, Arcs, TurnTable
 
 
+def build_turn_matrix(table: TurnTable) -> "csr_array[np.float64]":
+    arc_count = len(table.offsets) - 1
+    return csr_array((table.costs.astype(np.float64), table.arcs, table.offsets), shape=(arc_count, arc_count))
+
+
 def label_edge_components(forward: TurnTable, edge_count: int) -> Int32Array:
     """Number the strongly connected components by descending size, and give each edge its largest."""
-    arc_count = len(forward.offsets) - 1
-    matrix = csr_array((forward.costs, forward.arcs, forward.offsets), shape=(arc_count, arc_count))
-    _, labels = connected_components(matrix, connection="strong")
+    _, labels = connected_components(build_turn_matrix(forward), connection="strong")
     ranks = np.argsort(np.argsort(-np.bincount(labels), kind="stable")).astype(np.int32)
     return np.asarray(ranks[labels[: 2 * edge_count]].reshape(-1, 2).min(axis=1))
 

@@ -197,8 +197,8 @@ def _classify_turn(
         is_comparable = is_open and other_class >= route_class
         is_visible = other_class >= min(route_class, RoadClass.PATH.value)
         if abs(angle) >= MIN_TURN_ANGLE_DEG:
-            is_tempting = is_open and is_visible and abs(other_angle) < abs(angle) + MIN_FORK_SEPARATION_DEG
-            if is_tempting or not is_continuation or (is_visible and not is_named):
+            is_mistakable = is_open and is_visible and abs(other_angle) < abs(angle) + MIN_FORK_SEPARATION_DEG
+            if is_mistakable or not is_continuation or (is_visible and not is_named):
                 return Decision.TURN
             continue
         if is_visible and decision == Decision.NONE and not (is_continuation and is_named):

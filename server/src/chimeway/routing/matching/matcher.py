@@ -8,12 +8,12 @@ from typing import NamedTuple
 import numpy as np
 
 from chimeway.routing.arrays import Float64Array, Int32Array
-from chimeway.routing.graph import CLOSED_COST, LANDMARK_COUNT, Graph, Landmarks, TurnTable
+from chimeway.routing.graph import CLOSED_COST, LANDMARK_COUNT, Bounds, Graph, TurnTable
 from chimeway.routing.grid import find_nearby_edges
 from chimeway.routing.matching.samples import Sample, list_samples
 from chimeway.routing.path import Path, drop_empty_parts
-from chimeway.routing.search import COST, NO_LABEL, Limits, Terminals, find_label, search, trace_arcs
-from chimeway.routing.snapping import ArcPosition, get_handicap_m, list_arc_positions
+from chimeway.routing.search import COST, NO_LABEL, Limits, Terminals, find_label, grow_tree, trace_arcs
+from chimeway.routing.snapping import ArcPosition, get_penalty_m, list_arc_positions
 from chimeway.routing.workspace import Workspace
 
 # The last radius serves via-points, which are placed by eye.
@@ -35,7 +35,7 @@ MAX_COST_PER_M = 4
 class Metric(NamedTuple):
     table: TurnTable
     arc_costs: Int32Array
-    landmarks: Landmarks
+    bounds: Bounds
 
 
 @dataclass(slots=True)
@@ -59,7 +59,7 @@ def match_path(workspace: Workspace, coordinates: Float64Array) -> Path | None:
     )
     has_via_points = gap_length_m > sum(distances_m) / 2
     detour_factor = MAX_VIA_POINT_DETOUR_FACTOR if has_via_points else MAX_DETOUR_FACTOR
-    cycling_metric = Metric(graph.forward, graph.arcs.costs, graph.landmarks)
+    cycling_metric = Metric(graph.forward, graph.arcs.costs, graph.bounds)
     length_metric = _create_length_metric(graph)
 
     states: list[State] = []
@@ -84,21 +84,20 @@ def match_path(workspace: Workspace, coordinates: Float64Array) -> Path | None:
 
 
 def _create_length_metric(graph: Graph) -> Metric:
-    """Its single node makes every lower bound zero, since the graph's landmarks do not bound lengths."""
-    landmarks = Landmarks(
-        np.zeros(len(graph.turns.base_arcs), np.int32), np.zeros((1, LANDMARK_COUNT), np.int32)
-    )
-    for array in landmarks:
+    """The graph's landmarks do not bound lengths. A single node makes each lower bound zero: no pruning."""
+    head_nodes = np.zeros(len(graph.turns.base_arcs), np.int32)
+    bounds = Bounds(head_nodes, np.zeros((1, LANDMARK_COUNT), np.int32), graph.bounds.reaches)
+    for array in bounds:
         # Numba would compile the search a second time for writable arrays.
         array.setflags(write=False)
-    return Metric(graph.forward._replace(costs=graph.turns.match_costs), graph.arcs.match_costs, landmarks)
+    return Metric(graph.forward._replace(costs=graph.turns.match_costs), graph.arcs.match_costs, bounds)
 
 
 def _list_candidates(graph: Graph, sample: Sample, radii_m: Sequence[float]) -> list[ArcPosition]:
     for radius_m in radii_m:
         if projections := find_nearby_edges(graph.grid, graph.shapes, sample.lon, sample.lat, radius_m):
             break
-    projections.sort(key=lambda projection: projection.distance_m + get_handicap_m(graph, projection, None))
+    projections.sort(key=lambda projection: projection.distance_m + get_penalty_m(graph, projection, None))
     positions = []
     for projection in projections[:MAX_CANDIDATE_EDGE_COUNT]:
         cost = projection.distance_m + min(projection.distance_m, NOISE_RANGE_M) ** 2 / NOISE_RANGE_M
@@ -122,10 +121,10 @@ def _advance_states(
     # A label's cost applies at its arc's head, which lies past the position.
     slack = BEAM_WIDTH + max(remaining_costs)
     source_costs = [cost for cost, _, _ in departures.values()]
-    search(
+    grow_tree(
         tree,
         metric.table,
-        metric.landmarks,
+        metric.bounds,
         None,
         workspace.scratch,
         Terminals(np.array(list(departures), np.int32), np.array(source_costs, np.int32)),
