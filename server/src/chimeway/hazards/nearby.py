@@ -1,161 +1,185 @@
-"""Current reports in a bounding box, for the router.
+"""Current reports along a line, for the router.
 
-Each process caches the positions of reports by grid cell. A lookup first asks PostgreSQL for the reports
-that were stored since the previous lookup, so a report affects the very next route on every worker.
+Each process caches reports by grid block. A request first asks PostgreSQL for the reports that were stored
+since the previous one, so a report affects the very next route on every worker.
 """
 
-import math
 import time
 from collections import OrderedDict
-from collections.abc import Iterable, Sequence
-from dataclasses import dataclass
 from functools import cache
 from threading import Lock
+from typing import NamedTuple
 
 import numpy as np
 from numpy.typing import NDArray
-from sqlalchemy import ARRAY, BigInteger, any_, bindparam
-from sqlmodel import func, select
+from pydantic import TypeAdapter
 
 from chimeway.database import fetch_rows
-from chimeway.hazards.bounding_box import BoundingBox
-from chimeway.hazards.models import MAX_REPORT_AGE, HazardReport
-from chimeway.hazards.schemas import Hazard
+from chimeway.hazards.cells import CELLS_PER_BLOCK, compute_cell_keys, get_block_box, list_cells_along
+from chimeway.hazards.models import MAX_REPORT_AGE
+from chimeway.hazards.schemas import Hazard, HazardCategory
+from chimeway.routing.arrays import Float64Array, Int64Array, expand_ranges
 
-CELLS_PER_DEGREE = 10
-# Rounding can assign a point just below a cell's edge to that cell.
-ROUNDING_MARGIN_DEG = 1e-9
-MAX_CACHED_CELL_COUNT = 50_000
+MAX_CACHED_BLOCK_COUNT = 50_000
 # A cache that is more reports behind than this starts empty, which is cheaper than reading them all.
 MAX_CATCH_UP_COUNT = 20_000
 
-# A table holds one report per column, with these rows.
-FIELD_COUNT = 5
-LAT, LON, CREATED_AT_S, REPORTER_KEY, SEQUENCE_NUMBER = range(FIELD_COUNT)
-# Each cell arrives as one buffer of big-endian doubles, so that no Python object is created per report.
-TABLE_QUERY = f"""
-    SELECT floor(lon * {CELLS_PER_DEGREE})::int, floor(lat * {CELLS_PER_DEGREE})::int, string_agg(
-        float8send(lat) || float8send(lon) || float8send(date_part('epoch', created_at))
-        || float8send(coalesce(uuid_hash(account_id), 0)) || float8send(sequence_number), ''
-    )
-    FROM hazard_report WHERE {{condition}} GROUP BY 1, 2
-"""
-HAZARD_QUERY = select(HazardReport).where(
-    HazardReport.sequence_number == any_(bindparam("numbers", type_=ARRAY(BigInteger)))
+CATEGORIES = list(HazardCategory)
+# Notes are not cached, because deleting an account deletes them.
+REPORT_DTYPE = np.dtype(
+    [
+        ("sequence_number", "i8"),
+        ("lat", "f8"),
+        ("lon", "f8"),
+        ("created_at_s", "f8"),
+        ("id", "V16"),
+        ("reporter_key", "i4"),
+        ("category_index", "i2"),
+        ("has_note", "?"),
+    ]
 )
-NUMBER_RANGE_QUERY = select(func.min(HazardReport.sequence_number), func.max(HazardReport.sequence_number))
+# The reports arrive as one big-endian buffer of REPORT_DTYPE, so that no Python object is created for each.
+REPORTS_QUERY = """
+    SELECT coalesce(string_agg(
+        int8send(sequence_number) || float8send(lat) || float8send(lon)
+        || float8send(date_part('epoch', created_at)) || uuid_send(id)
+        || int4send(coalesce(uuid_hash(account_id), 0))
+        || int2send(array_position(%(categories)s::varchar[], category)::int2 - 1::int2)
+        || boolsend(note IS NOT NULL), ''
+    ), '')
+    FROM hazard_report WHERE sequence_number <= %(last)s AND {condition}
+"""
+BOX_CONDITION = "point(lon, lat) <@ box(point(%(west)s, %(south)s), point(%(east)s, %(north)s))"
+# An empty table gives the empty range after the previous last number.
+NUMBER_RANGE_QUERY = """
+    SELECT coalesce(min(sequence_number), %(previous)s + 1), coalesce(max(sequence_number), %(previous)s)
+    FROM hazard_report
+"""
+NOTES_QUERY = "SELECT sequence_number, note FROM hazard_report WHERE sequence_number = ANY(%(numbers)s::int8[])"
+HAZARD_LIST_ADAPTER = TypeAdapter(list[Hazard])
 
-Table = NDArray[np.float64]
-Cell = tuple[int, int]
-EMPTY_TABLE: Table = np.empty((FIELD_COUNT, 0))
-
-
-@dataclass(frozen=True)
-class NearbyHazards:
-    """Parallel arrays with one element per report. Reports of one account have equal `reporter_keys`."""
-
-    lats: NDArray[np.float64]
-    lons: NDArray[np.float64]
-    reporter_keys: NDArray[np.int64]
-    sequence_numbers: NDArray[np.int64]
-
-    def __len__(self) -> int:
-        return len(self.lats)
-
-    def load_hazards(self, indices: Iterable[int]) -> dict[int, Hazard]:
-        """Return the public reports by index, with one query. A report that was pruned since is absent."""
-        index_by_number = {int(self.sequence_numbers[index]): int(index) for index in indices}
-        if not index_by_number:
-            return {}
-        rows = fetch_rows(HAZARD_QUERY, {"numbers": list(index_by_number)})
-        return {index_by_number[row.sequence_number]: Hazard.model_validate(row._asdict()) for row in rows}
+# An array of REPORT_DTYPE. Reports of one account have an equal `reporter_key`.
+Reports = NDArray[np.void]
+NO_REPORTS: Reports = np.empty(0, REPORT_DTYPE)
 
 
-def find_nearby_hazards(west: float, south: float, east: float, north: float) -> NearbyHazards:
-    """Return the reports younger than MAX_REPORT_AGE in a box. `west > east` crosses the antimeridian."""
-    oldest_time_s = time.time() - MAX_REPORT_AGE.total_seconds()
-    selections = [EMPTY_TABLE]
-    for box in BoundingBox(west, south, east, north).split_at_antimeridian():
-        for table in _get_cell_cache().get_tables(box):
-            lats, lons = table[LAT], table[LON]
-            is_inside = (lats >= box.south) & (lats <= box.north) & (lons >= box.west) & (lons <= box.east)
-            selections.append(table.compress(is_inside & (table[CREATED_AT_S] > oldest_time_s), axis=1))
-    table = np.concatenate(selections, axis=1)
-    return NearbyHazards(
-        table[LAT], table[LON], table[REPORTER_KEY].astype(np.int64), table[SEQUENCE_NUMBER].astype(np.int64)
-    )
+class Block(NamedTuple):
+    """Parallel arrays, by ascending cell key."""
+
+    cell_keys: Int64Array
+    reports: Reports
+
+    def select_cells(self, cell_keys: Int64Array) -> Reports:
+        starts = self.cell_keys.searchsorted(cell_keys)
+        ends = self.cell_keys.searchsorted(cell_keys, "right")
+        return self.reports.take(expand_ranges(starts, ends - starts))
+
+    def add_reports(self, reports: Reports, cell_keys: Int64Array) -> "Block":
+        all_keys = np.concatenate((self.cell_keys, cell_keys))
+        order = all_keys.argsort(kind="stable")
+        return Block(all_keys[order], np.concatenate((self.reports, reports)).take(order))
+
+    def remove_reports_before(self, sequence_number: int) -> "Block":
+        is_kept = self.reports["sequence_number"] >= sequence_number
+        return self if is_kept.all() else Block(self.cell_keys[is_kept], self.reports.compress(is_kept))
 
 
-class CellCache:
-    """For each cached cell, every report whose sequence number is at most `_last_number`."""
+EMPTY_BLOCK = Block(np.empty(0, np.int64), NO_REPORTS)
+
+
+class ReportCache:
+    """For each cached block, every report whose sequence number is at most `_last_number`."""
 
     def __init__(self) -> None:
-        self._tables: OrderedDict[Cell, Table] = OrderedDict()
+        self._blocks: OrderedDict[int, Block] = OrderedDict()
         self._first_number = 0
         self._last_number = 0
         self._lock = Lock()
 
-    def get_tables(self, box: BoundingBox) -> list[Table]:
-        """Return the up-to-date, non-empty tables of the cells that `box` touches."""
-        min_x, min_y = _get_cell(box.south, box.west)
-        max_x, max_y = _get_cell(box.north, box.east)
-        cells = [(x, y) for x in range(min_x, max_x + 1) for y in range(min_y, max_y + 1)]
-        [(first_number, last_number)] = fetch_rows(NUMBER_RANGE_QUERY)
-        if last_number is None:
-            return []
+    def refresh_blocks(self) -> None:
+        """Add the reports that were stored since the previous call, and remove those that were pruned."""
+        [(first_number, last_number)] = fetch_rows(NUMBER_RANGE_QUERY, {"previous": self._last_number})
         with self._lock:
-            was_pruned = first_number > self._first_number
-            if was_pruned or last_number > self._last_number + MAX_CATCH_UP_COUNT:
-                self._tables.clear()
+            if last_number > self._last_number + MAX_CATCH_UP_COUNT:
+                self._blocks.clear()
+            if first_number > self._first_number:
+                for key, block in self._blocks.items():
+                    self._blocks[key] = block.remove_reports_before(first_number)
                 self._first_number = first_number
             if last_number > self._last_number:
-                self._load_new_reports(last_number)
-            if missing_cells := [cell for cell in cells if cell not in self._tables]:
-                self._load_cells(missing_cells)
-            for cell in cells:
-                self._tables.move_to_end(cell)
-            tables = [table for cell in cells if (table := self._tables[cell]).size]
-            while len(self._tables) > MAX_CACHED_CELL_COUNT:
-                self._tables.popitem(last=False)
-        return tables
+                if self._blocks:
+                    self._add_new_reports(last_number)
+                self._last_number = last_number
 
-    def _load_new_reports(self, last_number: int) -> None:
-        if self._tables:
-            new_tables = _fetch_tables(
-                "sequence_number > %(previous)s AND sequence_number <= %(last)s",
-                {"previous": self._last_number, "last": last_number},
-            )
-            for cell in new_tables.keys() & self._tables.keys():
-                self._tables[cell] = np.concatenate([self._tables[cell], new_tables[cell]], axis=1)
-        self._last_number = last_number
+    def find_reports_along(self, coordinates: Float64Array, margin_m: float) -> Reports:
+        """Return at least the reports within `margin_m` of a (lon, lat) line, except the expired ones."""
+        cell_keys = list_cells_along(coordinates, margin_m)
+        block_keys = cell_keys // CELLS_PER_BLOCK
+        selections = [
+            block.select_cells(cell_keys[block_keys == block_key])
+            for block_key in set(block_keys.tolist())
+            if (block := self._get_block(block_key)).reports.size
+        ]
+        if not selections:
+            return NO_REPORTS
+        reports = np.concatenate(selections, dtype=REPORT_DTYPE)
+        return reports.compress(reports["created_at_s"] > time.time() - MAX_REPORT_AGE.total_seconds())
 
-    def _load_cells(self, cells: Sequence[Cell]) -> None:
-        xs, ys = zip(*cells, strict=True)
-        tables = _fetch_tables(
-            "point(lon, lat) <@ box(point(%(west)s, %(south)s), point(%(east)s, %(north)s))"
-            " AND sequence_number <= %(last)s",
-            {
-                "west": min(xs) / CELLS_PER_DEGREE - ROUNDING_MARGIN_DEG,
-                "south": min(ys) / CELLS_PER_DEGREE - ROUNDING_MARGIN_DEG,
-                "east": (max(xs) + 1) / CELLS_PER_DEGREE,
-                "north": (max(ys) + 1) / CELLS_PER_DEGREE,
-                "last": self._last_number,
-            },
+    def _get_block(self, block_key: int) -> Block:
+        with self._lock:
+            if block_key not in self._blocks:
+                self._blocks[block_key] = self._load_block(block_key)
+                if len(self._blocks) > MAX_CACHED_BLOCK_COUNT:
+                    self._blocks.popitem(last=False)
+            self._blocks.move_to_end(block_key)
+            return self._blocks[block_key]
+
+    def _load_block(self, block_key: int) -> Block:
+        block = EMPTY_BLOCK
+        for box in get_block_box(block_key).split_at_antimeridian():
+            reports, cell_keys = _fetch_reports(BOX_CONDITION, last=self._last_number, **box._asdict())
+            is_inside = cell_keys // CELLS_PER_BLOCK == block_key
+            block = block.add_reports(reports.compress(is_inside), cell_keys[is_inside])
+        return block
+
+    def _add_new_reports(self, last_number: int) -> None:
+        reports, cell_keys = _fetch_reports(
+            "sequence_number > %(previous)s", previous=self._last_number, last=last_number
         )
-        self._tables.update({cell: tables.get(cell, EMPTY_TABLE) for cell in cells})
+        block_keys = cell_keys // CELLS_PER_BLOCK
+        for key in set(block_keys.tolist()) & self._blocks.keys():
+            is_inside = block_keys == key
+            self._blocks[key] = self._blocks[key].add_reports(reports[is_inside], cell_keys[is_inside])
 
 
 @cache
-def _get_cell_cache() -> CellCache:
-    return CellCache()
+def get_report_cache() -> ReportCache:
+    return ReportCache()
 
 
-def _get_cell(lat: float, lon: float) -> Cell:
-    return math.floor(lon * CELLS_PER_DEGREE), math.floor(lat * CELLS_PER_DEGREE)
+def load_hazards(reports: Reports) -> list[Hazard]:
+    """Return the public form of each report, with one query if any of them has a note."""
+    numbers = reports["sequence_number"][reports["has_note"]].tolist()
+    rows = fetch_rows(NOTES_QUERY, {"numbers": numbers}) if numbers else []
+    notes_by_number = {row.sequence_number: row.note for row in rows}
+    return HAZARD_LIST_ADAPTER.validate_python(
+        [
+            {
+                "id": report_id,
+                "lat": lat,
+                "lon": lon,
+                "category": CATEGORIES[category_index],
+                "note": notes_by_number.get(number),
+                "createdAt": created_at_s,
+            }
+            for number, lat, lon, created_at_s, report_id, _, category_index, _ in reports.tolist()
+        ]
+    )
 
 
-def _fetch_tables(condition: str, parameters: dict[str, float]) -> dict[Cell, Table]:
-    return {
-        (x, y): np.frombuffer(buffer, ">f8").reshape(-1, FIELD_COUNT).T.astype(np.float64, order="C")
-        for x, y, buffer in fetch_rows(TABLE_QUERY.format(condition=condition), parameters)
-    }
+def _fetch_reports(condition: str, **parameters: float) -> tuple[Reports, Int64Array]:
+    """Return the reports that meet `condition`, and their cell keys."""
+    categories = [category.value for category in CATEGORIES]
+    [(buffer,)] = fetch_rows(REPORTS_QUERY.format(condition=condition), {**parameters, "categories": categories})
+    reports = np.frombuffer(buffer, REPORT_DTYPE.newbyteorder(">")).astype(REPORT_DTYPE)
+    return reports, compute_cell_keys(reports["lon"].copy(), reports["lat"].copy())

@@ -74,6 +74,12 @@ def project_onto_nearby_edges(
             math.floor(center_column - column_radius), math.floor(center_column + column_radius) + 1
         ):
             for edge in _get_cell_edges(grid, row * COLUMN_COUNT + column % COLUMN_COUNT):
+                # Most edges are too short to come within the radius, which is cheaper to test than to project.
+                start = shapes.point_offsets[edge]
+                east_m = wrap_angle(shapes.points[start, 0] / UNITS_PER_DEGREE - lon) * lon_scale
+                north_m = (shapes.points[start, 1] / UNITS_PER_DEGREE - lat) * METRES_PER_DEGREE
+                if east_m**2 + north_m**2 > (radius_m + 1.01 * shapes.lengths_m[edge]) ** 2:
+                    continue
                 distance_m, fraction, bearing_deg = _project_onto_edge(shapes, edge, lon, lat, lon_scale)
                 if distance_m <= radius_m and edge not in visited_edges:
                     visited_edges.add(edge)

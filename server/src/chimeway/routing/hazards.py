@@ -1,49 +1,74 @@
 """Finds the hazard reports near a line, and prices them for the search."""
 
 import math
-from collections import Counter
-from collections.abc import Callable, Collection
+from collections.abc import Callable, Sequence
 
 import numpy as np
 from numba import njit
 
-from chimeway.hazards.nearby import NearbyHazards
-from chimeway.routing.arrays import Float64Array, Int64Array
-from chimeway.routing.coverage import Box, measure_box
+from chimeway.hazards.nearby import Reports
+from chimeway.routing.arrays import Float64Array, Int32Array, Int64Array
 from chimeway.routing.geometry import UNITS_PER_DEGREE, measure_distance, project_origin, wrap_angle
 from chimeway.routing.graph import Graph, Grid, Shapes
 from chimeway.routing.grid import project_onto_nearby_edges
-from chimeway.routing.trip import Penalties
+from chimeway.routing.path import Path, trace_line
+from chimeway.routing.trip import Penalties, Trip
 from chimeway.sphere import METRES_PER_DEGREE
 
 # The app counts a hazard within 25 m; the margin covers its different distance formula.
 HAZARD_RADIUS_M = 26.0
 REPORT_COST = 400
 MAX_COST_PER_REPORTER = 800
-# Side of the raster that preselects the reports near a line.
+# The second search runs only if the reports on the first detour cancel its gain.
+MAX_SEARCH_COUNT = 2
+# Side of the raster that preselects the segments near a report.
 RASTER_SIZE = 128
-# Covers the detours and alternatives around a first path, so that most requests need one lookup.
-LOOKUP_MARGIN_M = 2000
+
+# Takes a line and a margin in metres, and returns at least the reports within that margin.
+ReportSource = Callable[[Float64Array, float], Reports]
 
 
-class HazardSource:
-    """The reports for one request."""
+def find_reports_near_line(source: ReportSource, coordinates: Float64Array) -> Reports:
+    """Return the reports within HAZARD_RADIUS_M of the line, in the order of the line."""
+    reports = source(coordinates, HAZARD_RADIUS_M)
+    if not reports.size:
+        return reports
+    return reports.take(_find_points_near_line(coordinates, reports["lon"].copy(), reports["lat"].copy()))
 
-    def __init__(self, find_hazards: Callable[[float, float, float, float], NearbyHazards]) -> None:
-        self._find_hazards = find_hazards
-        self._last_lookup: tuple[Box, NearbyHazards] | None = None
 
-    def find_around(self, coordinates: Float64Array) -> NearbyHazards:
-        """Return at least the reports within HAZARD_RADIUS_M of the box around `coordinates`."""
-        box = measure_box(coordinates)
-        if not self._last_lookup or not self._last_lookup[0].contains_box(box.add_margin(HAZARD_RADIUS_M)):
-            box = box.add_margin(LOOKUP_MARGIN_M)
-            self._last_lookup = box, self._find_hazards(*box)
-        return self._last_lookup[1]
+def merge_reports(report_lists: Sequence[Reports]) -> Reports:
+    """Return the distinct reports, by ascending sequence number."""
+    reports = np.concatenate(report_lists)
+    return reports.take(np.unique(reports["sequence_number"], return_index=True)[1])
+
+
+def avoid_hazards(trip: Trip, path: Path, source: ReportSource) -> Path:
+    """Return a path that is cheaper than `path` with reports priced in, or `path` itself.
+
+    Only the reports on the paths found so far are priced, so the work does not grow with those elsewhere.
+    """
+    candidates: list[tuple[Path, Reports]] = []
+    priced_count = 0
+    while True:
+        candidates.append((path, find_reports_near_line(source, trace_line(trip.graph, path).coordinates)))
+        if not candidates[-1][1].size and len(candidates) == 1:
+            return path
+        known_reports = merge_reports([reports for _, reports in candidates])
+        numbers, report_costs = known_reports["sequence_number"], _compute_report_costs(known_reports)
+        totals = [
+            path.cost + int(report_costs[numbers.searchsorted(reports["sequence_number"])].sum())
+            for path, reports in candidates
+        ]
+        is_improved = totals[-1] < totals[0]
+        if len(known_reports) == priced_count or is_improved or len(candidates) > MAX_SEARCH_COUNT:
+            return candidates[totals.index(min(totals))][0]
+        priced_count = len(known_reports)
+        penalties = _build_penalties(trip.graph, known_reports, report_costs)
+        path = trip.search_with_penalties(penalties, min(totals)) or path
 
 
 @njit(cache=True, nogil=True)
-def find_points_near_line(coordinates: Float64Array, lons: Float64Array, lats: Float64Array) -> Int64Array:
+def _find_points_near_line(coordinates: Float64Array, lons: Float64Array, lats: Float64Array) -> Int64Array:
     """Return the indexes of the points within HAZARD_RADIUS_M of the line, in the order of the line."""
     origin_lon = coordinates[0, 0]
     xs, ys = np.array([wrap_angle(lon - origin_lon) for lon in coordinates[:, 0]]), coordinates[:, 1]
@@ -89,22 +114,17 @@ def find_points_near_line(coordinates: Float64Array, lons: Float64Array, lats: F
     return np.sort(np.array(matches, np.int64)) % max(len(lons), 1)
 
 
-def get_report_costs(hazards: NearbyHazards, indexes: Collection[int]) -> dict[int, int]:
-    """Price each report. The reports of one account share MAX_COST_PER_REPORTER."""
-    reporter_keys = hazards.reporter_keys[list(indexes)].tolist()
-    report_counts = Counter(reporter_keys)
-    return {
-        index: min(REPORT_COST, MAX_COST_PER_REPORTER // report_counts[key])
-        for index, key in zip(indexes, reporter_keys, strict=True)
-    }
+def _compute_report_costs(reports: Reports) -> Int32Array:
+    """The reports of one account share MAX_COST_PER_REPORTER."""
+    _, reporters, report_counts = np.unique(reports["reporter_key"], return_inverse=True, return_counts=True)
+    return np.minimum(REPORT_COST, MAX_COST_PER_REPORTER // report_counts[reporters]).astype(np.int32)
 
 
-def build_penalties(graph: Graph, hazards: NearbyHazards, report_costs: dict[int, int]) -> Penalties:
-    indexes = list(report_costs)
-    reports, arcs, fractions = _list_entering_arcs(
-        graph.grid, graph.shapes, hazards.lons[indexes], hazards.lats[indexes]
+def _build_penalties(graph: Graph, reports: Reports, report_costs: Int32Array) -> Penalties:
+    report_indexes, arcs, fractions = _list_entering_arcs(
+        graph.grid, graph.shapes, reports["lon"].copy(), reports["lat"].copy()
     ).T
-    costs = np.array(list(report_costs.values()), np.int32)[reports.astype(np.int64)]
+    costs = report_costs[report_indexes.astype(np.int64)]
     return Penalties(
         arcs.astype(np.int32), costs, np.maximum(fractions - 1e-6, 0), np.minimum(fractions + 1e-6, 1)
     )

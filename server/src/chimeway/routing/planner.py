@@ -6,8 +6,8 @@ from itertools import product
 from chimeway.routing.alternatives import select_paths
 from chimeway.routing.geometry import measure_distance
 from chimeway.routing.graph import Graph
-from chimeway.routing.hazards import HazardSource, build_penalties, find_points_near_line, get_report_costs
-from chimeway.routing.path import Path, trace_line
+from chimeway.routing.hazards import ReportSource, avoid_hazards
+from chimeway.routing.path import Path
 from chimeway.routing.schemas import RouteRequest
 from chimeway.routing.search import Limits
 from chimeway.routing.snapping import Snap, snap_point
@@ -27,8 +27,6 @@ WIDE_CORRIDOR = Limits(0, stretch=0.3, min_slack=1200, max_slack=10_000)
 MAX_EXACT_LABEL_COUNT = 1_500_000
 WEIGHTED_NARROW_CORRIDOR = Limits(0, stretch=0.03, max_slack=10_000, bound_weight=1.25)
 WEIGHTED_WIDE_CORRIDOR = Limits(0, stretch=0.05, max_slack=20_000, bound_weight=1.25)
-# The second search runs only if the reports on the first detour cancel its gain.
-MAX_HAZARD_SEARCH_COUNT = 2
 
 
 def plan_paths(
@@ -36,7 +34,7 @@ def plan_paths(
     request: RouteRequest,
     origins: list[Snap],
     destinations: list[Snap],
-    hazard_source: HazardSource,
+    report_source: ReportSource,
 ) -> list[Path]:
     """Return the best path and its alternatives, or nothing if the ends are not connected."""
     origin, destination = request.origin, request.destination
@@ -49,7 +47,7 @@ def plan_paths(
         path, narrow, wide = _search_best_path(trip, max_cost)
         if path:
             return select_paths(
-                trip, _avoid_hazards(trip, path, hazard_source), request.max_route_count, narrow, wide
+                trip, avoid_hazards(trip, path, report_source), request.max_route_count, narrow, wide
             )
     return []
 
@@ -80,29 +78,3 @@ def _list_snap_pairs(
     for index, (origin_snap, destination_snap) in enumerate(pairs[1:]):
         if index < MAX_ATTEMPT_COUNT or origin_snap.component == destination_snap.component:
             yield origin_snap, destination_snap
-
-
-def _avoid_hazards(trip: Trip, path: Path, hazard_source: HazardSource) -> Path:
-    """Return a path that is cheaper than `path` with reports priced in, or `path` itself.
-
-    Only the reports on the paths found so far are priced, so the work does not grow with those elsewhere.
-    """
-    coordinates = trace_line(trip.graph, path).coordinates
-    hazards = hazard_source.find_around(coordinates)
-    known_indexes: set[int] = set()
-    candidates: list[tuple[Path, list[int]]] = []
-    while True:
-        indexes = find_points_near_line(coordinates, hazards.lons, hazards.lats).tolist()
-        candidates.append((path, indexes))
-        is_fully_priced = known_indexes.issuperset(indexes)
-        known_indexes.update(indexes)
-        report_costs = get_report_costs(hazards, known_indexes)
-        totals = [path.cost + sum(report_costs[index] for index in indexes) for path, indexes in candidates]
-        is_improved = totals[-1] < totals[0]
-        if is_fully_priced or is_improved or len(candidates) > MAX_HAZARD_SEARCH_COUNT:
-            return candidates[totals.index(min(totals))][0]
-        path = (
-            trip.search_with_penalties(build_penalties(trip.graph, hazards, report_costs), min(totals))
-            or path
-        )
-        coordinates = trace_line(trip.graph, path).coordinates

@@ -6,10 +6,11 @@ from itertools import pairwise
 import numpy as np
 from numba import njit
 
+from chimeway.hazards.nearby import Reports, load_hazards
 from chimeway.hazards.schemas import Hazard
 from chimeway.routing.arrays import ByteArray, Float64Array, Int32Array, Int64Array
 from chimeway.routing.graph import TRAVEL_MODES, WAY_TYPES, Graph
-from chimeway.routing.hazards import HazardSource, find_points_near_line
+from chimeway.routing.hazards import ReportSource, find_reports_near_line, merge_reports
 from chimeway.routing.maneuvers import Action, ManeuverFinder
 from chimeway.routing.path import Line, Path, trace_line
 from chimeway.routing.schemas import Route, RouteList
@@ -21,20 +22,19 @@ FERRY_WAIT_S = 300
 NAMING_DISTANCE_M = 60
 
 
-def describe_paths(graph: Graph, paths: Sequence[Path], hazard_source: HazardSource) -> RouteList:
+def describe_paths(graph: Graph, paths: Sequence[Path], report_source: ReportSource) -> RouteList:
     lines = [trace_line(graph, path) for path in paths]
-    hazards = hazard_source.find_around(np.concatenate([line.coordinates for line in lines]))
-    hazard_indexes: list[list[int]] = [
-        find_points_near_line(line.coordinates, hazards.lons, hazards.lats).tolist() if hazards else []
-        for line in lines
-    ]
-    reports = hazards.load_hazards({index for indexes in hazard_indexes for index in indexes})
+    hazard_lists = _load_hazard_lists([find_reports_near_line(report_source, line.coordinates) for line in lines])
     return RouteList(
-        routes=[
-            _describe_line(graph, line, [reports[index] for index in indexes if index in reports])
-            for line, indexes in zip(lines, hazard_indexes, strict=True)
-        ]
+        routes=[_describe_line(graph, line, hazards) for line, hazards in zip(lines, hazard_lists, strict=True)]
     )
+
+
+def _load_hazard_lists(report_lists: Sequence[Reports]) -> list[list[Hazard]]:
+    """Load a report that lies near several routes once."""
+    distinct_reports = merge_reports(report_lists)
+    hazards = dict(zip(distinct_reports["sequence_number"].tolist(), load_hazards(distinct_reports), strict=True))
+    return [[hazards[number] for number in reports["sequence_number"].tolist()] for reports in report_lists]
 
 
 def _describe_line(graph: Graph, line: Line, hazards: list[Hazard]) -> Route:

@@ -88,8 +88,9 @@ def create_scratch(arc_count: int) -> Scratch:
 
 @njit(cache=True, nogil=True, inline="always")
 def find_label(labels: Int32Array, label_indexes: Int32Array, end_index: int, arc: int) -> int:
-    label: int = label_indexes[arc]
-    return label if label < end_index and labels[label, ARC] == arc else NO_LABEL
+    # Has no branch, because across one Numba counts the references to both arrays on every call.
+    label: int = min(label_indexes[arc], end_index - 1)
+    return label * int(labels[label, ARC] == arc)
 
 
 @njit(cache=True, nogil=True)

@@ -3,10 +3,11 @@
 import numpy as np
 
 from chimeway.errors import ApiError
-from chimeway.hazards.nearby import find_nearby_hazards
-from chimeway.routing.coverage import Box, list_covering_regions, measure_box
+from chimeway.hazards.bounding_box import BoundingBox
+from chimeway.hazards.nearby import get_report_cache
+from chimeway.routing.coverage import list_covering_regions, measure_box
 from chimeway.routing.geometry import measure_distance, measure_distances_along
-from chimeway.routing.hazards import HazardSource
+from chimeway.routing.hazards import ReportSource
 from chimeway.routing.matching.matcher import match_path
 from chimeway.routing.planner import plan_paths
 from chimeway.routing.response import describe_paths
@@ -37,12 +38,12 @@ def find_routes(request: RouteRequest) -> RouteList:
             422, "outside_coverage", "No imported region has ways near both origin and destination."
         )
 
-    hazard_source = HazardSource(find_nearby_hazards)
+    report_source = _open_report_source()
     for _, network, origins, destinations in sorted(candidates, key=lambda candidate: candidate[0]):
         with network.acquire_workspace() as workspace:
-            paths = plan_paths(workspace, request, origins, destinations, hazard_source)
+            paths = plan_paths(workspace, request, origins, destinations, report_source)
         if paths:
-            return describe_paths(network.graph, paths, hazard_source)
+            return describe_paths(network.graph, paths, report_source)
     raise ApiError(422, "no_route", "No way open to bicycles connects origin and destination.")
 
 
@@ -60,8 +61,15 @@ def find_matching_route(request: MatchRequest) -> RouteList:
         with network.acquire_workspace() as workspace:
             path = match_path(workspace, coordinates)
         if path:
-            return describe_paths(network.graph, [path], HazardSource(find_nearby_hazards))
+            return describe_paths(network.graph, [path], _open_report_source())
     raise ApiError(422, "no_route", "No connected ways open to bicycles follow the whole geometry.")
+
+
+def _open_report_source() -> ReportSource:
+    """Return a source that includes every report stored before this call."""
+    report_cache = get_report_cache()
+    report_cache.refresh_blocks()
+    return report_cache.find_reports_along
 
 
 def _check_distance(request: RouteRequest) -> None:
@@ -70,7 +78,7 @@ def _check_distance(request: RouteRequest) -> None:
     distance_km = measure_distance(origin.lon, origin.lat, destination.lon, destination.lat) / 1000
     max_distance_km = get_settings().max_route_distance_km
     if distance_km > max_distance_km and all(
-        list_covering_regions(Box(end.lon, end.lat, end.lon, end.lat)) for end in (origin, destination)
+        list_covering_regions(BoundingBox(end.lon, end.lat, end.lon, end.lat)) for end in (origin, destination)
     ):
         raise ApiError(
             422,

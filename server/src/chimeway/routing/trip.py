@@ -1,9 +1,10 @@
 """The searches between one origin and one destination."""
 
-from collections.abc import Container, Iterable, Sequence
+from collections.abc import Sequence
 from typing import NamedTuple
 
 import numpy as np
+from numba import njit
 
 from chimeway.routing.arrays import Float64Array, Int32Array
 from chimeway.routing.graph import Graph, TurnTable
@@ -86,19 +87,19 @@ def _list_copies(graph: Graph, arcs: Int32Array) -> Int32Array:
     return np.array([arc_count + copy for copies in ranges for copy in copies], np.int32)
 
 
-def _is_isolated(table: TurnTable, source_arcs: Iterable[int], goal_arcs: Container[int]) -> bool:
+@njit(cache=True, nogil=True)
+def _is_isolated(table: TurnTable, source_arcs: Int32Array, goal_arcs: Int32Array) -> bool:
     """Return whether at most MAX_ISLAND_ARC_COUNT arcs are reachable, and no goal is among them."""
     pending_arcs = list(source_arcs)
-    reached_arcs = set(pending_arcs)
+    reached_arcs = set(source_arcs)
     while pending_arcs:
         arc = pending_arcs.pop()
         if arc in goal_arcs or len(reached_arcs) > MAX_ISLAND_ARC_COUNT:
             return False
-        new_arcs = (
-            set(table.arcs[table.offsets.item(arc) : table.offsets.item(arc + 1)].tolist()) - reached_arcs
-        )
-        reached_arcs |= new_arcs
-        pending_arcs += new_arcs
+        for next_arc in table.arcs[table.offsets[arc] : table.offsets[arc + 1]]:
+            if next_arc not in reached_arcs:
+                reached_arcs.add(next_arc)
+                pending_arcs.append(next_arc)
     return True
 
 
@@ -125,8 +126,8 @@ class Trip:
     def has_isolated_end(self) -> bool:
         """Return whether an end lies on a small island, which a search from the other end is slow to show."""
         return self._find_direct_path(None) is None and (
-            _is_isolated(self.graph.forward, self._departures, self._arrivals)
-            or _is_isolated(self.graph.backward, self._arrivals, self._departures)
+            _is_isolated(self.graph.forward, self._sources.arcs, self._goals.arcs)
+            or _is_isolated(self.graph.backward, self._goals.arcs, self._sources.arcs)
         )
 
     def search_backward(self, limits: Limits) -> Path | None:

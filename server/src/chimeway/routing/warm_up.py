@@ -8,19 +8,21 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 
 import numpy as np
-from sqlalchemy.exc import SQLAlchemyError
 
-from chimeway.hazards.nearby import NearbyHazards
+from chimeway.database import DATABASE_OUTAGE_ERRORS
+from chimeway.hazards.cells import compute_cell_keys, list_cells_along
+from chimeway.hazards.nearby import REPORT_DTYPE, Block, Reports
+from chimeway.routing.arrays import Float64Array
 from chimeway.regions.catalog import list_regions
 from chimeway.routing.build.reader import OsmNetwork
 from chimeway.routing.graph import load_graph, save_graph
-from chimeway.routing.hazards import HazardSource
 from chimeway.routing.importer import build_graph
 from chimeway.routing.matching.matcher import match_path
 from chimeway.routing.planner import plan_paths
 from chimeway.routing.response import describe_paths
 from chimeway.routing.schemas import Origin, RouteRequest
 from chimeway.routing.snapping import snap_to_nearest
+from chimeway.routing.trip import Trip
 from chimeway.routing.workspace import create_workspace, get_network
 from chimeway.schemas import Coordinate
 
@@ -31,7 +33,7 @@ def load_served_networks() -> None:
     """A region that cannot be loaded now is loaded by its first request, which also reports the error."""
     try:
         regions = list_regions()
-    except SQLAlchemyError:
+    except DATABASE_OUTAGE_ERRORS:
         logger.warning("The database is unavailable, so each routing graph is loaded on first use")
         return
     for region in regions:
@@ -49,8 +51,9 @@ def warm_up_routing() -> None:
         workspace = create_workspace([graph])
         origins = snap_to_nearest(graph, request.origin, None)
         destinations = snap_to_nearest(graph, request.destination, None)
-        paths = plan_paths(workspace, request, origins, destinations, _create_hazard_source(1))
-        describe_paths(graph, paths, _create_hazard_source(0))
+        Trip(workspace, origins[0].positions, destinations[0].positions).has_isolated_end()
+        paths = plan_paths(workspace, request, origins, destinations, _find_sample_reports)
+        describe_paths(graph, paths, _find_sample_reports)
         match_path(workspace, np.array([(0.0, 0.0), (0.004, 0.0)]))
 
 
@@ -69,7 +72,9 @@ def _create_network() -> OsmNetwork:
     )
 
 
-def _create_hazard_source(report_count: int) -> HazardSource:
-    keys = np.zeros(report_count, np.int64)
-    hazards = NearbyHazards(np.zeros(report_count), np.full(report_count, 0.002), keys, keys)
-    return HazardSource(lambda *_: hazards)
+def _find_sample_reports(coordinates: Float64Array, margin_m: float) -> Reports:
+    """Return one report in the middle of the street, by way of the cache's compiled functions."""
+    reports = np.zeros(1, REPORT_DTYPE)
+    reports["lon"] = 0.002
+    block = Block(compute_cell_keys(reports["lon"].copy(), reports["lat"].copy()), reports)
+    return block.select_cells(list_cells_along(coordinates, margin_m))
