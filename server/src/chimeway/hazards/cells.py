@@ -9,9 +9,9 @@ import numpy as np
 from numba import njit
 
 from chimeway.hazards.bounding_box import BoundingBox
+from chimeway.routing.arrays import Float64Array, Int64Array
 from chimeway.routing.geometry import wrap_angle
 from chimeway.sphere import METRES_PER_DEGREE
-from chimeway.routing.arrays import Float64Array, Int64Array
 
 CELLS_PER_DEGREE = 1000
 BLOCK_SIZE = 100
@@ -46,7 +46,10 @@ def list_cells_along(coordinates: Float64Array, margin_m: float) -> Int64Array:
     keys = set()
     for segment in range(len(coordinates) - 1):
         lon, lat = coordinates[segment, 0], coordinates[segment, 1]
-        lon_delta, lat_delta = wrap_angle(coordinates[segment + 1, 0] - lon), coordinates[segment + 1, 1] - lat
+        lon_delta, lat_delta = (
+            wrap_angle(coordinates[segment + 1, 0] - lon),
+            coordinates[segment + 1, 1] - lat,
+        )
         # The box around a long diagonal segment would hold many distant cells.
         part_count = _to_index(min(abs(lon_delta), abs(lat_delta))) + 1
         lon_radius = abs(lon_delta) / part_count / 2 + lon_margin

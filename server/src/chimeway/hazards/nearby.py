@@ -55,7 +55,9 @@ NUMBER_RANGE_QUERY = """
     SELECT coalesce(min(sequence_number), %(previous)s + 1), coalesce(max(sequence_number), %(previous)s)
     FROM hazard_report
 """
-NOTES_QUERY = "SELECT sequence_number, note FROM hazard_report WHERE sequence_number = ANY(%(numbers)s::int8[])"
+NOTES_QUERY = (
+    "SELECT sequence_number, note FROM hazard_report WHERE sequence_number = ANY(%(numbers)s::int8[])"
+)
 HAZARD_LIST_ADAPTER = TypeAdapter(list[Hazard])
 
 # An array of REPORT_DTYPE. Reports of one account have an equal `reporter_key`.
@@ -180,6 +182,8 @@ def load_hazards(reports: Reports) -> list[Hazard]:
 def _fetch_reports(condition: str, **parameters: float) -> tuple[Reports, Int64Array]:
     """Return the reports that meet `condition`, and their cell keys."""
     categories = [category.value for category in CATEGORIES]
-    [(buffer,)] = fetch_rows(REPORTS_QUERY.format(condition=condition), {**parameters, "categories": categories})
+    [(buffer,)] = fetch_rows(
+        REPORTS_QUERY.format(condition=condition), {**parameters, "categories": categories}
+    )
     reports = np.frombuffer(buffer, REPORT_DTYPE.newbyteorder(">")).astype(REPORT_DTYPE)
     return reports, compute_cell_keys(reports["lon"].copy(), reports["lat"].copy())

@@ -34,7 +34,9 @@ def _get_coverage_box(region: Region) -> BoundingBox:
     south, north = max(region.south - lat_margin, -90), min(region.north + lat_margin, 90)
     if (region.east - region.west) % 360 + 2 * lon_margin >= 360:
         return BoundingBox(-180, south, 179.9999999, north)
-    return BoundingBox(wrap_angle(region.west - lon_margin), south, wrap_angle(region.east + lon_margin), north)
+    return BoundingBox(
+        wrap_angle(region.west - lon_margin), south, wrap_angle(region.east + lon_margin), north
+    )
 
 
 def _contains_box(outer: BoundingBox, inner: BoundingBox) -> bool:

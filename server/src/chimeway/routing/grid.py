@@ -74,7 +74,7 @@ def project_onto_nearby_edges(
             math.floor(center_column - column_radius), math.floor(center_column + column_radius) + 1
         ):
             for edge in _get_cell_edges(grid, row * COLUMN_COUNT + column % COLUMN_COUNT):
-                # Most edges are too short to come within the radius, which is cheaper to test than to project.
+                # Skips the projection for most edges, which are too short to come within the radius.
                 start = shapes.point_offsets[edge]
                 east_m = wrap_angle(shapes.points[start, 0] / UNITS_PER_DEGREE - lon) * lon_scale
                 north_m = (shapes.points[start, 1] / UNITS_PER_DEGREE - lat) * METRES_PER_DEGREE

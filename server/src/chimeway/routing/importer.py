@@ -17,9 +17,9 @@ from chimeway.routing.build.turns import compute_match_costs, list_turns
 from chimeway.routing.graph import (
     CLOSED_COST,
     FERRY_MODE,
+    Bounds,
     Edges,
     Graph,
-    Bounds,
     Names,
     Turns,
     TurnTable,
@@ -68,7 +68,11 @@ def build_graph(network: OsmNetwork) -> Graph:
             match_costs=compute_match_costs(turns, arcs, base_arcs)[forward_order],
             base_arcs=base_arcs,
         ),
-        bounds=Bounds(head_nodes=topology.head_nodes[base_arcs], landmark_costs=landmark_costs, reaches=compute_reaches(topology, arcs, forward, base_arcs),),
+        bounds=Bounds(
+            head_nodes=topology.head_nodes[base_arcs],
+            landmark_costs=landmark_costs,
+            reaches=compute_reaches(topology, arcs, forward, base_arcs),
+        ),
         roundabouts=roundabouts,
         names=_build_names(network),
     )

@@ -24,16 +24,22 @@ NAMING_DISTANCE_M = 60
 
 def describe_paths(graph: Graph, paths: Sequence[Path], report_source: ReportSource) -> RouteList:
     lines = [trace_line(graph, path) for path in paths]
-    hazard_lists = _load_hazard_lists([find_reports_near_line(report_source, line.coordinates) for line in lines])
+    hazard_lists = _load_hazard_lists(
+        [find_reports_near_line(report_source, line.coordinates) for line in lines]
+    )
     return RouteList(
-        routes=[_describe_line(graph, line, hazards) for line, hazards in zip(lines, hazard_lists, strict=True)]
+        routes=[
+            _describe_line(graph, line, hazards) for line, hazards in zip(lines, hazard_lists, strict=True)
+        ]
     )
 
 
 def _load_hazard_lists(report_lists: Sequence[Reports]) -> list[list[Hazard]]:
     """Load a report that lies near several routes once."""
     distinct_reports = merge_reports(report_lists)
-    hazards = dict(zip(distinct_reports["sequence_number"].tolist(), load_hazards(distinct_reports), strict=True))
+    hazards = dict(
+        zip(distinct_reports["sequence_number"].tolist(), load_hazards(distinct_reports), strict=True)
+    )
     return [[hazards[number] for number in reports["sequence_number"].tolist()] for reports in report_lists]
 
 

@@ -78,7 +78,8 @@ def _check_distance(request: RouteRequest) -> None:
     distance_km = measure_distance(origin.lon, origin.lat, destination.lon, destination.lat) / 1000
     max_distance_km = get_settings().max_route_distance_km
     if distance_km > max_distance_km and all(
-        list_covering_regions(BoundingBox(end.lon, end.lat, end.lon, end.lat)) for end in (origin, destination)
+        list_covering_regions(BoundingBox(end.lon, end.lat, end.lon, end.lat))
+        for end in (origin, destination)
     ):
         raise ApiError(
             422,

@@ -30,11 +30,11 @@ def compute_reaches(topology: Topology, arcs: Arcs, forward: TurnTable, base_arc
         return reaches
 
     reverse_matrix = matrix.T.tocsr()
-    nearest_root_costs = dijkstra(matrix, indices=is_in_main_component.argmax())
+    nearest_root_costs = dijkstra(matrix, indices=[int(is_in_main_component.argmax())])[0]
     for root_index in range(ROOT_COUNT):
-        root = np.where(is_in_main_component, nearest_root_costs, -1).argmax()
+        root = int(np.where(is_in_main_component, nearest_root_costs, -1).argmax())
         for tree_matrix in (reverse_matrix, matrix):
-            costs, parents = dijkstra(tree_matrix, indices=root, return_predecessors=True)
+            (costs,), (parents,) = dijkstra(tree_matrix, indices=[root], return_predecessors=True)
             # The path to an edge's other direction often only turns around, in a dead end or on a sidewalk.
             is_target = is_through_arc & (costs <= costs[base_arcs ^ 1])
             reaches = np.maximum(reaches, _measure_heights(costs, parents, np.argsort(-costs), is_target))
