@@ -42,6 +42,11 @@ def test_falls_back_to_the_category_that_ends_an_unknown_name(search):
     assert search("railway museum")[0]["name"] == "Spoorwegmuseum"
 
 
+@pytest.mark.parametrize("text", ["UMC Utrecht", "umcu", "umc"])
+def test_finds_an_institution_by_its_initials(search, text):
+    assert search(text)[0]["name"] == "Universitair Medisch Centrum Utrecht"
+
+
 def test_searches_without_a_bias_point(search):
     assert search("Wilhelminapark", position=None)[0]["name"] == "Wilhelminapark"
 

@@ -60,6 +60,7 @@ TOWN.add_node((2_050, 460), {"railway": "station", "name": "Ostkreuz"})
 TOWN.add_node((2_000, 480), {"highway": "bus_stop", "name": "S Ostkreuz"})
 TOWN.add_node((3_000, 3_500), {"tourism": "museum", "name": "Spoorwegmuseum"})
 TOWN.add_node((2_950, 3_500), {"railway": "station", "name": "Maliebaan", "alt_name": "Spoorwegmuseum"})
+TOWN.add_node((3_000, 5_000), {"amenity": "hospital", "name": "Universitair Medisch Centrum Utrecht"})
 TOWN.add_way(list_corners(2_000, 2_000, 1_000), {"leisure": "park", "name": "Wilhelminapark"})
 
 lake_corners = list_corners(4_000, 4_000, 500)

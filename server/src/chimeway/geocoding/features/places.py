@@ -27,6 +27,9 @@ MAX_STREET_DISTANCE_M = 80
 # Parks and lakes gain or lose this much importance per factor of 10 from one hectare.
 AREA_WEIGHT = 0.35
 MAX_AREA_BONUS = 0.7
+# Such places are commonly known by their initials, which the map seldom records.
+INITIALISM_CATEGORY_KEYS = frozenset({"hospital", "university"})
+MIN_INITIALISM_WORD_COUNT = 3
 
 
 def build_place_features(extract: Extract) -> list[Feature]:
@@ -67,9 +70,12 @@ def _merge_places(extract: Extract, places: list[NamedObject]) -> Feature:
         description = join_address(
             *(part for part in (format_street_line(address), address.district) if part != name), address.town
         )
+    names = [other_name for place in (main_place, *places) for other_name in place.names]
+    if main_place.category_key in INITIALISM_CATEGORY_KEYS:
+        names += _list_initialisms(name)
     geometries = [place.geometry for place in places]
     return Feature(
-        names=[other_name for place in (main_place, *places) for other_name in place.names],
+        names=names,
         category_key=main_place.category_key,
         importance=main_place.importance + _compute_area_bonus(main_place),
         lon=address.lon,
@@ -78,6 +84,15 @@ def _merge_places(extract: Extract, places: list[NamedObject]) -> Feature:
         context={description, address.street, address.house_number, *collect_context([address])},
         geometry=geometries[0] if len(geometries) == 1 else shapely.GeometryCollection(geometries),
     )
+
+
+def _list_initialisms(name: str) -> list[str]:
+    """`Universitair Medisch Centrum Utrecht` gives `UMC Utrecht` and `UMCU`."""
+    words = [word for word in name.replace("-", " ").split() if word[0].isupper()]
+    if len(words) < MIN_INITIALISM_WORD_COUNT:
+        return []
+    initials = "".join(word[0] for word in words)
+    return [f"{initials[:-1]} {words[-1]}", initials]
 
 
 def _compute_area_bonus(place: NamedObject) -> float:
