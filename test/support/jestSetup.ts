@@ -1,12 +1,12 @@
 import { setFlagsFromString } from 'node:v8';
 
 import fc from 'fast-check';
+import { Dimensions } from 'react-native';
 
 // V8 otherwise optimises sql.js's WebAssembly on a background thread in each suite. Node waits for that thread before it
 // exits, which can outlast the 500 ms that Jest gives a worker.
 setFlagsFromString('--no-wasm-tier-up');
 setFlagsFromString('--no-wasm-dynamic-tiering');
-import { Dimensions } from 'react-native';
 
 fc.configureGlobal({ seed: 20270111 });
 
