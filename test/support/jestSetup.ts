@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setFlagsFromString } from 'node:v8';
 
 import fc from 'fast-check';
@@ -7,6 +8,9 @@ import { Dimensions } from 'react-native';
 // exits, which can outlast the 500 ms that Jest gives a worker.
 setFlagsFromString('--no-wasm-tier-up');
 setFlagsFromString('--no-wasm-dynamic-tiering');
+
+// The concurrent requests of a tile download share one AbortSignal, and Node reports more than 10 listeners as a leak.
+setMaxListeners(20);
 
 fc.configureGlobal({ seed: 20270111 });
 
