@@ -7,7 +7,7 @@ import shapely
 
 from chimeway.hazards import nearby
 from chimeway.hazards.cells import compute_cell_keys, list_cells_along
-from chimeway.hazards.nearby import get_report_cache, load_hazards
+from chimeway.hazards.nearby import Report, get_report_cache, load_hazards
 from chimeway.hazards.schemas import HazardCategory
 from chimeway.hazards.tasks import delete_expired_reports
 from chimeway.sphere import METRES_PER_DEGREE
@@ -25,6 +25,10 @@ def submit_report(submit_report):
 def find_reports(line=MERIDIAN):
     get_report_cache().refresh_blocks()
     return get_report_cache().find_reports_along(np.array(line, np.float64), MARGIN_M)
+
+
+def find_hazards():
+    return load_hazards([Report(*fields) for fields in find_reports().tolist()])
 
 
 def test_new_report_appears_in_a_cached_block(submit_report):
@@ -80,18 +84,18 @@ def test_reporter_keys_group_reports_by_account(sign_in, submit_report):
 def test_loaded_hazard_equals_the_stored_one(submit_report, category, note):
     expected = submit_report(category=category, note=note).json()
 
-    (hazard,) = load_hazards(find_reports())
+    (hazard,) = find_hazards()
 
     assert hazard.model_dump(mode="json", by_alias=True) == expected
 
 
 def test_loaded_hazard_has_no_note_after_account_deletion(client, headers, submit_report):
     submit_report(note="Outside my house")
-    assert load_hazards(find_reports())[0].note == "Outside my house"
+    assert find_hazards()[0].note == "Outside my house"
 
     client.delete("/account", headers=headers)
 
-    assert load_hazards(find_reports())[0].note is None
+    assert find_hazards()[0].note is None
 
 
 def test_line_crosses_the_antimeridian(submit_report):

@@ -6,6 +6,7 @@ since the previous one, so a report affects the very next route on every worker.
 
 import time
 from collections import OrderedDict
+from collections.abc import Collection
 from functools import cache
 from threading import Lock
 from typing import NamedTuple
@@ -18,7 +19,7 @@ from chimeway.database import fetch_rows
 from chimeway.hazards.cells import CELLS_PER_BLOCK, compute_cell_keys, get_block_box, list_cells_along
 from chimeway.hazards.models import MAX_REPORT_AGE
 from chimeway.hazards.schemas import Hazard, HazardCategory
-from chimeway.routing.arrays import Float64Array, Int64Array, expand_ranges
+from chimeway.routing.arrays import Float64Array, Int64Array, find_key_indexes
 
 MAX_CACHED_BLOCK_COUNT = 50_000
 # A cache that is more reports behind than this starts empty, which is cheaper than reading them all.
@@ -60,23 +61,34 @@ NOTES_QUERY = (
 )
 HAZARD_LIST_ADAPTER = TypeAdapter(list[Hazard])
 
-# An array of REPORT_DTYPE. Reports of one account have an equal `reporter_key`.
-Reports = NDArray[np.void]
-NO_REPORTS: Reports = np.empty(0, REPORT_DTYPE)
+# Has the dtype REPORT_DTYPE.
+ReportArray = NDArray[np.void]
+
+
+class Report(NamedTuple):
+    """An element of a `ReportArray`."""
+
+    sequence_number: int
+    lat: float
+    lon: float
+    created_at_s: float
+    id: bytes
+    reporter_key: int
+    """Equal for the reports of one account."""
+    category_index: int
+    has_note: bool
 
 
 class Block(NamedTuple):
     """Parallel arrays, by ascending cell key."""
 
     cell_keys: Int64Array
-    reports: Reports
+    reports: ReportArray
 
-    def select_cells(self, cell_keys: Int64Array) -> Reports:
-        starts = self.cell_keys.searchsorted(cell_keys)
-        ends = self.cell_keys.searchsorted(cell_keys, "right")
-        return self.reports.take(expand_ranges(starts, ends - starts))
+    def select_cells(self, cell_keys: Int64Array) -> ReportArray:
+        return self.reports.take(find_key_indexes(self.cell_keys, cell_keys))
 
-    def add_reports(self, reports: Reports, cell_keys: Int64Array) -> "Block":
+    def add_reports(self, reports: ReportArray, cell_keys: Int64Array) -> "Block":
         all_keys = np.concatenate((self.cell_keys, cell_keys))
         order = all_keys.argsort(kind="stable")
         return Block(all_keys[order], np.concatenate((self.reports, reports)).take(order))
@@ -86,7 +98,7 @@ class Block(NamedTuple):
         return self if is_kept.all() else Block(self.cell_keys[is_kept], self.reports.compress(is_kept))
 
 
-EMPTY_BLOCK = Block(np.empty(0, np.int64), NO_REPORTS)
+EMPTY_BLOCK = Block(np.empty(0, np.int64), np.empty(0, REPORT_DTYPE))
 
 
 class ReportCache:
@@ -113,18 +125,12 @@ class ReportCache:
                     self._add_new_reports(last_number)
                 self._last_number = last_number
 
-    def find_reports_along(self, coordinates: Float64Array, margin_m: float) -> Reports:
+    def find_reports_along(self, coordinates: Float64Array, margin_m: float) -> ReportArray:
         """Return at least the reports within `margin_m` of a (lon, lat) line, except the expired ones."""
         cell_keys = list_cells_along(coordinates, margin_m)
-        block_keys = cell_keys // CELLS_PER_BLOCK
-        selections = [
-            block.select_cells(cell_keys[block_keys == block_key])
-            for block_key in set(block_keys.tolist())
-            if (block := self._get_block(block_key)).reports.size
-        ]
-        if not selections:
-            return NO_REPORTS
-        reports = np.concatenate(selections, dtype=REPORT_DTYPE)
+        blocks = [self._get_block(key) for key in set((cell_keys // CELLS_PER_BLOCK).tolist())]
+        # Joining the buffers is several times faster than `np.concatenate`, which compares the fields.
+        reports = np.frombuffer(b"".join(block.select_cells(cell_keys).tobytes() for block in blocks), REPORT_DTYPE)
         return reports.compress(reports["created_at_s"] > time.time() - MAX_REPORT_AGE.total_seconds())
 
     def _get_block(self, block_key: int) -> Block:
@@ -159,27 +165,27 @@ def get_report_cache() -> ReportCache:
     return ReportCache()
 
 
-def load_hazards(reports: Reports) -> list[Hazard]:
+def load_hazards(reports: Collection[Report]) -> list[Hazard]:
     """Return the public form of each report, with one query if any of them has a note."""
-    numbers = reports["sequence_number"][reports["has_note"]].tolist()
+    numbers = [report.sequence_number for report in reports if report.has_note]
     rows = fetch_rows(NOTES_QUERY, {"numbers": numbers}) if numbers else []
-    notes_by_number = {row.sequence_number: row.note for row in rows}
+    notes_by_number = {number: note for number, note in rows}
     return HAZARD_LIST_ADAPTER.validate_python(
         [
             {
-                "id": report_id,
-                "lat": lat,
-                "lon": lon,
-                "category": CATEGORIES[category_index],
-                "note": notes_by_number.get(number),
-                "createdAt": created_at_s,
+                "id": report.id,
+                "lat": report.lat,
+                "lon": report.lon,
+                "category": CATEGORIES[report.category_index],
+                "note": notes_by_number.get(report.sequence_number),
+                "createdAt": report.created_at_s,
             }
-            for number, lat, lon, created_at_s, report_id, _, category_index, _ in reports.tolist()
+            for report in reports
         ]
     )
 
 
-def _fetch_reports(condition: str, **parameters: float) -> tuple[Reports, Int64Array]:
+def _fetch_reports(condition: str, **parameters: float) -> tuple[ReportArray, Int64Array]:
     """Return the reports that meet `condition`, and their cell keys."""
     categories = [category.value for category in CATEGORIES]
     [(buffer,)] = fetch_rows(

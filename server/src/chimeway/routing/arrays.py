@@ -3,6 +3,7 @@
 from typing import TypeVar
 
 import numpy as np
+from numba import njit
 from numpy.typing import NDArray
 
 BoolArray = NDArray[np.bool_]
@@ -29,3 +30,15 @@ def expand_ranges(starts: IntegerArray, counts: IntegerArray) -> Int64Array:
     """Return the concatenation of range(start, start + count) for each pair."""
     offsets = build_offsets(counts)
     return np.repeat(starts - offsets[:-1], counts) + np.arange(offsets[-1], dtype=np.int64)
+
+
+@njit(cache=True, nogil=True)
+def find_key_indexes(sorted_keys: IntegerArray, query_keys: IntegerArray) -> Int64Array:
+    """Return the index of every element of `sorted_keys` that equals one of `query_keys`."""
+    indexes = []
+    for key in query_keys:
+        index = np.searchsorted(sorted_keys, key)
+        while index < len(sorted_keys) and sorted_keys[index] == key:
+            indexes.append(index)
+            index += 1
+    return np.array(indexes, np.int64)

@@ -1,13 +1,14 @@
 """Finds the hazard reports near a line, and prices them for the search."""
 
 import math
-from collections.abc import Callable, Sequence
+from collections import Counter
+from collections.abc import Callable, Collection
 
 import numpy as np
 from numba import njit
 
-from chimeway.hazards.nearby import Reports
-from chimeway.routing.arrays import Float64Array, Int32Array, Int64Array
+from chimeway.hazards.nearby import Report, ReportArray
+from chimeway.routing.arrays import Float64Array, Int64Array
 from chimeway.routing.geometry import UNITS_PER_DEGREE, measure_distance, project_origin, wrap_angle
 from chimeway.routing.graph import Graph, Grid, Shapes
 from chimeway.routing.grid import project_onto_nearby_edges
@@ -21,25 +22,22 @@ REPORT_COST = 400
 MAX_COST_PER_REPORTER = 800
 # The second search runs only if the reports on the first detour cancel its gain.
 MAX_SEARCH_COUNT = 2
+# Past this many reports on the first two paths, every detour has its own, and a second search rarely gains.
+MAX_SECOND_SEARCH_REPORT_COUNT = 100
 # Side of the raster that preselects the segments near a report.
 RASTER_SIZE = 128
 
 # Takes a line and a margin in metres, and returns at least the reports within that margin.
-ReportSource = Callable[[Float64Array, float], Reports]
+ReportSource = Callable[[Float64Array, float], ReportArray]
 
 
-def find_reports_near_line(source: ReportSource, coordinates: Float64Array) -> Reports:
+def find_reports_near_line(source: ReportSource, coordinates: Float64Array) -> list[Report]:
     """Return the reports within HAZARD_RADIUS_M of the line, in the order of the line."""
     reports = source(coordinates, HAZARD_RADIUS_M)
     if not reports.size:
-        return reports
-    return reports.take(_find_points_near_line(coordinates, reports["lon"].copy(), reports["lat"].copy()))
-
-
-def merge_reports(report_lists: Sequence[Reports]) -> Reports:
-    """Return the distinct reports, by ascending sequence number."""
-    reports = np.concatenate(report_lists)
-    return reports.take(np.unique(reports["sequence_number"], return_index=True)[1])
+        return []
+    indexes = _find_points_near_line(coordinates, reports["lon"].copy(), reports["lat"].copy())
+    return list(map(Report._make, reports.take(indexes).tolist()))
 
 
 def avoid_hazards(trip: Trip, path: Path, source: ReportSource) -> Path:
@@ -47,24 +45,20 @@ def avoid_hazards(trip: Trip, path: Path, source: ReportSource) -> Path:
 
     Only the reports on the paths found so far are priced, so the work does not grow with those elsewhere.
     """
-    candidates: list[tuple[Path, Reports]] = []
-    priced_count = 0
+    candidates: list[tuple[Path, list[Report]]] = []
+    known_reports: set[Report] = set()
     while True:
-        candidates.append((path, find_reports_near_line(source, trace_line(trip.graph, path).coordinates)))
-        if not candidates[-1][1].size and len(candidates) == 1:
-            return path
-        known_reports = merge_reports([reports for _, reports in candidates])
-        numbers, report_costs = known_reports["sequence_number"], _compute_report_costs(known_reports)
-        totals = [
-            path.cost + int(report_costs[numbers.searchsorted(reports["sequence_number"])].sum())
-            for path, reports in candidates
-        ]
+        reports = find_reports_near_line(source, trace_line(trip.graph, path).coordinates)
+        candidates.append((path, reports))
+        is_fully_priced = known_reports.issuperset(reports)
+        known_reports.update(reports)
+        report_costs = _compute_report_costs(known_reports)
+        totals = [path.cost + sum(report_costs[report] for report in reports) for path, reports in candidates]
         is_improved = totals[-1] < totals[0]
-        if len(known_reports) == priced_count or is_improved or len(candidates) > MAX_SEARCH_COUNT:
+        is_dense = len(candidates) > 1 and len(known_reports) > MAX_SECOND_SEARCH_REPORT_COUNT
+        if is_fully_priced or is_improved or is_dense or len(candidates) > MAX_SEARCH_COUNT:
             return candidates[totals.index(min(totals))][0]
-        priced_count = len(known_reports)
-        penalties = _build_penalties(trip.graph, known_reports, report_costs)
-        path = trip.search_with_penalties(penalties, min(totals)) or path
+        path = trip.search_with_penalties(_build_penalties(trip.graph, report_costs), min(totals)) or path
 
 
 @njit(cache=True, nogil=True)
@@ -114,17 +108,17 @@ def _find_points_near_line(coordinates: Float64Array, lons: Float64Array, lats: 
     return np.sort(np.array(matches, np.int64)) % max(len(lons), 1)
 
 
-def _compute_report_costs(reports: Reports) -> Int32Array:
+def _compute_report_costs(reports: Collection[Report]) -> dict[Report, int]:
     """The reports of one account share MAX_COST_PER_REPORTER."""
-    _, reporters, report_counts = np.unique(reports["reporter_key"], return_inverse=True, return_counts=True)
-    return np.minimum(REPORT_COST, MAX_COST_PER_REPORTER // report_counts[reporters]).astype(np.int32)
+    report_counts = Counter(report.reporter_key for report in reports)
+    return {report: min(REPORT_COST, MAX_COST_PER_REPORTER // report_counts[report.reporter_key]) for report in reports}
 
 
-def _build_penalties(graph: Graph, reports: Reports, report_costs: Int32Array) -> Penalties:
-    report_indexes, arcs, fractions = _list_entering_arcs(
-        graph.grid, graph.shapes, reports["lon"].copy(), reports["lat"].copy()
-    ).T
-    costs = report_costs[report_indexes.astype(np.int64)]
+def _build_penalties(graph: Graph, report_costs: dict[Report, int]) -> Penalties:
+    lons = np.array([report.lon for report in report_costs])
+    lats = np.array([report.lat for report in report_costs])
+    report_indexes, arcs, fractions = _list_entering_arcs(graph.grid, graph.shapes, lons, lats).T
+    costs = np.array(list(report_costs.values()), np.int32)[report_indexes.astype(np.int64)]
     return Penalties(
         arcs.astype(np.int32), costs, np.maximum(fractions - 1e-6, 0), np.minimum(fractions + 1e-6, 1)
     )

@@ -6,11 +6,11 @@ from itertools import pairwise
 import numpy as np
 from numba import njit
 
-from chimeway.hazards.nearby import Reports, load_hazards
+from chimeway.hazards.nearby import load_hazards
 from chimeway.hazards.schemas import Hazard
 from chimeway.routing.arrays import ByteArray, Float64Array, Int32Array, Int64Array
 from chimeway.routing.graph import TRAVEL_MODES, WAY_TYPES, Graph
-from chimeway.routing.hazards import ReportSource, find_reports_near_line, merge_reports
+from chimeway.routing.hazards import ReportSource, find_reports_near_line
 from chimeway.routing.maneuvers import Action, ManeuverFinder
 from chimeway.routing.path import Line, Path, trace_line
 from chimeway.routing.schemas import Route, RouteList
@@ -24,23 +24,15 @@ NAMING_DISTANCE_M = 60
 
 def describe_paths(graph: Graph, paths: Sequence[Path], report_source: ReportSource) -> RouteList:
     lines = [trace_line(graph, path) for path in paths]
-    hazard_lists = _load_hazard_lists(
-        [find_reports_near_line(report_source, line.coordinates) for line in lines]
-    )
+    report_lists = [find_reports_near_line(report_source, line.coordinates) for line in lines]
+    distinct_reports = {report for reports in report_lists for report in reports}
+    hazards = dict(zip(distinct_reports, load_hazards(distinct_reports), strict=True))
     return RouteList(
         routes=[
-            _describe_line(graph, line, hazards) for line, hazards in zip(lines, hazard_lists, strict=True)
+            _describe_line(graph, line, [hazards[report] for report in reports])
+            for line, reports in zip(lines, report_lists, strict=True)
         ]
     )
-
-
-def _load_hazard_lists(report_lists: Sequence[Reports]) -> list[list[Hazard]]:
-    """Load a report that lies near several routes once."""
-    distinct_reports = merge_reports(report_lists)
-    hazards = dict(
-        zip(distinct_reports["sequence_number"].tolist(), load_hazards(distinct_reports), strict=True)
-    )
-    return [[hazards[number] for number in reports["sequence_number"].tolist()] for reports in report_lists]
 
 
 def _describe_line(graph: Graph, line: Line, hazards: list[Hazard]) -> Route:

@@ -6,7 +6,7 @@ from typing import NamedTuple
 import numpy as np
 from numba import njit
 
-from chimeway.routing.arrays import Float64Array, Int32Array
+from chimeway.routing.arrays import Float64Array, Int32Array, Int64Array, find_key_indexes
 from chimeway.routing.graph import Graph, TurnTable
 from chimeway.routing.path import Path, create_path
 from chimeway.routing.search import (
@@ -34,7 +34,7 @@ class Penalties(NamedTuple):
 
     def sum_between(self, arc: int, start_fraction: float, end_fraction: float) -> int:
         total = 0.0
-        for index in np.flatnonzero(self.arcs == arc).tolist():
+        for index in (self.arcs == arc).nonzero()[0].tolist():
             start, end = self.start_fractions[index], self.end_fractions[index]
             overlap = min(end, end_fraction) - max(start, start_fraction)
             total += self.costs[index] * overlap / (end - start) if overlap > 0 else 0
@@ -78,13 +78,10 @@ def _to_terminals(terminals: dict[int, Terminal]) -> Terminals:
     return Terminals(np.array(list(terminals), np.int32), np.array(costs, np.int32))
 
 
-def _list_copies(graph: Graph, arcs: Int32Array) -> Int32Array:
+def _list_copies(graph: Graph, arcs: Int32Array) -> Int64Array:
     """Return the copies of `arcs`, which are stored in the order of their base arcs."""
     arc_count = len(graph.arcs.costs)
-    copied_arcs = graph.turns.base_arcs[arc_count:]
-    starts, ends = copied_arcs.searchsorted(arcs), copied_arcs.searchsorted(arcs, "right")
-    ranges = [range(starts[index], ends[index]) for index in (ends > starts).nonzero()[0]]
-    return np.array([arc_count + copy for copies in ranges for copy in copies], np.int32)
+    return arc_count + find_key_indexes(graph.turns.base_arcs[arc_count:], arcs)
 
 
 @njit(cache=True, nogil=True)

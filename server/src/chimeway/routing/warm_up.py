@@ -11,7 +11,7 @@ import numpy as np
 
 from chimeway.database import DATABASE_OUTAGE_ERRORS
 from chimeway.hazards.cells import compute_cell_keys, list_cells_along
-from chimeway.hazards.nearby import REPORT_DTYPE, Block, Reports
+from chimeway.hazards.nearby import REPORT_DTYPE, Block, ReportArray
 from chimeway.regions.catalog import list_regions
 from chimeway.routing.arrays import Float64Array
 from chimeway.routing.build.reader import OsmNetwork
@@ -72,7 +72,7 @@ def _create_network() -> OsmNetwork:
     )
 
 
-def _find_sample_reports(coordinates: Float64Array, margin_m: float) -> Reports:
+def _find_sample_reports(coordinates: Float64Array, margin_m: float) -> ReportArray:
     """Return one report in the middle of the street, by way of the cache's compiled functions."""
     reports = np.zeros(1, REPORT_DTYPE)
     reports["lon"] = 0.002
