@@ -4,7 +4,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from chimeway.geocoding.clustering import cluster_points
-from chimeway.sphere import METRES_PER_DEGREE, compute_distance_m, to_cartesian
+from chimeway.sphere import METRES_PER_DEGREE, measure_great_circle_m, to_cartesian
 
 latitudes = st.floats(-80, 80)
 longitudes = st.floats(-180, 180)
@@ -30,5 +30,5 @@ def test_never_clusters_different_groups(lat, lon):
 @given(latitudes, longitudes, st.floats(-0.05, 0.05), st.floats(-0.05, 0.05))
 def test_cartesian_distance_equals_great_circle_distance_at_short_range(lat, lon, lat_offset, lon_offset):
     start, end = to_cartesian(np.array([(lon, lat), (lon + lon_offset, lat + lat_offset)]))
-    expected_m = compute_distance_m(lat, lon, lat + lat_offset, lon + lon_offset)
+    expected_m = measure_great_circle_m(lon, lat, lon + lon_offset, lat + lat_offset)
     assert np.linalg.norm(end - start) == pytest.approx(expected_m, abs=0.01)

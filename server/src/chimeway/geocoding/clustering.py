@@ -8,7 +8,8 @@ from scipy.sparse import coo_array
 from scipy.sparse.csgraph import connected_components
 from scipy.spatial import KDTree
 
-from chimeway.sphere import FloatArray, to_cartesian
+from chimeway.array_types import Float64Array
+from chimeway.sphere import to_cartesian
 
 IndexArray = NDArray[np.intp]
 
@@ -19,7 +20,7 @@ def assign_group_ids(keys: Iterable[Hashable]) -> IndexArray:
     return np.array([ids.setdefault(key, len(ids)) for key in keys], dtype=np.intp)
 
 
-def cluster_points(lon_lats: FloatArray, group_ids: IndexArray, max_gap_m: float) -> IndexArray:
+def cluster_points(lon_lats: Float64Array, group_ids: IndexArray, max_gap_m: float) -> IndexArray:
     """Return a cluster label for each point. Points of one group with gaps of about `max_gap_m` share it."""
     cell_size_m = max_gap_m / 4
     # Rounding to cells bounds the number of pairs; the fourth axis keeps the groups apart.
@@ -31,7 +32,7 @@ def cluster_points(lon_lats: FloatArray, group_ids: IndexArray, max_gap_m: float
     return labels
 
 
-def find_central_indexes(lon_lats: FloatArray, labels: IndexArray) -> IndexArray:
+def find_central_indexes(lon_lats: Float64Array, labels: IndexArray) -> IndexArray:
     """Return, for each label in ascending order, the index of the point nearest to its cluster's centroid."""
     _, labels, counts = np.unique(labels, return_inverse=True, return_counts=True)
     points = to_cartesian(lon_lats)
@@ -42,7 +43,7 @@ def find_central_indexes(lon_lats: FloatArray, labels: IndexArray) -> IndexArray
 
 
 def find_nearest_values(
-    source_lon_lats: FloatArray, source_values: list[str], lon_lats: FloatArray, max_distance_m: float
+    source_lon_lats: Float64Array, source_values: list[str], lon_lats: Float64Array, max_distance_m: float
 ) -> list[str]:
     """Return the value of the source nearest to each of `lon_lats`, or "" beyond `max_distance_m`."""
     tree = KDTree(to_cartesian(source_lon_lats))

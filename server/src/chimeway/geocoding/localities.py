@@ -7,9 +7,10 @@ import numpy as np
 import shapely
 from scipy.spatial import KDTree
 
+from chimeway.array_types import Float64Array
 from chimeway.geocoding.clustering import find_nearest_values
 from chimeway.geocoding.extract import Address, Boundary, Extract, NamedObject
-from chimeway.sphere import FloatArray, to_cartesian
+from chimeway.sphere import to_cartesian
 
 # The distance up to which a place node of each category lends its name.
 TOWN_RADII_M = {"city": 10_000, "town": 4_000, "village": 2_500, "hamlet": 500}
@@ -21,7 +22,7 @@ MUNICIPALITY_ADMIN_LEVEL = 8
 MIN_TOWN_USE_COUNT = 20
 
 
-def get_lon_lats(addresses: Sequence[Address]) -> FloatArray:
+def get_lon_lats(addresses: Sequence[Address]) -> Float64Array:
     return np.array([(address.lon, address.lat) for address in addresses]).reshape(-1, 2)
 
 
@@ -83,13 +84,15 @@ def assign_countries(addresses: Sequence[Address]) -> None:
         address.country = countries_by_town.get(address.town, default_country)
 
 
-def _find_nearest_towns(sources: Sequence[Address], lon_lats: FloatArray, max_distance_m: float) -> list[str]:
+def _find_nearest_towns(
+    sources: Sequence[Address], lon_lats: Float64Array, max_distance_m: float
+) -> list[str]:
     return find_nearest_values(
         get_lon_lats(sources), [source.town for source in sources], lon_lats, max_distance_m
     )
 
 
-def find_boundary_names(boundaries: Sequence[Boundary], lon_lats: FloatArray) -> list[str]:
+def find_boundary_names(boundaries: Sequence[Boundary], lon_lats: Float64Array) -> list[str]:
     """Return the name of the smallest boundary around each point, or ""."""
     names = np.full(len(lon_lats), "", dtype=object)
     lons, lats = lon_lats.T
@@ -102,7 +105,7 @@ def find_boundary_names(boundaries: Sequence[Boundary], lon_lats: FloatArray) ->
 
 
 def _find_place_names(
-    places: Sequence[NamedObject], radii_m: Mapping[str, int], lon_lats: FloatArray
+    places: Sequence[NamedObject], radii_m: Mapping[str, int], lon_lats: Float64Array
 ) -> list[str]:
     """Return the name of the place that is nearest to each point relative to its radius, or ""."""
     names = np.full(len(lon_lats), "", dtype=object)

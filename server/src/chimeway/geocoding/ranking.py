@@ -12,7 +12,7 @@ from chimeway.geocoding.query import Query
 from chimeway.geocoding.schemas import FeatureType
 from chimeway.geocoding.text import split_words
 from chimeway.schemas import Coordinate
-from chimeway.sphere import compute_distance_m
+from chimeway.sphere import measure_great_circle_m
 
 RESULT_LIMIT = 10
 ADDRESS_IMPORTANCE = 2.5
@@ -48,7 +48,7 @@ def list_matches(query: Query, candidates: Iterable[Candidate]) -> list[Match]:
 def compute_distance_cost(match: Match, bias: Coordinate | None) -> float:
     if bias is None:
         return 0.0
-    distance_m = compute_distance_m(match.lat, match.lon, bias.lat, bias.lon)
+    distance_m = measure_great_circle_m(match.lon, match.lat, bias.lon, bias.lat)
     return DISTANCE_WEIGHT * math.log1p(distance_m / DISTANCE_SCALE_M)
 
 
@@ -67,7 +67,7 @@ def select_best_matches(matches: Iterable[Match], bias: Coordinate | None) -> li
 
 def _is_duplicate(match: Match, better_match: Match) -> bool:
     """Detect repeats from overlapping regions, and one place that is mapped as several objects."""
-    distance_m = compute_distance_m(match.lat, match.lon, better_match.lat, better_match.lon)
+    distance_m = measure_great_circle_m(match.lon, match.lat, better_match.lon, better_match.lat)
     if match.feature_type == better_match.feature_type == "station":
         words, other_words = set(split_words(match.name)), set(split_words(better_match.name))
         return distance_m < MAX_STATION_EXTENT_M and (words <= other_words or other_words <= words)

@@ -8,8 +8,8 @@ import math
 import numpy as np
 from numba import njit
 
+from chimeway.array_types import Float64Array, Int64Array
 from chimeway.hazards.bounding_box import BoundingBox
-from chimeway.routing.arrays import Float64Array, Int64Array
 from chimeway.routing.geometry import wrap_angle
 from chimeway.sphere import METRES_PER_DEGREE
 

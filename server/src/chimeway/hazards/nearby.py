@@ -15,11 +15,12 @@ import numpy as np
 from numpy.typing import NDArray
 from pydantic import TypeAdapter
 
+from chimeway.array_types import Float64Array, Int64Array
 from chimeway.database import fetch_rows
 from chimeway.hazards.cells import CELLS_PER_BLOCK, compute_cell_keys, get_block_box, list_cells_along
 from chimeway.hazards.models import MAX_REPORT_AGE
 from chimeway.hazards.schemas import Hazard, HazardCategory
-from chimeway.routing.arrays import Float64Array, Int64Array, find_key_indexes
+from chimeway.routing.arrays import find_key_indexes
 
 MAX_CACHED_BLOCK_COUNT = 50_000
 # A cache that is more reports behind than this starts empty, which is cheaper than reading them all.
@@ -130,7 +131,9 @@ class ReportCache:
         cell_keys = list_cells_along(coordinates, margin_m)
         blocks = [self._get_block(key) for key in set((cell_keys // CELLS_PER_BLOCK).tolist())]
         # Joining the buffers is several times faster than `np.concatenate`, which compares the fields.
-        reports = np.frombuffer(b"".join(block.select_cells(cell_keys).tobytes() for block in blocks), REPORT_DTYPE)
+        reports = np.frombuffer(
+            b"".join(block.select_cells(cell_keys).tobytes() for block in blocks), REPORT_DTYPE
+        )
         return reports.compress(reports["created_at_s"] > time.time() - MAX_REPORT_AGE.total_seconds())
 
     def _get_block(self, block_key: int) -> Block:

@@ -5,7 +5,7 @@ from collections.abc import Iterator
 import numpy as np
 from numba import njit
 
-from chimeway.routing.arrays import Float64Array, Int32Array
+from chimeway.array_types import Float64Array, Int32Array
 from chimeway.routing.graph import MAIN_ROAD_TYPE
 from chimeway.routing.grid import list_edges_in_same_cells
 from chimeway.routing.path import Path

@@ -1,4 +1,4 @@
-"""Array type aliases, and helpers for allocation and indexes."""
+"""Helpers that allocate arrays and compute indexes."""
 
 from typing import TypeVar
 
@@ -6,13 +6,8 @@ import numpy as np
 from numba import njit
 from numpy.typing import NDArray
 
-BoolArray = NDArray[np.bool_]
-ByteArray = NDArray[np.uint8]
-Int32Array = NDArray[np.int32]
-Int64Array = NDArray[np.int64]
-Float32Array = NDArray[np.float32]
-Float64Array = NDArray[np.float64]
-IntegerArray = Int32Array | Int64Array
+from chimeway.array_types import Int64Array, IntegerArray
+
 Scalar = TypeVar("Scalar", bound=np.generic)
 
 

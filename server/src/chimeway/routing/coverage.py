@@ -4,10 +4,10 @@ import math
 
 import numpy as np
 
+from chimeway.array_types import Float64Array
 from chimeway.hazards.bounding_box import BoundingBox
 from chimeway.regions.catalog import list_regions
 from chimeway.regions.models import Region
-from chimeway.routing.arrays import Float64Array
 from chimeway.routing.geometry import wrap_angle
 from chimeway.sphere import METRES_PER_DEGREE
 

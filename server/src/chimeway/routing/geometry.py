@@ -5,7 +5,7 @@ import math
 import numpy as np
 from numba import njit
 
-from chimeway.routing.arrays import Float64Array, Int32Array
+from chimeway.array_types import Float64Array, Int32Array
 from chimeway.sphere import METRES_PER_DEGREE
 
 # Stored points are (lon, lat) in OSM's fixed-point unit.

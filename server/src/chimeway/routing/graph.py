@@ -12,7 +12,7 @@ from typing import NamedTuple, get_args, get_type_hints
 
 import numpy as np
 
-from chimeway.routing.arrays import BoolArray, ByteArray, Float32Array, Float64Array, Int32Array, Int64Array
+from chimeway.array_types import BoolArray, ByteArray, Float32Array, Float64Array, Int32Array, Int64Array
 from chimeway.routing.schemas import TravelMode, WayType
 
 # The stored code of a way type or a travel mode is its index here.

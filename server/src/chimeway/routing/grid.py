@@ -6,7 +6,8 @@ from typing import NamedTuple
 import numpy as np
 from numba import njit
 
-from chimeway.routing.arrays import Float64Array, Int32Array, Int64Array, build_offsets, expand_ranges
+from chimeway.array_types import Float64Array, Int32Array, Int64Array
+from chimeway.routing.arrays import build_offsets, expand_ranges
 from chimeway.routing.geometry import UNITS_PER_DEGREE, project_origin, to_degrees, wrap_angle
 from chimeway.routing.graph import Grid, Shapes
 from chimeway.sphere import METRES_PER_DEGREE

@@ -7,8 +7,8 @@ from collections.abc import Callable, Collection
 import numpy as np
 from numba import njit
 
+from chimeway.array_types import Float64Array, Int64Array
 from chimeway.hazards.nearby import Report, ReportArray
-from chimeway.routing.arrays import Float64Array, Int64Array
 from chimeway.routing.geometry import UNITS_PER_DEGREE, measure_distance, project_origin, wrap_angle
 from chimeway.routing.graph import Graph, Grid, Shapes
 from chimeway.routing.grid import project_onto_nearby_edges
@@ -111,7 +111,10 @@ def _find_points_near_line(coordinates: Float64Array, lons: Float64Array, lats: 
 def _compute_report_costs(reports: Collection[Report]) -> dict[Report, int]:
     """The reports of one account share MAX_COST_PER_REPORTER."""
     report_counts = Counter(report.reporter_key for report in reports)
-    return {report: min(REPORT_COST, MAX_COST_PER_REPORTER // report_counts[report.reporter_key]) for report in reports}
+    return {
+        report: min(REPORT_COST, MAX_COST_PER_REPORTER // report_counts[report.reporter_key])
+        for report in reports
+    }
 
 
 def _build_penalties(graph: Graph, report_costs: dict[Report, int]) -> Penalties:

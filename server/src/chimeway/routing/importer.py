@@ -2,8 +2,9 @@
 
 import numpy as np
 
+from chimeway.array_types import Int32Array, Int64Array
 from chimeway.regions.build import RegionBuild
-from chimeway.routing.arrays import Int32Array, Int64Array, build_offsets
+from chimeway.routing.arrays import build_offsets
 from chimeway.routing.build.attributes import apply_profiles, cut_private_through_routes
 from chimeway.routing.build.connectivity import compute_landmark_costs, label_edge_components
 from chimeway.routing.build.driving_side import infer_left_hand_traffic

@@ -7,7 +7,7 @@ from itertools import groupby, pairwise
 import numpy as np
 from numba import njit
 
-from chimeway.routing.arrays import ByteArray, Float64Array, Int64Array
+from chimeway.array_types import ByteArray, Float64Array, Int64Array
 from chimeway.routing.geometry import interpolate_point, measure_bearing, measure_offset, wrap_angle
 from chimeway.routing.graph import NO_ROUNDABOUT, Decision, Graph
 from chimeway.routing.path import Line, look_up_decisions

@@ -5,7 +5,7 @@ from typing import NamedTuple
 import numpy as np
 from numba import njit
 
-from chimeway.routing.arrays import BoolArray, ByteArray, Float32Array, Float64Array, Int32Array, Int64Array
+from chimeway.array_types import BoolArray, ByteArray, Float32Array, Float64Array, Int32Array, Int64Array
 from chimeway.routing.geometry import (
     UNITS_PER_DEGREE,
     measure_distance,

@@ -9,7 +9,7 @@ from typing import NamedTuple
 import numpy as np
 from numba import njit
 
-from chimeway.routing.arrays import ByteArray, Float32Array, Float64Array, Int32Array, Int64Array
+from chimeway.array_types import ByteArray, Float32Array, Float64Array, Int32Array, Int64Array
 from chimeway.routing.graph import MAIN_ROAD_TYPE
 from chimeway.routing.search import (
     ARC,

@@ -6,9 +6,9 @@ from itertools import pairwise
 import numpy as np
 from numba import njit
 
+from chimeway.array_types import ByteArray, Float64Array, Int32Array, Int64Array
 from chimeway.hazards.nearby import load_hazards
 from chimeway.hazards.schemas import Hazard
-from chimeway.routing.arrays import ByteArray, Float64Array, Int32Array, Int64Array
 from chimeway.routing.graph import TRAVEL_MODES, WAY_TYPES, Graph
 from chimeway.routing.hazards import ReportSource, find_reports_near_line
 from chimeway.routing.maneuvers import Action, ManeuverFinder

@@ -5,7 +5,8 @@ from typing import NamedTuple
 import numpy as np
 from numba import njit
 
-from chimeway.routing.arrays import Int32Array, create_resident_zeros
+from chimeway.array_types import Int32Array
+from chimeway.routing.arrays import create_resident_zeros
 from chimeway.routing.graph import LANDMARK_COUNT, Bounds, TurnTable
 
 # Columns of `Tree.labels`. LINK chains the labels of a queue bucket, and is SETTLED once the cost is final.

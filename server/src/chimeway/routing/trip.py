@@ -6,7 +6,8 @@ from typing import NamedTuple
 import numpy as np
 from numba import njit
 
-from chimeway.routing.arrays import Float64Array, Int32Array, Int64Array, find_key_indexes
+from chimeway.array_types import Float64Array, Int32Array, Int64Array
+from chimeway.routing.arrays import find_key_indexes
 from chimeway.routing.graph import Graph, TurnTable
 from chimeway.routing.path import Path, create_path
 from chimeway.routing.search import (

@@ -9,11 +9,11 @@ from tempfile import TemporaryDirectory
 
 import numpy as np
 
+from chimeway.array_types import Float64Array
 from chimeway.database import DATABASE_OUTAGE_ERRORS
 from chimeway.hazards.cells import compute_cell_keys, list_cells_along
 from chimeway.hazards.nearby import REPORT_DTYPE, Block, ReportArray
 from chimeway.regions.catalog import list_regions
-from chimeway.routing.arrays import Float64Array
 from chimeway.routing.build.reader import OsmNetwork
 from chimeway.routing.graph import load_graph, save_graph
 from chimeway.routing.importer import build_graph

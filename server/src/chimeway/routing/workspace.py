@@ -8,9 +8,10 @@ from typing import NamedTuple
 
 import numpy as np
 
+from chimeway.array_types import ByteArray
 from chimeway.regions.catalog import list_regions
 from chimeway.regions.models import Region, get_version_directory
-from chimeway.routing.arrays import ByteArray, create_resident_zeros
+from chimeway.routing.arrays import create_resident_zeros
 from chimeway.routing.graph import Graph, load_graph
 from chimeway.routing.search import Scratch, Tree, create_scratch, create_tree, shrink_tree
 

@@ -4,7 +4,7 @@ import numpy as np
 import shapely
 from shapely.ops import nearest_points
 
-from chimeway.sphere import FloatArray
+from chimeway.array_types import Float64Array
 from chimeway.tiles.grid import Bounds, GeometryArray
 
 SIDE_OFFSET_M = 0.05
@@ -14,7 +14,9 @@ MAX_ISLAND_GAP_RATIO = 0.2
 MAX_FLOODED_SHARE = 0.25
 
 
-def build_sea(coastlines: GeometryArray, coverage: Bounds, land_points: FloatArray) -> list[shapely.Polygon]:
+def build_sea(
+    coastlines: GeometryArray, coverage: Bounds, land_points: Float64Array
+) -> list[shapely.Polygon]:
     """Cut `coverage` along `coastlines`, and return the faces that lie mostly on their water side.
 
     A face with more than MAX_FLOODED_SHARE of `land_points` is land, whatever a broken coastline says.
@@ -53,7 +55,7 @@ def _close_gaps(chains: list[shapely.LineString], coverage: Bounds) -> list[shap
     return gaps
 
 
-def _sample_sides(chains: GeometryArray) -> tuple[FloatArray, FloatArray]:
+def _sample_sides(chains: GeometryArray) -> tuple[Float64Array, Float64Array]:
     """Return one point just right and one just left of the middle of each segment."""
     coordinates, chain_indices = shapely.get_coordinates(chains, return_index=True)
     is_segment = np.diff(chain_indices) == 0
@@ -64,7 +66,7 @@ def _sample_sides(chains: GeometryArray) -> tuple[FloatArray, FloatArray]:
     return middles + right_offsets, middles - right_offsets
 
 
-def _count_points(face: shapely.Polygon, points: FloatArray) -> int:
+def _count_points(face: shapely.Polygon, points: Float64Array) -> int:
     west, south, east, north = face.bounds
     xs, ys = points.T
     # Most faces are small islands, so the bounds test discards nearly every point.

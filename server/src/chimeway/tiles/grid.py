@@ -7,7 +7,7 @@ from typing import NamedTuple, Self
 import numpy as np
 from numpy.typing import NDArray
 
-from chimeway.sphere import FloatArray
+from chimeway.array_types import Float64Array
 
 GeometryArray = NDArray[np.object_]
 
@@ -64,7 +64,7 @@ class Tile(NamedTuple):
     def list_children(self) -> list["Tile"]:
         return [Tile(self.zoom + 1, 2 * self.x + dx, 2 * self.y + dy) for dx in (0, 1) for dy in (0, 1)]
 
-    def to_points(self, coordinates: FloatArray) -> FloatArray:
+    def to_points(self, coordinates: Float64Array) -> Float64Array:
         """Convert Mercator `coordinates` to points from the tile's top left corner."""
         west, _, _, north = self.bounds
         scale = 1 / get_metres_per_point(self.zoom)
@@ -75,7 +75,7 @@ def get_metres_per_point(zoom: int) -> float:
     return math.ldexp(WORLD_SIZE_M / TILE_SIZE_PT, -zoom)
 
 
-def project_coordinates(lon_lat: FloatArray) -> FloatArray:
+def project_coordinates(lon_lat: Float64Array) -> Float64Array:
     longitudes = np.radians(lon_lat[:, 0])
     latitudes = np.radians(np.clip(lon_lat[:, 1], -MAX_LATITUDE, MAX_LATITUDE))
     return np.column_stack(

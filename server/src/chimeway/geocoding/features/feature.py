@@ -8,9 +8,10 @@ import numpy as np
 import shapely
 from shapely.geometry.base import BaseGeometry
 
+from chimeway.array_types import Float64Array
 from chimeway.geocoding.clustering import IndexArray
 from chimeway.geocoding.extract import Address, NamedObject
-from chimeway.sphere import METRES_PER_DEGREE, FloatArray
+from chimeway.sphere import METRES_PER_DEGREE
 
 SAMPLE_SPACING_DEG = 50 / METRES_PER_DEGREE
 
@@ -37,7 +38,7 @@ def find_most_common(values: Iterable[str]) -> str:
     return Counter(values).most_common(1)[0][0]
 
 
-def sample_geometries(objects: Sequence[NamedObject]) -> tuple[FloatArray, IndexArray]:
+def sample_geometries(objects: Sequence[NamedObject]) -> tuple[Float64Array, IndexArray]:
     """Return closely spaced points along the objects, and the index of each point's object."""
     geometries = np.array([named_object.geometry for named_object in objects], dtype=object)
     return shapely.get_coordinates(shapely.segmentize(geometries, SAMPLE_SPACING_DEG), return_index=True)

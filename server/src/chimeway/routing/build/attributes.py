@@ -7,7 +7,7 @@ import numpy as np
 from numpy.typing import NDArray
 from scipy.sparse.csgraph import dijkstra
 
-from chimeway.routing.arrays import BoolArray, ByteArray, Float32Array, Int32Array
+from chimeway.array_types import BoolArray, ByteArray, Float32Array, Int32Array
 from chimeway.routing.build.reader import OsmNetwork
 from chimeway.routing.build.topology import Topology
 from chimeway.routing.graph import CLOSED_COST, FERRY_MODE, TRAVEL_MODES, WAY_TYPES, Arcs

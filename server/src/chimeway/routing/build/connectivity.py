@@ -4,7 +4,7 @@ import numpy as np
 from scipy.sparse import csr_array
 from scipy.sparse.csgraph import connected_components, dijkstra
 
-from chimeway.routing.arrays import Float64Array, Int32Array, Int64Array
+from chimeway.array_types import Float64Array, Int32Array, Int64Array
 from chimeway.routing.build.topology import Topology
 from chimeway.routing.graph import CLOSED_COST, LANDMARK_COUNT, Arcs, TurnTable
 

@@ -3,7 +3,7 @@
 import numpy as np
 from scipy.spatial import KDTree
 
-from chimeway.routing.arrays import BoolArray
+from chimeway.array_types import BoolArray
 from chimeway.routing.build.roundabouts import Rings
 from chimeway.routing.build.topology import Topology
 from chimeway.sphere import to_cartesian

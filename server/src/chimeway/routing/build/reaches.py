@@ -9,7 +9,7 @@ import numpy as np
 from numba import njit
 from scipy.sparse.csgraph import connected_components, dijkstra
 
-from chimeway.routing.arrays import BoolArray, Float64Array, Int32Array, Int64Array
+from chimeway.array_types import BoolArray, Float64Array, Int32Array, Int64Array
 from chimeway.routing.build.connectivity import build_turn_matrix
 from chimeway.routing.build.topology import Topology
 from chimeway.routing.graph import CLOSED_COST, FERRY_MODE, RIDE_MODE, UNLIMITED_REACH, Arcs, TurnTable

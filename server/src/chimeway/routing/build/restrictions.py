@@ -6,7 +6,7 @@ from typing import NamedTuple
 
 import numpy as np
 
-from chimeway.routing.arrays import Int32Array
+from chimeway.array_types import Int32Array
 from chimeway.routing.build.reader import OsmNetwork
 from chimeway.routing.build.topology import Topology
 from chimeway.routing.build.turns import TurnList

@@ -6,7 +6,8 @@ import numpy as np
 from scipy.sparse.csgraph import connected_components
 from scipy.spatial import KDTree
 
-from chimeway.routing.arrays import Float64Array, Int32Array, Int64Array, build_offsets, expand_ranges
+from chimeway.array_types import Float64Array, Int32Array, Int64Array
+from chimeway.routing.arrays import build_offsets, expand_ranges
 from chimeway.routing.build.attributes import EdgeAttributes
 from chimeway.routing.build.reader import OsmNetwork
 from chimeway.routing.build.topology import Topology

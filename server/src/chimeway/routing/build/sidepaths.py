@@ -3,7 +3,7 @@
 import numpy as np
 from numba import njit
 
-from chimeway.routing.arrays import BoolArray, Int32Array, Int64Array
+from chimeway.array_types import BoolArray, Int32Array, Int64Array
 from chimeway.routing.build.attributes import EdgeAttributes
 from chimeway.routing.geometry import (
     UNITS_PER_DEGREE,

@@ -5,16 +5,8 @@ from dataclasses import dataclass
 import numpy as np
 from scipy.sparse import csr_array
 
-from chimeway.routing.arrays import (
-    BoolArray,
-    Float32Array,
-    Float64Array,
-    Int32Array,
-    Int64Array,
-    IntegerArray,
-    build_offsets,
-    expand_ranges,
-)
+from chimeway.array_types import BoolArray, Float32Array, Float64Array, Int32Array, Int64Array, IntegerArray
+from chimeway.routing.arrays import build_offsets, expand_ranges
 from chimeway.routing.build.reader import OsmNetwork
 from chimeway.routing.geometry import UNITS_PER_DEGREE, measure_distances_along, to_degrees
 from chimeway.routing.graph import Shapes

@@ -5,7 +5,8 @@ from typing import NamedTuple
 import numpy as np
 from numba import njit
 
-from chimeway.routing.arrays import BoolArray, ByteArray, Float32Array, Int32Array, Int64Array, build_offsets
+from chimeway.array_types import BoolArray, ByteArray, Float32Array, Int32Array, Int64Array
+from chimeway.routing.arrays import build_offsets
 from chimeway.routing.build.attributes import EdgeAttributes
 from chimeway.routing.build.topology import Topology
 from chimeway.routing.geometry import UNITS_PER_DEGREE, measure_bearing, measure_distance, wrap_angle

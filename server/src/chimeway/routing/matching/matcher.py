@@ -7,7 +7,7 @@ from typing import NamedTuple
 
 import numpy as np
 
-from chimeway.routing.arrays import Float64Array, Int32Array
+from chimeway.array_types import Float64Array, Int32Array
 from chimeway.routing.graph import CLOSED_COST, LANDMARK_COUNT, Bounds, Graph, TurnTable
 from chimeway.routing.grid import find_nearby_edges
 from chimeway.routing.matching.samples import Sample, list_samples

@@ -4,7 +4,7 @@ import math
 from itertools import pairwise
 from typing import NamedTuple
 
-from chimeway.routing.arrays import Float64Array
+from chimeway.array_types import Float64Array
 from chimeway.routing.geometry import measure_bearing, measure_distance, wrap_angle
 from chimeway.routing.graph import Graph
 from chimeway.routing.grid import find_nearby_edges

@@ -4,7 +4,7 @@ import numpy as np
 import shapely
 from numpy.typing import NDArray
 
-from chimeway.sphere import FloatArray
+from chimeway.array_types import Float64Array
 from chimeway.tiles.grid import GeometryArray
 
 SAMPLE_COUNT = 7
@@ -16,8 +16,8 @@ STRAIGHT_TOTAL_TURN_RAD = np.radians(15)
 
 
 def find_stretches(
-    lines: GeometryArray, widths_m: FloatArray, step_m: float
-) -> tuple[NDArray[np.int64], FloatArray]:
+    lines: GeometryArray, widths_m: Float64Array, step_m: float
+) -> tuple[NDArray[np.int64], Float64Array]:
     """Return line indices and west-to-east polylines of shape (count, SAMPLE_COUNT, 2).
 
     A line's stretches are `step_m` apart and `widths_m[index]` long. Straight and central ones come first.

@@ -8,7 +8,7 @@ import numpy as np
 import shapely
 import skia
 
-from chimeway.sphere import FloatArray
+from chimeway.array_types import Float64Array
 from chimeway.tiles.grid import Tile
 from chimeway.tiles.labels.label import Label
 from chimeway.tiles.labels.symbols import SYMBOL_PAINTERS
@@ -49,7 +49,7 @@ def _outline_rows(label: Label, anchor_x: float, anchor_y: float) -> skia.Path:
     return path
 
 
-def _outline_along_line(label: Label, points: FloatArray) -> skia.Path:
+def _outline_along_line(label: Label, points: Float64Array) -> skia.Path:
     text = shape_text(label.text, label.style.weight)
     size_pt = label.size_pt
     line = points[:, 0] + 1j * points[:, 1]
