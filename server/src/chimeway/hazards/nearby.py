@@ -172,7 +172,7 @@ def load_hazards(reports: Collection[Report]) -> list[Hazard]:
     """Return the public form of each report, with one query if any of them has a note."""
     numbers = [report.sequence_number for report in reports if report.has_note]
     rows = fetch_rows(NOTES_QUERY, {"numbers": numbers}) if numbers else []
-    notes_by_number = {number: note for number, note in rows}
+    notes_by_number = {row.sequence_number: row.note for row in rows}
     return HAZARD_LIST_ADAPTER.validate_python(
         [
             {

@@ -11,9 +11,9 @@ from chimeway.routing.graph import CLOSED_COST, LANDMARK_COUNT, Arcs, TurnTable
 
 def build_turn_matrix(table: TurnTable) -> "csr_array[np.float64]":
     arc_count = len(table.offsets) - 1
-    return csr_array(
-        (table.costs.astype(np.float64), table.arcs, table.offsets), shape=(arc_count, arc_count)
-    )
+    # With 32-bit offsets, SciPy uses `table.arcs` without a copy.
+    arrays = table.costs.astype(np.float64), table.arcs, table.offsets.astype(np.int32)
+    return csr_array(arrays, shape=(arc_count, arc_count))
 
 
 def label_edge_components(forward: TurnTable, edge_count: int) -> Int32Array:
