@@ -53,6 +53,10 @@ export function formatDuration(durationS: number): string {
   return i18n.t('common.hoursAndMinutes', { hours, minutes });
 }
 
+/** Keeps a figure and its unit on one line. */
+export const preventLineBreaks = (text: string): string =>
+  text.replaceAll(' ', '\u00A0');
+
 const clockFormat = new Intl.DateTimeFormat(undefined, {
   hour: 'numeric',
   minute: '2-digit',

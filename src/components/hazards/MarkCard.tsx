@@ -91,7 +91,7 @@ export const MarkCard = memo(function MarkCard({
       onPress={() =>
         dispatch(discardMark(mark.id)).then(offerUndo, showSaveFailure)
       }
-      style={!isLargeText && styles.inlineDiscard}
+      style={isLargeText ? styles.stackedDiscard : styles.inlineDiscard}
     />
   );
 
@@ -140,6 +140,7 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center' },
   texts: { flex: 1 },
   inlineDiscard: { marginRight: -spacing.sm, paddingHorizontal: spacing.sm },
+  stackedDiscard: { alignSelf: 'flex-start', paddingHorizontal: spacing.md },
   warnings: {
     flexDirection: 'row',
     flexWrap: 'wrap',

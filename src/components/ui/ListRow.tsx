@@ -96,7 +96,11 @@ export function ListRow({
       ) : (
         <View style={contentStyle}>{content}</View>
       )}
-      {control && <View style={styles.control}>{control}</View>}
+      {control && (
+        <View style={[styles.control, isLargeText && styles.stackedControl]}>
+          {control}
+        </View>
+      )}
     </View>
   );
 }
@@ -119,11 +123,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  largeContent: { flexBasis: '100%', paddingVertical: spacing.md },
+  largeContent: { flexBasis: 240, paddingVertical: spacing.md },
   texts: { flex: 1 },
   control: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: spacing.md,
   },
+  stackedControl: { flexDirection: 'column', paddingRight: spacing.xs },
 });

@@ -10,7 +10,7 @@ import { useCodeRequest, type SentCode } from '@/hooks/account/useCodeRequest';
 import { useCountdown } from '@/hooks/account/useCountdown';
 import { getMaxFontScale, spacing, typography } from '@/theme';
 
-import { SignInIntro } from './SignInIntro';
+import { SignInForm } from './SignInForm';
 
 const RESEND_INTERVAL_MS = 30_000;
 
@@ -64,32 +64,33 @@ export function CodeStep({
   const entry = useCodeEntry(sentCode, onSignedIn);
   return (
     <>
-      <SignInIntro
+      <SignInForm
         icon='email-outline'
         heading={t('account.signIn.codeHeading')}
         message={t('account.signIn.codeMessage', {
           email: sentCode.email,
           minutes: Math.round(sentCode.lifetimeS / 60),
         })}
-      />
-      <TextField
-        autoFocus
-        label={t('account.signIn.codeLabel')}
-        placeholder='••••••'
-        value={entry.code}
-        error={entry.error}
-        inputMode='numeric'
-        autoComplete='one-time-code'
-        maxFontSizeMultiplier={getMaxFontScale('display')}
-        onChangeText={entry.changeCode}
-        onSubmitEditing={entry.submitCode}
-        style={styles.code}
-      />
-      <Button
-        label={t('account.signIn.title')}
-        isLoading={entry.isVerifying}
-        onPress={entry.submitCode}
-      />
+      >
+        <TextField
+          autoFocus
+          label={t('account.signIn.codeLabel')}
+          placeholder='••••••'
+          value={entry.code}
+          error={entry.error}
+          inputMode='numeric'
+          autoComplete='one-time-code'
+          maxFontSizeMultiplier={getMaxFontScale('display')}
+          onChangeText={entry.changeCode}
+          onSubmitEditing={entry.submitCode}
+          style={styles.code}
+        />
+        <Button
+          label={t('account.signIn.title')}
+          isLoading={entry.isVerifying}
+          onPress={entry.submitCode}
+        />
+      </SignInForm>
       <View>
         <ResendButton sentCode={sentCode} onCodeSent={onCodeSent} />
         <Button

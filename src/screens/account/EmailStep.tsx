@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
 import { useCodeRequest, type SentCode } from '@/hooks/account/useCodeRequest';
 
-import { SignInIntro } from './SignInIntro';
+import { SignInForm } from './SignInForm';
 
 const MAX_EMAIL_LENGTH = 254;
 
@@ -28,31 +28,32 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
 
   return (
     <>
-      <SignInIntro
+      <SignInForm
         icon='account-group-outline'
         heading={t('account.signIn.emailHeading')}
         message={t('account.signIn.emailMessage')}
-      />
-      <TextField
-        autoFocus
-        label={t('account.signIn.emailLabel')}
-        placeholder={t('account.signIn.emailPlaceholder')}
-        value={email}
-        error={error}
-        inputMode='email'
-        autoComplete='email'
-        autoCapitalize='none'
-        autoCorrect={false}
-        maxLength={MAX_EMAIL_LENGTH}
-        returnKeyType='send'
-        onChangeText={changeEmail}
-        onSubmitEditing={() => requestCode(email)}
-      />
-      <Button
-        label={t('account.signIn.sendCode')}
-        isLoading={isSending}
-        onPress={() => requestCode(email)}
-      />
+      >
+        <TextField
+          autoFocus
+          label={t('account.signIn.emailLabel')}
+          placeholder={t('account.signIn.emailPlaceholder')}
+          value={email}
+          error={error}
+          inputMode='email'
+          autoComplete='email'
+          autoCapitalize='none'
+          autoCorrect={false}
+          maxLength={MAX_EMAIL_LENGTH}
+          returnKeyType='send'
+          onChangeText={changeEmail}
+          onSubmitEditing={() => requestCode(email)}
+        />
+        <Button
+          label={t('account.signIn.sendCode')}
+          isLoading={isSending}
+          onPress={() => requestCode(email)}
+        />
+      </SignInForm>
       <AppText variant='caption' color='textMuted' align='center'>
         {t('account.signIn.privacy')}
       </AppText>

@@ -18,6 +18,7 @@ import { selectBluetoothState } from '@/store/bell/bellSlice';
 import { useAppSelector } from '@/store/hooks';
 import type { Ride } from '@/store/ride/rideSlice';
 import { radius, shadows, spacing, useTheme } from '@/theme';
+import { preventLineBreaks } from '@/utils/format';
 
 interface RoadPillProps {
   icon: IconName;
@@ -56,7 +57,7 @@ function useRoadNotice(guidance: GuidanceState): RoadPillProps | null {
   if (hazard) {
     const text = t('navigation.notices.hazardAhead', {
       category: t(`navigation.notices.hazards.${hazard.category}`),
-      distance: formatDistance(hazard.distanceM),
+      distance: preventLineBreaks(formatDistance(hazard.distanceM)),
     });
     return { icon: HAZARD_ICONS[hazard.category], text, isHazard: true };
   }
@@ -66,7 +67,7 @@ function useRoadNotice(guidance: GuidanceState): RoadPillProps | null {
   const { travelMode, isAhead, distanceM } = stretch;
   const text = t(
     `navigation.notices.${isAhead ? 'travelModeAhead' : 'travelModeNow'}.${travelMode}`,
-    { distance: formatDistance(distanceM) },
+    { distance: preventLineBreaks(formatDistance(distanceM)) },
   );
   return { icon: TRAVEL_MODE_ICONS[travelMode], text };
 }

@@ -4,7 +4,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
-import { Decoration } from '@/components/ui/Decoration';
+import { useIsLargeText } from '@/hooks/common/useFontScale';
 import { radius, spacing, useStyles, type Palette } from '@/theme';
 
 interface IllustratedTextProps extends PropsWithChildren {
@@ -18,25 +18,34 @@ export function IllustratedText({
   message,
   children,
 }: IllustratedTextProps) {
+  const isLargeText = useIsLargeText();
   const styles = useStyles(createStyles);
+  const illustration = (
+    <View
+      aria-hidden
+      style={[
+        styles.illustration,
+        isLargeText ? styles.belowText : styles.aboveText,
+      ]}
+    >
+      <Svg
+        width='100%'
+        height='100%'
+        viewBox='-150 -125 300 250'
+        style={StyleSheet.absoluteFill}
+      >
+        {children}
+      </Svg>
+    </View>
+  );
   return (
     <Animated.View key={title} entering={FadeIn} style={styles.page}>
-      <Decoration>
-        <View aria-hidden style={styles.illustration}>
-          <Svg
-            width='100%'
-            height='100%'
-            viewBox='-150 -125 300 250'
-            style={StyleSheet.absoluteFill}
-          >
-            {children}
-          </Svg>
-        </View>
-      </Decoration>
+      {!isLargeText && illustration}
       <AppText role='heading' variant='display'>
         {title}
       </AppText>
       <AppText color='textMuted'>{message}</AppText>
+      {isLargeText && illustration}
     </Animated.View>
   );
 }
@@ -47,9 +56,11 @@ const createStyles = (colors: Palette) =>
     illustration: {
       flexGrow: 1,
       minHeight: 150,
-      marginBottom: spacing.lg,
+
       overflow: 'hidden',
       borderRadius: radius.xl,
       backgroundColor: colors.primarySoft,
     },
+    aboveText: { marginBottom: spacing.lg },
+    belowText: { marginTop: spacing.lg },
   });

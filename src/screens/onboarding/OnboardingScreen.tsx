@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/feedback/Banner';
 import { Button } from '@/components/ui/Button';
+import { useIsLargeText } from '@/hooks/common/useFontScale';
 import { useOnboarding } from '@/hooks/onboarding/useOnboarding';
 
 import { BellPage } from './BellPage';
@@ -15,6 +16,7 @@ import { OnboardingPage } from './OnboardingPage';
 
 export function OnboardingScreen() {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const {
     page,
     permission,
@@ -28,6 +30,18 @@ export function OnboardingScreen() {
       variant='text'
       label={t('onboarding.notNow')}
       onPress={() => setPage('bell')}
+    />
+  );
+
+  const deniedBanner = permission !== 'undetermined' && (
+    <Banner
+      icon='map-marker-off-outline'
+      title={t('planning.locationOff.title')}
+      message={t(
+        permission === 'blocked'
+          ? 'onboarding.location.blocked'
+          : 'onboarding.location.denied',
+      )}
     />
   );
 
@@ -69,23 +83,14 @@ export function OnboardingScreen() {
             </>
           }
         >
+          {isLargeText && deniedBanner}
           <IllustratedText
             title={t('onboarding.location.title')}
             message={t('onboarding.location.message')}
           >
             <LocationDrawing />
           </IllustratedText>
-          {permission !== 'undetermined' && (
-            <Banner
-              icon='map-marker-off-outline'
-              title={t('planning.locationOff.title')}
-              message={t(
-                permission === 'blocked'
-                  ? 'onboarding.location.blocked'
-                  : 'onboarding.location.denied',
-              )}
-            />
-          )}
+          {!isLargeText && deniedBanner}
         </OnboardingPage>
       );
     case 'background':

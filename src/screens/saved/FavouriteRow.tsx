@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
+import { useIsLargeText } from '@/hooks/common/useFontScale';
 import { useOpenRouteOptions } from '@/hooks/common/useOpenRouteOptions';
 import { useServices } from '@/services/ServicesContext';
 import type { Place } from '@/store/places/placesSlice';
@@ -22,6 +23,7 @@ export const FavouriteRow = memo(function FavouriteRow({
   onOpenOptions,
 }: FavouriteRowProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { device } = useServices();
   const openRouteOptions = useOpenRouteOptions();
   const drag = useReorderableDrag();
@@ -54,7 +56,7 @@ export const FavouriteRow = memo(function FavouriteRow({
               testID='drag-handle'
               tabIndex={-1}
               onPressIn={startDrag}
-              style={styles.handle}
+              style={[styles.handle, !isLargeText && styles.inlineHandle]}
             >
               <Icon name='drag' color='textMuted' />
             </Pressable>
@@ -72,6 +74,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     width: sizes.touchTarget,
     height: sizes.touchTarget,
-    marginRight: -spacing.md,
   },
+  inlineHandle: { marginRight: -spacing.md },
 });

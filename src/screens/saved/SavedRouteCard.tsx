@@ -12,7 +12,11 @@ import { useDistanceFormat } from '@/hooks/common/useDistanceFormat';
 import { useIsLargeText } from '@/hooks/common/useFontScale';
 import { getRouteSizeBytes, type SavedRoute } from '@/offline/savedRoute';
 import { spacing } from '@/theme';
-import { formatByteCount, formatDuration } from '@/utils/format';
+import {
+  formatByteCount,
+  formatDuration,
+  preventLineBreaks,
+} from '@/utils/format';
 
 import { OfflineBadge } from './OfflineBadge';
 import { RouteActionBar } from './RouteActionBar';
@@ -49,7 +53,7 @@ export const SavedRouteCard = memo(function SavedRouteCard({
             {savedRoute.name}
           </AppText>
           <AppText variant='caption' color='textMuted' isNumeric>
-            {figures.join(' · ')}
+            {figures.map(preventLineBreaks).join(' · ')}
           </AppText>
           <OfflineBadge savedRoute={savedRoute} />
         </View>

@@ -1,20 +1,34 @@
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Decoration } from '@/components/ui/Decoration';
 import type { IconName } from '@/components/ui/Icon';
 import { IconCircle } from '@/components/ui/IconCircle';
+import { useIsLargeText } from '@/hooks/common/useFontScale';
 import { spacing } from '@/theme';
 
-interface SignInIntroProps {
+interface SignInFormProps extends PropsWithChildren {
   icon: IconName;
   heading: string;
   message: string;
 }
 
-export function SignInIntro({ icon, heading, message }: SignInIntroProps) {
+/** `children` are the field and its button. With large text they precede `message`, so that the field stays above the keyboard. */
+export function SignInForm({
+  icon,
+  heading,
+  message,
+  children,
+}: SignInFormProps) {
+  const isLargeText = useIsLargeText();
+  const messageText = (
+    <AppText color='textMuted' style={styles.message}>
+      {message}
+    </AppText>
+  );
   return (
-    <View style={styles.intro}>
+    <View style={styles.form}>
       <View style={styles.headingRow}>
         <Decoration>
           <IconCircle name={icon} size={48} />
@@ -23,13 +37,16 @@ export function SignInIntro({ icon, heading, message }: SignInIntroProps) {
           {heading}
         </AppText>
       </View>
-      <AppText color='textMuted'>{message}</AppText>
+      {!isLargeText && messageText}
+      {children}
+      {isLargeText && messageText}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  intro: { gap: spacing.md, marginBottom: spacing.xs },
+  form: { gap: spacing.md },
+  message: { marginBottom: spacing.xs },
   headingRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   heading: { flex: 1 },
 });
