@@ -58,6 +58,7 @@ test('off the route', async ({ api, phone, screenshots }) => {
   await phone.launch();
   await startRide(phone);
   await api.stall('POST /route');
+  await screenshots.suspendTimeouts();
   await phone.moveRider({ lat: 52.9008, lon: -0.2975 });
   await screenshots.capture('rerouting', phone.getText('Rerouting…'));
 

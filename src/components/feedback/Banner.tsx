@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Decoration } from '@/components/ui/Decoration';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { useIsLargeText } from '@/hooks/common/useFontScale';
+import { useFontScale, useIsLargeText } from '@/hooks/common/useFontScale';
 import {
   radius,
   shadows,
@@ -20,7 +20,7 @@ export interface BannerProps {
   title: string;
   message?: string;
   tone?: Tone;
-  /** During a ride with large text, `icon` replaces the label, so that the banner stays above the rider. */
+  /** During a ride with enlarged text, `icon` replaces the label, so that the banner stays above the rider. */
   action?: { label: string; icon?: IconName; onPress(): void };
   /** True over a map. */
   isFloating?: boolean;
@@ -42,10 +42,11 @@ export function Banner({
   isCompact,
 }: BannerProps) {
   const isLargeText = useIsLargeText();
+  const fontScale = useFontScale();
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
   const actionColor = tone === 'neutral' ? 'primary' : foreground;
-  const actionIcon = isRiding && isLargeText && action?.icon;
+  const actionIcon = isRiding && fontScale > 1 && action?.icon;
   const isStacked = isLargeText && !actionIcon;
   return (
     <View

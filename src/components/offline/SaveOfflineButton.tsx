@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +16,7 @@ import { RouteLimitDialog } from './RouteLimitDialog';
 export function SaveOfflineButton(details: RouteDetails) {
   const { t } = useTranslation();
   const { device } = useServices();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const savedCopy = useSavedCopy(details.route);
   const [isLimitShown, setIsLimitShown] = useState(false);
@@ -36,7 +38,8 @@ export function SaveOfflineButton(details: RouteDetails) {
         return;
       }
       device.playHaptic('success');
-      showToast({ message: t('offline.saved') });
+      // Once the ride has started, the toast would cover its first instruction.
+      if (navigation.isFocused()) showToast({ message: t('offline.saved') });
     } catch {
       showSaveFailure();
     }

@@ -33,7 +33,7 @@ interface NavigationMapProps {
   pose: RiderPose | null;
   isFollowing: boolean;
   /** From the top of the screen to the bottom of the banner and its notices. */
-  bannerHeight?: number;
+  bannerHeight: number;
   panelHeight: number;
   onPan(): void;
 }
@@ -67,7 +67,7 @@ export function NavigationMap({
   ride,
   pose,
   isFollowing,
-  bannerHeight = 0,
+  bannerHeight,
   panelHeight,
   onPan,
 }: NavigationMapProps) {

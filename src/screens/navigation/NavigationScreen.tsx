@@ -34,6 +34,7 @@ export function NavigationScreen() {
   const pose = ride && getRiderPose(ride.guidance);
   const { mapRef, isFollowing, handlePan, recentre } = useFollowCamera(pose);
   const [panelHeight, measurePanel] = useMeasuredHeight(INITIAL_PANEL_HEIGHT);
+  const [bannerHeight, measureBanner] = useMeasuredHeight(0);
   const creditClearance = useMapCreditClearance();
   const isMinimal = useIsMinimalLayout();
   // A toast left from planning would cover the first instruction.
@@ -47,10 +48,14 @@ export function NavigationScreen() {
         ride={ride}
         pose={pose}
         isFollowing={isFollowing}
+        bannerHeight={bannerHeight}
         panelHeight={panelHeight}
         onPan={handlePan}
       />
-      <View style={[styles.top, { paddingTop: insets.top + spacing.sm }]}>
+      <View
+        onLayout={measureBanner}
+        style={[styles.top, { paddingTop: insets.top + spacing.sm }]}
+      >
         <InstructionBanner guidance={ride.guidance} />
         {isRiding && <RideNotices ride={ride} />}
       </View>

@@ -125,6 +125,10 @@ export class Screenshots {
     );
     await this.waitForPaint();
     await this.page.evaluate(scaleText, textScale);
+    if (textScale === 1) return;
+    // Scales the text that was mounted in response to the first pass, such as a measured map callout.
+    await this.page.waitForTimeout(ANIMATION_DURATION_MS);
+    await this.page.evaluate(scaleText, textScale);
   }
 
   private async waitForPaint(): Promise<void> {

@@ -23,7 +23,7 @@ const VARIANTS: Variant[] = [
   { ...LIGHT_VARIANT, name: 'small', viewport: SMALL_PHONE },
   { ...LIGHT_VARIANT, name: 'large-text', viewport: SMALL_PHONE, textScale: 2 },
   { ...LIGHT_VARIANT, name: 'large-text-tall', textScale: 2 },
-  { ...LIGHT_VARIANT, name: 'TEMP', viewport: SMALL_PHONE, textScale: 1.3 },
+
   {
     ...LIGHT_VARIANT,
     name: 'keyboard',
