@@ -1,6 +1,6 @@
 import type { Coordinate, NamedLocation, Route } from '@/api/types';
-import { findMinimum } from '@/guidance/routeLine';
 import { measureDistanceM } from '@/utils/geo';
+import { findMinimum } from '@/utils/math';
 import { cleanUserText } from '@/utils/userText';
 
 export const MAX_SAVED_ROUTE_COUNT = 50;
