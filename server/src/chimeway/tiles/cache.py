@@ -2,7 +2,6 @@
 
 import logging
 import math
-import os
 import uuid
 from contextlib import suppress
 from pathlib import Path
@@ -75,16 +74,19 @@ def _round_to_blocks(size: int) -> int:
 
 def prune_cache() -> None:
     """Delete the least recently used tiles, down to PRUNED_SIZE_RATIO of the size limit."""
-    files: list[tuple[os.stat_result, Path]] = []
+    # (last use, size, path). Plain values, because the cache can hold 500,000 files.
+    files: list[tuple[float, int, str]] = []
     # Another process may delete a file or a whole version during the scan.
     with suppress(FileNotFoundError):
         for path in get_version_directory(0).parent.glob("*/tiles/*/*/*/*"):
             with suppress(FileNotFoundError):
-                files.append((path.stat(), path))
-    total_size = sum(_round_to_blocks(status.st_size) for status, _ in files)
+                status = path.stat()
+                used_at = max(status.st_atime, status.st_mtime)
+                files.append((used_at, _round_to_blocks(status.st_size), str(path)))
+    total_size = sum(size for _, size, _ in files)
     excess_size = total_size - PRUNED_SIZE_RATIO * _get_size_limit()
-    for status, path in sorted(files, key=lambda file: max(file[0].st_atime, file[0].st_mtime)):
+    for _, size, file_path in sorted(files):
         if excess_size <= 0:
             break
-        path.unlink(missing_ok=True)
-        excess_size -= _round_to_blocks(status.st_size)
+        Path(file_path).unlink(missing_ok=True)
+        excess_size -= size
