@@ -51,8 +51,11 @@ export const TurnCallout = memo(function TurnCallout({
   isNext: boolean;
 }) {
   const { map } = useServices();
-  const { colors } = useTheme();
-  const color = isNext ? colors.banner : colors.bannerNeutral;
+  const { colors, scheme } = useTheme();
+  // On the dark map, bannerNeutral is the colour of the streets.
+  const mutedColor =
+    scheme === 'dark' ? colors.borderStrong : colors.bannerNeutral;
+  const color = isNext ? colors.banner : mutedColor;
   const width = size.width + 2 * CALLOUT_GAP;
   const height = size.height + 2 * CALLOUT_GAP;
   const anchor = { x: (1 - direction.x) / 2, y: (1 - direction.y) / 2 };

@@ -105,6 +105,11 @@ describe('a callout', () => {
     ).toEqual([]);
   });
 
+  it('is omitted when the turn before it has none', () => {
+    const route = buildGridRoute([0, 0], [0, 300], [60, 100], [500, 100]);
+    expect(layOut(route).callouts).toEqual([]);
+  });
+
   it('keeps its direction while that space is free', () => {
     const previous = layOut(RIGHT_TURN).callouts.map((callout) => ({
       ...callout,

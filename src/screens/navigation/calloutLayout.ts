@@ -149,8 +149,8 @@ function listObstacles(frame: MapFrame, { route, offsetM }: Tracking): Box[] {
 }
 
 /**
- * Returns a callout for each measured turn that has free space beside it. One in `previous` keeps its
- * direction, and its identity, for as long as that space is free.
+ * Returns the turns' callouts up to the first that has no size or no free space: a later name alone would
+ * be mistaken for the next. One in `previous` keeps its direction and identity while its space is free.
  */
 export function layOutCallouts(
   frame: MapFrame,
@@ -163,7 +163,7 @@ export function layOutCallouts(
   for (const turn of listNamedTurns(tracking)) {
     const size = sizesByText[turn.text];
     const junction = createSquare(projectToScreen(frame, turn.step), 0);
-    if (!size || !isInside(junction, frame.visibleBox)) continue;
+    if (!size || !isInside(junction, frame.visibleBox)) break;
     const isLeft = ['turnLeft', 'slightLeft'].includes(turn.step.maneuver);
     const candidates = [
       ...previous.filter(
@@ -182,7 +182,7 @@ export function layOutCallouts(
         !obstacles.some((obstacle) => areOverlapping(box, obstacle))
       );
     });
-    if (!callout) continue;
+    if (!callout) break;
     callouts.push(callout);
     obstacles.push(getCalloutBox(frame, callout));
   }
