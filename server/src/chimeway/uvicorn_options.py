@@ -21,6 +21,8 @@ def get_uvicorn_options() -> dict[str, Any]:
         "forwarded_allow_ips": trusted_proxies,
         "server_header": False,
         "timeout_keep_alive": KEEP_ALIVE_TIMEOUT_S,
+        # uvloop accepts one connection per iteration, so a busy worker leaves new clients without an answer.
+        "loop": "asyncio",
         "http": JsonErrorHttpProtocol,
         "ws": JsonErrorWebSocketProtocol,
         "ws_max_size": MAX_STREAM_MESSAGE_BYTES,
