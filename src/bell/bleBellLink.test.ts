@@ -18,12 +18,13 @@ const toCharacteristic = (value: string | number[]) => ({
 function createLink(initialState = 'PoweredOn') {
   const stateListeners = new Set<Listener>();
   const listeners = new Map<string, Listener>();
-  function register(name: string, listener: Listener) {
+  function registerListener(name: string, listener: Listener) {
     listeners.set(name, listener);
     return { remove: () => listeners.delete(name) };
   }
   const device = {
-    onDisconnected: (listener: Listener) => register('disconnected', listener),
+    onDisconnected: (listener: Listener) =>
+      registerListener('disconnected', listener),
     discoverAllServicesAndCharacteristics: jest.fn(),
     readCharacteristicForService: async (_service: string, uuid: string) =>
       toCharacteristic(
@@ -33,7 +34,7 @@ function createLink(initialState = 'PoweredOn') {
       _service: string,
       uuid: string,
       listener: Listener,
-    ) => register(uuid, listener),
+    ) => registerListener(uuid, listener),
   };
   const manager = {
     onStateChange(listener: Listener, emitsCurrentState: boolean) {

@@ -3,7 +3,7 @@ import type { HazardCategory, Maneuver } from '@/api/types';
 
 import type { Frame, TurnStage } from './frames';
 
-export const PROTOCOL_VERSION = 1;
+const PROTOCOL_VERSION = 1;
 
 const HEADER_LENGTH = 2;
 const MAX_UINT8 = 0xff;

@@ -31,7 +31,7 @@ export function describeDistance(distanceM: number, units: Units): string {
   return i18n.t(`guidance.distances.${unit}`, { count: value });
 }
 
-export function describeDirection(bearingDeg: number): string {
+function describeDirection(bearingDeg: number): string {
   const directions = i18n.t('guidance.directions', { returnObjects: true });
   const index = Math.round((bearingDeg / 360) * directions.length);
   return directions[index] ?? directions[0];

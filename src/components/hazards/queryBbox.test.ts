@@ -6,7 +6,7 @@ import { containsCoordinate } from '@/utils/geo';
 import { getQueryBbox } from './queryBbox';
 
 const center = { lat: 0, lon: 0 };
-const degrees = (limit: number) =>
+const generateDegrees = (limit: number) =>
   fc
     .integer({ min: -limit * 1000, max: limit * 1000 })
     .map((value) => value / 1000);
@@ -14,10 +14,10 @@ const degrees = (limit: number) =>
 test('the query box holds every point of the viewport, also across the antimeridian', () => {
   fc.assert(
     fc.property(
-      degrees(180),
-      degrees(180),
-      degrees(180),
-      degrees(85),
+      generateDegrees(180),
+      generateDegrees(180),
+      generateDegrees(180),
+      generateDegrees(85),
       fc.nat(19),
       (west, east, lon, lat, zoom) => {
         const bbox: BoundingBox = [west, lat - 1, east, lat + 1];

@@ -12,7 +12,8 @@ import { shadows, spacing } from '@/theme';
 /** Renders nothing unless a ride was interrupted, or is running while Navigation is not shown. */
 export function ResumeRideBanner() {
   const { t } = useTranslation();
-  const { destination, isInterrupted, resume, end } = useResumeRide();
+  const { destination, isInterrupted, openRide, endAndOpenSummary } =
+    useResumeRide();
   if (!destination) return null;
   return (
     <Card style={shadows.floating}>
@@ -36,7 +37,7 @@ export function ResumeRideBanner() {
           size='compact'
           icon='navigation'
           label={t(`navigation.resume.${isInterrupted ? 'resume' : 'open'}`)}
-          onPress={resume}
+          onPress={openRide}
           style={styles.action}
         />
         {isInterrupted && (
@@ -44,7 +45,7 @@ export function ResumeRideBanner() {
             size='compact'
             variant='secondary'
             label={t('navigation.endRide')}
-            onPress={() => void end()}
+            onPress={() => void endAndOpenSummary()}
             style={styles.action}
           />
         )}

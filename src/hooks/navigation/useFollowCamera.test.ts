@@ -34,7 +34,7 @@ it('restores the riding zoom on re-centring', () => {
   const { result, rerender, moveCamera } = renderCamera();
   act(() => result.current.handlePan());
   rerender(NEXT_POSE);
-  act(() => result.current.recentre());
+  act(() => result.current.recentreCamera());
   expect(moveCamera).toHaveBeenCalledWith(
     { ...NEXT_CAMERA, zoom: RIDING_ZOOM },
     expect.any(Number),

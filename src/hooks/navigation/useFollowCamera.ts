@@ -33,7 +33,7 @@ export function useFollowCamera(pose: RiderPose | null) {
 
   useEffect(() => () => clearTimeout(recentreTimerRef.current), []);
 
-  function recentre(): void {
+  function recentreCamera(): void {
     setIsFollowing(true);
   }
 
@@ -41,8 +41,11 @@ export function useFollowCamera(pose: RiderPose | null) {
     needsRecentreRef.current = true;
     setIsFollowing(false);
     clearTimeout(recentreTimerRef.current);
-    recentreTimerRef.current = setTimeout(recentre, AUTO_RECENTRE_DELAY_MS);
+    recentreTimerRef.current = setTimeout(
+      recentreCamera,
+      AUTO_RECENTRE_DELAY_MS,
+    );
   }
 
-  return { mapRef, isFollowing, handlePan, recentre };
+  return { mapRef, isFollowing, handlePan, recentreCamera };
 }

@@ -17,12 +17,12 @@ export function useResumeRide() {
     (state) => selectActiveRide(state)?.guidance.destination,
   );
 
-  function resume(): void {
+  function openRide(): void {
     void dispatch(resumeRide());
     openNavigation();
   }
 
-  async function end(): Promise<void> {
+  async function endAndOpenSummary(): Promise<void> {
     if (!interrupted) return;
     try {
       await dispatch(endInterruptedRide());
@@ -35,7 +35,7 @@ export function useResumeRide() {
   return {
     destination: runningDestination ?? interrupted?.destination ?? null,
     isInterrupted: interrupted !== null,
-    resume,
-    end,
+    openRide,
+    endAndOpenSummary,
   };
 }

@@ -45,7 +45,7 @@ export function useOnboarding() {
       await dispatch(requestBackgroundLocationAccess());
       setPage('bell');
     },
-    finish: () =>
+    finishOnboarding: () =>
       void dispatch(settingsChanged({ hasCompletedOnboarding: true })),
   };
 }

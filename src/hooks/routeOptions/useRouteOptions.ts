@@ -24,7 +24,7 @@ interface RouteOptions {
   selectedRoute: RouteOption | undefined;
   failure: RouteFailure | null;
   selectRoute(index: number): void;
-  retry(): void;
+  retryPlanning(): void;
 }
 
 export function useRouteOptions(
@@ -60,6 +60,6 @@ export function useRouteOptions(
         ? (finalFailure ?? (isOnline ? 'other' : 'offline'))
         : null,
     selectRoute: setSelectedIndex,
-    retry: () => void refetch(),
+    retryPlanning: () => void refetch(),
   };
 }

@@ -43,7 +43,7 @@ export function useRouteSheet() {
     measureSummary,
     measureFooter,
     handleSnap: (index: number) => setIsExpanded(index > 0),
-    toggle(): void {
+    toggleExpansion(): void {
       setIsExpanded(!isExpanded);
       sheetRef.current?.snapToIndex(isExpanded ? 0 : 1);
     },

@@ -11,7 +11,7 @@ export interface LocationSearch {
   status: 'idle' | 'searching' | 'done' | 'unavailable';
   /** While searching, the previous results stay, so that the list does not flicker. */
   results: SearchResult[];
-  retry(): void;
+  retrySearch(): void;
 }
 
 export function useLocationSearch(
@@ -34,17 +34,17 @@ export function useLocationSearch(
     };
   }, [search, query, bias, isSearchable]);
 
-  const retry = (): void => void search({ query, bias });
+  const retrySearch = (): void => void search({ query, bias });
   useReconnectHandler(() => {
-    if (error && isSearchable) retry();
+    if (error && isSearchable) retrySearch();
   });
 
   const isAborted =
     error !== undefined && 'name' in error && error.name === 'AbortError';
-  if (!isSearchable) return { status: 'idle', results: [], retry };
+  if (!isSearchable) return { status: 'idle', results: [], retrySearch };
   if (isFetching || isAborted || originalArgs?.query !== query)
-    return { status: 'searching', results: data, retry };
+    return { status: 'searching', results: data, retrySearch };
   return error
-    ? { status: 'unavailable', results: [], retry }
-    : { status: 'done', results: data, retry };
+    ? { status: 'unavailable', results: [], retrySearch }
+    : { status: 'done', results: data, retrySearch };
 }

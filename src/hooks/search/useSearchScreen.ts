@@ -50,7 +50,7 @@ export function useSearchScreen() {
   const [bias] = useState(() => selectSearchBias(store.getState()));
   const [position] = useState(() => selectFix(store.getState()));
   const query = text.trim();
-  const { status, results, retry } = useLocationSearch(query, bias);
+  const { status, results, retrySearch } = useLocationSearch(query, bias);
 
   const showsStoredPlaces = status === 'idle' || status === 'unavailable';
   const favourites = filterLocations(
@@ -65,7 +65,7 @@ export function useSearchScreen() {
     setText,
     query,
     status,
-    retry,
+    retrySearch,
     position,
     favourites,
     recents: showsStoredPlaces ? allRecents.filter(isNotFavourite) : [],

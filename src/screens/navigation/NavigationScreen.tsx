@@ -32,7 +32,8 @@ export function NavigationScreen() {
   const { ride, isRiding, isVoiceOn, isConfirmingEnd, ...actions } =
     useNavigationScreen();
   const pose = ride && getRiderPose(ride.guidance);
-  const { mapRef, isFollowing, handlePan, recentre } = useFollowCamera(pose);
+  const { mapRef, isFollowing, handlePan, recentreCamera } =
+    useFollowCamera(pose);
   const [panelHeight, measurePanel] = useMeasuredHeight(INITIAL_PANEL_HEIGHT);
   const [bannerHeight, measureBanner] = useMeasuredHeight(0);
   const creditClearance = useMapCreditClearance();
@@ -84,14 +85,14 @@ export function NavigationScreen() {
             icon='crosshairs-gps'
             color='primary'
             label={t('navigation.recentre')}
-            onPress={recentre}
+            onPress={recentreCamera}
           />
         )}
         {!isFollowing && !isLargeText && (
           <Button
             size='riding'
             label={t('navigation.recentre')}
-            onPress={recentre}
+            onPress={recentreCamera}
             style={[styles.floating, styles.recentre]}
           />
         )}

@@ -23,7 +23,7 @@ export function OnboardingScreen() {
     setPage,
     requestLocation,
     requestBackgroundLocation,
-    finish,
+    finishOnboarding,
   } = useOnboarding();
   const skipButton = (
     <Button
@@ -116,6 +116,6 @@ export function OnboardingScreen() {
         </OnboardingPage>
       );
     case 'bell':
-      return <BellPage onFinish={finish} />;
+      return <BellPage onFinish={finishOnboarding} />;
   }
 }

@@ -37,7 +37,7 @@ export function RouteOptionsScreen({
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { origin, isMapCenter, planFromMapCenter } = useTripOrigin();
-  const { routes, selectedRoute, failure, selectRoute, retry } =
+  const { routes, selectedRoute, failure, selectRoute, retryPlanning } =
     useRouteOptions(origin, destination);
   const isLocationAllowed = useAppSelector(selectIsLocationAllowed);
   const { sheetRef, ...sheet } = useRouteSheet();
@@ -75,7 +75,7 @@ export function RouteOptionsScreen({
               isOriginMapCenter={isMapCenter}
               hasBlockingNotice={failure !== null || !isLocationAllowed}
               isExpanded={sheet.isExpanded}
-              onToggle={sheet.toggle}
+              onToggle={sheet.toggleExpansion}
             />
             {/* In the footer, large notices would cover the sheet. */}
             {isLargeText && <TripNotices route={selectedRoute} />}
@@ -90,7 +90,7 @@ export function RouteOptionsScreen({
               <SavedRouteOffer origin={origin} destination={destination} />
             )}
             {failure && (
-              <RouteFailureNotice failure={failure} onRetry={retry} />
+              <RouteFailureNotice failure={failure} onRetry={retryPlanning} />
             )}
             {!selectedRoute && !failure && (
               <RouteListPlaceholder

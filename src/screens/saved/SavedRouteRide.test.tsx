@@ -18,7 +18,7 @@ import {
 import { buildRouteDetails } from '../../../test/support/routeFixtures';
 import { startTestStore } from '../../../test/support/testPhone';
 
-const locate = (northM: number, eastM = 0): Coordinate =>
+const locateOffsetPoint = (northM: number, eastM = 0): Coordinate =>
   offsetCoordinate(offsetCoordinate(FIXED_ORIGIN, northM, 0), eastM, 90);
 
 /** Saves a route that runs 1 km north past a pothole, then starts it after a cold start in airplane mode. */
@@ -29,7 +29,7 @@ async function startOfflineRide(start = FIXED_ORIGIN): Promise<FakeServices> {
     [1000, 90],
   ]);
   details.route.hazards.push({
-    ...locate(200),
+    ...locateOffsetPoint(200),
     id: 'pothole',
     category: 'pothole',
     note: null,
@@ -59,13 +59,15 @@ async function rideThrough(
   await advanceTime(0);
 }
 
-const OFF_LINE_POINTS = [20, 40, 60, 80].map((northM) => locate(northM, 70));
+const OFF_LINE_POINTS = [20, 40, 60, 80].map((northM) =>
+  locateOffsetPoint(northM, 70),
+);
 
 test('a stored hazard is announced', async () => {
   const services = await startOfflineRide();
   await rideThrough(
     services,
-    [30, 60, 90, 120, 150, 165].map((northM) => locate(northM)),
+    [30, 60, 90, 120, 150, 165].map((northM) => locateOffsetPoint(northM)),
   );
   expect(services.bell.frames).toContainEqual(
     expect.objectContaining({ type: 'hazardAhead', category: 'pothole' }),
@@ -83,14 +85,14 @@ test('turn guidance resumes on rejoining the line', async () => {
   const services = await startOfflineRide();
   await rideThrough(services, [
     ...OFF_LINE_POINTS,
-    ...[110, 130, 150].map((northM) => locate(northM)),
+    ...[110, 130, 150].map((northM) => locateOffsetPoint(northM)),
   ]);
   expect(screen.getByLabelText(/turn right onto Canal Path/)).toBeOnTheScreen();
 });
 
 test('a rider who starts away from the line is led to it', async () => {
-  const services = await startOfflineRide(locate(0, -400));
-  await rideThrough(services, [locate(0, -380)]);
+  const services = await startOfflineRide(locateOffsetPoint(0, -400));
+  await rideThrough(services, [locateOffsetPoint(0, -380)]);
   expect(screen.getByText('To the route')).toBeOnTheScreen();
   expect(screen.getByLabelText('Compass: 90 degrees')).toBeOnTheScreen();
 });

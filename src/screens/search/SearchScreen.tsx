@@ -35,7 +35,7 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>) {
           icon='cloud-off-outline'
           title={t('planning.search.unavailable.title')}
           message={t('planning.search.unavailable.message')}
-          action={{ label: t('common.retry'), onPress: search.retry }}
+          action={{ label: t('common.retry'), onPress: search.retrySearch }}
         />
       )}
       <View testID='search-list' style={styles.sections}>

@@ -31,11 +31,11 @@ async function speakPhrase(text: string, phraseId: number): Promise<void> {
   // Activation fails during a phone call, for example. The phrase may still be audible.
   await Promise.allSettled([Speech.stop(), activateAudio()]);
   if (phraseId !== latestPhraseId) return;
-  const release = (): void => releaseAudio(phraseId);
+  const releasePhraseAudio = (): void => releaseAudio(phraseId);
   Speech.speak(text, {
     language: i18n.language,
-    onDone: release,
-    onError: release,
+    onDone: releasePhraseAudio,
+    onError: releasePhraseAudio,
   });
 }
 

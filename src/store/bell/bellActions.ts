@@ -9,7 +9,7 @@ import {
   bluetoothStateChanged,
 } from './bellSlice';
 
-export const RECONNECT_INTERVAL_MS = 5000;
+const RECONNECT_INTERVAL_MS = 5000;
 
 const DEFAULT_OUTPUT_LEVELS = { brightness: 3, volume: 2 };
 

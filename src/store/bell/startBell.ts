@@ -22,7 +22,7 @@ import {
 
 const RECONNECT_POLL_INTERVAL_MS = 1000;
 
-export const storedBell = definePreference<BellDevice>('bell');
+const storedBell = definePreference<BellDevice>('bell');
 
 const selectNeedsReconnect = (state: RootState): boolean =>
   selectBellDevice(state) !== null && !selectIsBellConnected(state);

@@ -16,7 +16,7 @@ export const startHazards =
     let reconnectAtMs = 0;
     let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
-    function disconnect(): void {
+    function closeStream(): void {
       clearTimeout(reconnectTimer);
       connection?.close();
       connection = null;
@@ -34,7 +34,7 @@ export const startHazards =
       // A full server accepts and then closes, so only a lasting connection resets the backoff.
       if (openedAtMs !== null && Date.now() - openedAtMs > MAX_BACKOFF_DELAY_MS)
         failureCount = 0;
-      disconnect();
+      closeStream();
       const delayMs = getBackoffDelayMs(failureCount++);
       reconnectAtMs = Date.now() + delayMs;
       reconnectTimer = setTimeout(updateStream, delayMs);
@@ -43,7 +43,7 @@ export const startHazards =
     function updateStream(): void {
       const bbox = selectStreamBbox(getState());
       if (!bbox) {
-        disconnect();
+        closeStream();
       } else if (!connection) {
         clearTimeout(reconnectTimer);
         connection = hazardStream.connect({

@@ -4,7 +4,7 @@ import { persistSelector } from '../app/persistSelector';
 import type { AppThunk } from '../effects';
 import { settingsChanged, type Settings } from './settingsSlice';
 
-export const storedSettings = definePreference<Partial<Settings>>('settings');
+const storedSettings = definePreference<Partial<Settings>>('settings');
 
 export const startSettings =
   (): AppThunk<Promise<void>> =>

@@ -73,7 +73,7 @@ GROUND = (
 )
 
 
-def _widen(widths: Widths) -> Widths:
+def _add_cycle_lanes(widths: Widths) -> Widths:
     """Return the width of a road plus a cycle lane on each side."""
     return {
         zoom: interpolate_width(widths, zoom) + 1.3 * interpolate_width(CYCLEWAY_WIDTHS, zoom)
@@ -87,10 +87,10 @@ NETWORK = (
     Stroke("footway", "footway", {15: 0.6, 17: 1, 19: 1.6}, dashes_pt=(2.5, 2)),
     Stroke("steps", "footway", {16: 2.2, 19: 7}, dashes_pt=(1, 1.2)),
     Stroke("track", "footway", {13: 0.4, 17: 1.4, 19: 2.4}, dashes_pt=(5, 2)),
-    Stroke("street_cycle_lane", "cycle_lane", _widen(STREET_WIDTHS), is_road_marking=True),
-    Stroke("tertiary_cycle_lane", "cycle_lane", _widen(TERTIARY_WIDTHS), is_road_marking=True),
-    Stroke("secondary_cycle_lane", "cycle_lane", _widen(SECONDARY_WIDTHS), is_road_marking=True),
-    Stroke("primary_cycle_lane", "cycle_lane", _widen(PRIMARY_WIDTHS), is_road_marking=True),
+    Stroke("street_cycle_lane", "cycle_lane", _add_cycle_lanes(STREET_WIDTHS), is_road_marking=True),
+    Stroke("tertiary_cycle_lane", "cycle_lane", _add_cycle_lanes(TERTIARY_WIDTHS), is_road_marking=True),
+    Stroke("secondary_cycle_lane", "cycle_lane", _add_cycle_lanes(SECONDARY_WIDTHS), is_road_marking=True),
+    Stroke("primary_cycle_lane", "cycle_lane", _add_cycle_lanes(PRIMARY_WIDTHS), is_road_marking=True),
     Stroke("driveway", "street", {17: 3, 19: 9}, "street_casing"),
     Stroke("service", "street", {14: 1, 15: 1.8, 16: 3.2, 17: 5.5, 19: 15}, "street_casing"),
     Stroke("pedestrian", "pedestrian", {14: 1.6, 15: 3, 17: 8, 19: 20}, "street_casing"),

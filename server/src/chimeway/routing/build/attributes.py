@@ -40,19 +40,19 @@ def apply_profiles(
     keys, edge_profiles = np.unique(2 * edge_tag_sets + is_left_hand_traffic, return_inverse=True)
     profiles = [build_way_profile(dict(tag_sets[key // 2]), bool(key % 2)) for key in keys.tolist()]
 
-    def collect(get_value: Callable[[WayProfile], object], dtype: type[Scalar]) -> NDArray[Scalar]:
+    def collect_values(get_value: Callable[[WayProfile], object], dtype: type[Scalar]) -> NDArray[Scalar]:
         """Return one value per edge, or per arc if `get_value` returns one for each direction."""
         return np.array([get_value(profile) for profile in profiles], dtype)[edge_profiles].ravel()
 
     attributes = EdgeAttributes(
         name_indexes=np.asarray(network.way_name_indexes)[topology.edge_ways],
-        road_classes=collect(lambda profile: profile.road_class, np.uint8),
-        is_private=collect(lambda profile: profile.is_private, np.bool_),
-        is_destination_only=collect(lambda profile: profile.is_destination_only, np.bool_),
-        is_roundabout=collect(lambda profile: profile.is_roundabout, np.bool_),
-        is_off_ground=collect(lambda profile: profile.is_off_ground, np.bool_),
+        road_classes=collect_values(lambda profile: profile.road_class, np.uint8),
+        is_private=collect_values(lambda profile: profile.is_private, np.bool_),
+        is_destination_only=collect_values(lambda profile: profile.is_destination_only, np.bool_),
+        is_roundabout=collect_values(lambda profile: profile.is_roundabout, np.bool_),
+        is_off_ground=collect_values(lambda profile: profile.is_off_ground, np.bool_),
         is_left_hand_traffic=is_left_hand_traffic,
-        is_traffic_arc=collect(
+        is_traffic_arc=collect_values(
             lambda profile: [direction in profile.traffic_directions for direction in DIRECTIONS], np.bool_
         ),
     )
