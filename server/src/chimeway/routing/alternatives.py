@@ -6,7 +6,7 @@ import numpy as np
 from numba import njit
 
 from chimeway.array_types import Float64Array, Int32Array
-from chimeway.routing.graph import MAIN_ROAD_TYPE
+from chimeway.routing.graph import MAIN_ROAD_TYPE, UNLIMITED_REACH
 from chimeway.routing.grid import list_edges_in_same_cells
 from chimeway.routing.path import Path
 from chimeway.routing.plateaus import (
@@ -141,7 +141,10 @@ def select_paths(trip: Trip, best_path: Path, path_count: int, narrow: Limits, w
         selection.add_plateau_paths(plateaus)
     selection.allow_main_roads()
     selection.add_plateau_paths(plateaus)
-    if trip.label_count <= MAX_FALLBACK_LABEL_COUNT:
+    if not selection.is_complete and trip.label_count <= MAX_FALLBACK_LABEL_COUNT:
+        # The only alternative that is left may need a way that no cheapest path uses.
+        trip.search_backward(wide._replace(reach_margin=UNLIMITED_REACH))
+        selection.add_plateau_paths(_search_plateaus(trip, wide))
         selection.add_penalized_paths()
     return selection.paths
 

@@ -18,8 +18,6 @@ BUCKET_COUNT = 2**20
 # Enough for nearly every trip within a city. The memory of further labels is released after the request.
 RESIDENT_LABEL_COUNT = 2**19
 MAX_TERMINAL_COUNT = 1024
-# Within this cost of a source or a goal, no arc is pruned by its reach.
-REACH_MARGIN = 400
 INFINITE_COST = 2**31 - 1
 
 
@@ -53,6 +51,8 @@ class Limits(NamedTuple):
     """Scales the landmark bounds. Above 1 the search is faster, and its path up to this factor costlier."""
     bound_correction: float = 0.0
     """Within the slack, lower bounds are scaled up by this part of the error that they had at the start."""
+    reach_margin: int = 400
+    """Within this cost of a source or a goal, no arc is pruned by its reach."""
     max_label_count: int = 2**31 - 1
     """A search whose tree grows past this size stops, and its result is incomplete."""
 
@@ -161,7 +161,7 @@ def grow_tree(
     best_label, best_cost = NO_LABEL, INFINITE_COST
     popped_count = 0
     bound_error = 0.0
-    reach_margin = REACH_MARGIN + max(_get_max_cost(sources), _get_max_cost(goals))
+    reach_margin = limits.reach_margin + max(_get_max_cost(sources), _get_max_cost(goals))
     while popped_count < end_index - 1:
         label = buckets[bucket]
         if label == NO_LABEL:
