@@ -28,7 +28,7 @@ interface RideRow extends Omit<
   RideRecord,
   'destination' | 'route' | 'odometerAnchor'
 > {
-  odometerAnchorJson: string | null;
+  odometerAnchorJson: string;
   destinationJson: string;
   routeJson: string;
 }
@@ -38,8 +38,7 @@ const SELECT_RIDES = `
     updated_at_ms AS updatedAtMs, ended_at_ms AS endedAtMs, offset_m AS offsetM,
     approach_length_m AS approachLengthM, ridden_distance_m AS riddenDistanceM,
     reroute_count AS rerouteCount, destination_json AS destinationJson, route_json AS routeJson,
-    (SELECT json_object('lat', lat, 'lon', lon) FROM track_point
-      WHERE ride_id = ride.id ORDER BY distance_m DESC LIMIT 1) AS odometerAnchorJson
+    odometer_anchor_json AS odometerAnchorJson
   FROM ride`;
 
 function parseRow({
@@ -52,7 +51,7 @@ function parseRow({
     ...row,
     destination: JSON.parse(destinationJson),
     route: JSON.parse(routeJson),
-    odometerAnchor: odometerAnchorJson ? JSON.parse(odometerAnchorJson) : null,
+    odometerAnchor: JSON.parse(odometerAnchorJson),
   };
 }
 
@@ -64,6 +63,7 @@ const getCheckpointValues = (checkpoint: RideCheckpoint) => [
   checkpoint.approachLengthM,
   checkpoint.riddenDistanceM,
   checkpoint.rerouteCount,
+  JSON.stringify(checkpoint.odometerAnchor),
   checkpoint.id,
 ];
 
@@ -119,11 +119,12 @@ export async function writeRide(
   // INSERT OR REPLACE would delete the row, and its track points with it.
   await database.runStatement(
     `INSERT INTO ride (state, updated_at_ms, ended_at_ms, offset_m, approach_length_m,
-      ridden_distance_m, reroute_count, id, saved_route_id, started_at_ms, destination_json, route_json,
-      paused_ms)
-    VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+      ridden_distance_m, reroute_count, odometer_anchor_json, id, saved_route_id, started_at_ms,
+      destination_json, route_json, paused_ms)
+    VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
     ON CONFLICT (id) DO UPDATE SET state = ?1, updated_at_ms = ?2, ended_at_ms = ?3, offset_m = ?4,
-      approach_length_m = ?5, ridden_distance_m = ?6, reroute_count = ?7, route_json = ?12, paused_ms = ?13`,
+      approach_length_m = ?5, ridden_distance_m = ?6, reroute_count = ?7, odometer_anchor_json = ?8,
+      route_json = ?13, paused_ms = ?14`,
     [
       ...getCheckpointValues(ride),
       ride.savedRouteId,
@@ -143,7 +144,7 @@ export async function writeRideCheckpoint(
 ): Promise<void> {
   await database.runStatement(
     `UPDATE ride SET state = ?, updated_at_ms = ?, ended_at_ms = ?, offset_m = ?, approach_length_m = ?,
-      ridden_distance_m = ?, reroute_count = ?
+      ridden_distance_m = ?, reroute_count = ?, odometer_anchor_json = ?
     WHERE id = ?`,
     getCheckpointValues(checkpoint),
   );

@@ -1,5 +1,5 @@
 // The entry points of guidance. Each is a pure function from a state and an event to the next state and its cues.
-import type { Coordinate, NamedLocation, Route } from '@/api/types';
+import type { NamedLocation, Route } from '@/api/types';
 import type { Fix } from '@/services/location';
 
 import { hasReachedDestination } from './arrival';
@@ -31,7 +31,7 @@ export interface RideProgress {
   offsetM: number;
   approachLengthM: number;
   riddenDistanceM: number;
-  odometerAnchor: Coordinate | null;
+  odometerAnchor: Fix | null;
   rerouteCount: number;
 }
 

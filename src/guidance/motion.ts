@@ -1,4 +1,3 @@
-import type { Coordinate } from '@/api/types';
 import type { Fix } from '@/services/location';
 import { measureDistanceM } from '@/utils/geo';
 
@@ -15,7 +14,7 @@ const MAX_REORDER_DELAY_MS = 10_000;
 
 export const createMotion = (
   riddenDistanceM: number,
-  odometerAnchor: Coordinate | null = null,
+  odometerAnchor: Fix | null = null,
 ): Motion => ({
   fix: null,
   outliers: [],
@@ -83,7 +82,9 @@ function acceptFix(motion: Motion, fix: Fix): Motion {
 
 /** The result's `fix` is `fix` itself unless that was discarded as an outlier. */
 export function updateMotion(motion: Motion, fix: Fix): Motion {
-  if (!motion.fix || !isJump(motion.fix, fix)) return acceptFix(motion, fix);
+  // A resumed ride has only the anchor until its first fix.
+  const previousFix = motion.fix ?? motion.odometerAnchor;
+  if (!previousFix || !isJump(previousFix, fix)) return acceptFix(motion, fix);
 
   const lastOutlier = motion.outliers.at(-1);
   const outliers =

@@ -19,7 +19,7 @@ export interface Motion {
   headingDeg: number | null;
   riddenDistanceM: number;
   /** Where `riddenDistanceM` last grew. */
-  odometerAnchor: Coordinate | null;
+  odometerAnchor: Fix | null;
 }
 
 export interface RouteHazard {

@@ -12,6 +12,7 @@ export const createRides = `
     approach_length_m REAL NOT NULL,
     ridden_distance_m REAL NOT NULL,
     reroute_count INTEGER NOT NULL,
+    odometer_anchor_json TEXT NOT NULL,
     destination_json TEXT NOT NULL,
     route_json TEXT NOT NULL
   );

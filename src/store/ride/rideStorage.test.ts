@@ -101,6 +101,29 @@ describe('an app that is killed mid-ride', () => {
     );
   });
 
+  it('adds no distance for a GPS jump in the first fix after the restart', async () => {
+    const phone = await startTestRide();
+    await rideThrough(phone, [0, 100]);
+    const restarted = await killAndRestart(phone, 10_000, [5000, 100]);
+    await restarted.store.dispatch(resumeRide());
+    await repeatFix(restarted, 3, [0, 100]);
+    expect(getRide(restarted).guidance.motion.riddenDistanceM).toBeLessThan(
+      105,
+    );
+  });
+
+  it('adds no distance for a pause when it is killed again before the first fix', async () => {
+    const phone = await startTestRide();
+    await rideThrough(phone, [0, 100]);
+    const paused = await killAndRestart(phone, 60 * MINUTE_MS);
+    await paused.store.dispatch(resumeRide());
+    const restarted = await killAndRestart(paused, 10_000, [5000, 100]);
+    await restarted.store.dispatch(resumeRide());
+    expect(getRide(restarted).guidance.motion.riddenDistanceM).toBeLessThan(
+      105,
+    );
+  });
+
   it('does not offer a ride after 12 hours', async () => {
     const { store } = await killAndRestart(
       await startTestRide(),
