@@ -1,6 +1,6 @@
 import type { Route, Step } from '@/api/types';
 
-import { test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { dragMap, rideDistance, signIn, startRide } from './support/flows';
 import { buildRouteHazard, FAVOURITES, LONG_NAME } from './support/sampleData';
 
@@ -21,9 +21,14 @@ test('on the route', async ({ phone, screenshots }) => {
   await phone.ringBell();
   await screenshots.capture('hazard-marked', phone.getButton('Hazard marked'));
 
-  await dragMap(phone);
+  // A camera move that is still due after the last capture cancels a drag.
+  await expect(async () => {
+    await dragMap(phone);
+    await expect(phone.getButton('Re-centre')).toBeVisible({ timeout: 3000 });
+  }).toPass({ timeout: 30_000 });
   await screenshots.capture('panned', phone.getButton('Re-centre'));
-  await phone.pressButton('Re-centre');
+  // The camera re-centres by itself, which may happen before a press.
+  await phone.getButton('Re-centre').waitFor({ state: 'hidden' });
 
   await phone.pressButton('Mute voice');
   await screenshots.capture('muted', phone.getButton('Turn voice on'));

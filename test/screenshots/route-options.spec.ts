@@ -25,7 +25,10 @@ test('routes found', async ({ api, phone, screenshots }) => {
   await screenshots.capture('normal', phone.getButton('Start'));
 
   await phone.pressButton('Show directions');
-  await screenshots.capture('steps', phone.getText('Directions'));
+  await screenshots.capture(
+    'steps',
+    phone.getText('Arrive at your destination'),
+  );
   await phone.pressButton('Hide directions');
 
   await phone.pressButton('Add to favourites');
