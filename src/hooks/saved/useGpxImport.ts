@@ -12,7 +12,8 @@ import {
 import { useDistanceFormat } from '@/hooks/common/useDistanceFormat';
 import { MAX_SAVED_ROUTE_COUNT } from '@/offline/savedRoute';
 import { useServices } from '@/services/ServicesContext';
-import { useAppDispatch } from '@/store/hooks';
+import { useAppDispatch, useAppStore } from '@/store/hooks';
+import { selectIsRiding } from '@/store/ride/rideSlice';
 import { importGpx, type ImportResult } from '@/store/savedRoutes/importGpx';
 import { formatByteCount } from '@/utils/format';
 
@@ -38,6 +39,7 @@ export function useGpxImport(): GpxImport {
   const { documents } = useServices();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const formatDistance = useDistanceFormat();
   const [status, setStatus] = useState(IDLE);
   const [progress, setProgress] = useState(0);
@@ -85,8 +87,11 @@ export function useGpxImport(): GpxImport {
     if (opensRoute) {
       navigation.navigate('SavedRoute', { savedRouteId: savedRoute.id });
     }
-    if (!opensRoute || outcome === 'alreadySaved')
-      showToast({ message: title });
+    // During a ride, the toast would cover the instruction.
+    const showsToast = opensRoute
+      ? outcome === 'alreadySaved'
+      : !selectIsRiding(store.getState());
+    if (showsToast) showToast({ message: title });
   }
 
   function reportProgress(fraction: number): void {

@@ -140,6 +140,23 @@ test('an imported route opens with its steps', async () => {
   expect(screen.getByText('Turn left')).toBeOnTheScreen();
 });
 
+test('an import that ends during a ride shows no toast over the instruction', async () => {
+  const { services, store } = await openWithRoute();
+  const document = createPickedDocument('tour.gpx', GPX);
+  services.documents.nextDocument = {
+    ...document,
+    readBytes: () =>
+      new Promise((resolve) =>
+        setTimeout(() => resolve(document.readBytes()), 5000),
+      ),
+  };
+  await pressButton('Import GPX');
+  await pressButton('Ride “Harbour ride”');
+  await advanceTime(5000);
+  expect(selectSavedRoutes(store.getState())).toHaveLength(2);
+  expect(screen.queryByText('Route imported')).toBeNull();
+});
+
 test('an import while offline says why it has no street names', async () => {
   const services = createFakeServices();
   services.network.setOnline(false);
