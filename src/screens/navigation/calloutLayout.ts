@@ -159,11 +159,14 @@ export function layOutCallouts(
   previous: Callout[],
 ): Callout[] {
   const callouts: Callout[] = [];
-  const obstacles = listObstacles(frame, tracking);
+  const obstacles: Box[] = [];
   for (const turn of listNamedTurns(tracking)) {
     const size = sizesByText[turn.text];
     const junction = createSquare(projectToScreen(frame, turn.step), 0);
     if (!size || !isInside(junction, frame.visibleBox)) break;
+    // Sampling the route is the main cost, and most fixes have no junction in view.
+    if (callouts.length === 0)
+      obstacles.push(...listObstacles(frame, tracking));
     const isLeft = ['turnLeft', 'slightLeft'].includes(turn.step.maneuver);
     const candidates = [
       ...previous.filter(
