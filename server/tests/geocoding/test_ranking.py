@@ -42,6 +42,10 @@ def test_falls_back_to_the_category_that_ends_an_unknown_name(search):
     assert search("railway museum")[0]["name"] == "Spoorwegmuseum"
 
 
+def test_prefers_a_whole_name_to_the_wrong_category_after_it(search):
+    assert search("Wilhelminapark museum")[0]["name"] == "Wilhelminapark"
+
+
 @pytest.mark.parametrize("text", ["UMC Utrecht", "umcu", "umc"])
 def test_finds_an_institution_by_its_initials(search, text):
     assert search(text)[0]["name"] == "Universitair Medisch Centrum Utrecht"

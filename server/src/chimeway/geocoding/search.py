@@ -25,10 +25,7 @@ MAX_LOCAL_DISTANCE_COST = 2.6
 def find_locations(search_index: SearchIndex, text: str, bias: Coordinate | None) -> list[SearchResult]:
     if point := parse_coordinates(text):
         return [_describe_point(search_index, point)]
-    attempts = (
-        _find_matches(search_index, words, bias) for words in _list_attempts(NEARBY_SUFFIX.sub("", text))
-    )
-    matches: list[Match] = next(filter(None, attempts), [])
+    matches = _find_first_matches(search_index, NEARBY_SUFFIX.sub("", text), bias)
     return [
         SearchResult(
             name=match.name,
@@ -52,6 +49,20 @@ def _describe_point(search_index: SearchIndex, point: Coordinate) -> SearchResul
     )
 
 
+def _find_first_matches(search_index: SearchIndex, text: str, bias: Coordinate | None) -> list[Match]:
+    """Return the matches of the first attempt that has any."""
+    words = _limit_words(split_words(text))
+    for attempt in _list_attempts(text, words):
+        matches = _find_matches(search_index, attempt, bias)
+        # `Domtoren museum` means the place of that name, but `railway museum` means a museum.
+        is_category_dropped = attempt == words[:-1] and is_category_keyword(words[-1])
+        if is_category_dropped and not any(split_words(match.name) == attempt for match in matches):
+            matches = _find_matches(search_index, words[-1:], bias) or matches
+        if matches:
+            return matches
+    return []
+
+
 def _find_matches(search_index: SearchIndex, words: Words, bias: Coordinate | None) -> list[Match]:
     joined_words = "".join(words)
     if len(joined_words) < 2 and not is_unspaced(joined_words):
@@ -68,9 +79,8 @@ def _find_matches(search_index: SearchIndex, words: Words, bias: Coordinate | No
     return matches + list_matches(query, fetch_candidates(search_index, query, bias))
 
 
-def _list_attempts(text: str) -> list[Words]:
-    """Return the words of `text`, followed by shorter queries for the case that they match nothing."""
-    words = _limit_words(split_words(text))
+def _list_attempts(text: str, words: Words) -> list[Words]:
+    """Return the `words` of `text`, followed by shorter queries for the case that they match nothing."""
     attempts = (
         words,
         split_words(CHINESE_AREA_PREFIX.sub("", text)),
@@ -78,8 +88,7 @@ def _list_attempts(text: str) -> list[Words]:
         split_words(text.rpartition(",")[0]),
         split_words(text.partition(",")[2]),
         tuple(word for word in words if word not in STREET_TYPE_WORDS),
-        # In `railway museum`, the last word says what kind of place is meant.
-        words[-1:] if words and is_category_keyword(words[-1]) else words[:-1],
+        words[:-1],
     )
     distinct_attempts = dict.fromkeys(_limit_words(attempt) for attempt in attempts if attempt)
     return list(distinct_attempts)[:MAX_ATTEMPT_COUNT]
