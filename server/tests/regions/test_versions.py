@@ -7,6 +7,7 @@ from chimeway.regions import versions
 from chimeway.regions.catalog import clear_region_cache, list_regions
 from chimeway.regions.errors import RegionError
 from chimeway.regions.importer import ALL_STAGES, import_region
+from chimeway.regions.models import get_version_directory
 from tests.regions.conftest import ORIGIN
 from tests.support.region_data import list_stored_data
 from tests.support.street_grid import build_trip, create_street_grid
@@ -49,6 +50,15 @@ def test_replacement_is_invisible_until_every_stage_has_finished(grid_path):
 
     assert served_ids == [old_region.version_id]
     assert get_served_version_ids("town") == [new_region.version_id]
+
+
+def test_import_skips_a_version_id_whose_directory_exists(grid_path):
+    next_id = import_region("town", [grid_path], []).version_id + 1
+    get_version_directory(next_id).mkdir()
+
+    region = import_region("town", [grid_path], [])
+
+    assert region.version_id == next_id + 1
 
 
 def test_search_answers_from_the_replacement(client, grid, grid_path, tmp_path):

@@ -33,15 +33,24 @@ def reserve_version() -> Iterator[tuple[Connection, int]]:
     """Yield a new version id and the connection that holds its lock."""
     with open_connection() as connection:
         connection.autocommit = True
-        [(version_id, _)] = connection.execute(
-            "INSERT INTO region_version DEFAULT VALUES RETURNING id, pg_advisory_lock(%s, id)",
-            [ADVISORY_LOCK_CLASS],
+        version_id = allocate_version_id(connection)
+        connection.execute(
+            "INSERT INTO region_version (id) VALUES (%s) RETURNING pg_advisory_lock(%s, id)",
+            [version_id, ADVISORY_LOCK_CLASS],
         )
         try:
             yield connection, version_id
         finally:
             if not connection.closed:
                 connection.execute("SELECT pg_advisory_unlock_all()")
+
+
+def allocate_version_id(connection: Connection) -> int:
+    """Skip each id that has a directory, because a restored backup rewinds the sequence."""
+    while True:
+        [(version_id,)] = connection.execute("SELECT nextval('region_version_id')")
+        if not get_version_directory(version_id).exists():
+            return int(version_id)
 
 
 def publish_region(connection: Connection, region: Region) -> None:
