@@ -10,7 +10,7 @@ import uvicorn
 from chimeway.auth.tokens import get_token_secret
 from chimeway.open_file_limit import raise_open_file_limit
 from chimeway.regions import commands as region_commands
-from chimeway.schema_setup import prepare_database
+from chimeway.schema_setup import check_migrations, prepare_database
 from chimeway.uvicorn_options import get_uvicorn_options
 
 GRACEFUL_SHUTDOWN_TIMEOUT_S = 10
@@ -36,6 +36,7 @@ def run_server(
 ) -> None:
     """Serve the API."""
     get_token_secret()
+    check_migrations()
     raise_open_file_limit()
     uvicorn.run(
         "chimeway.main:create_app",

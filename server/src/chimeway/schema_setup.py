@@ -5,10 +5,12 @@ from pathlib import Path
 import psycopg
 from alembic import command
 from alembic.config import Config
+from alembic.runtime.migration import MigrationContext
+from alembic.script import ScriptDirectory
 from psycopg import sql
 from psycopg.conninfo import conninfo_to_dict
 
-from chimeway.database import Connection, open_connection
+from chimeway.database import Connection, get_engine, open_connection
 from chimeway.settings import get_settings
 
 ALEMBIC_CONFIG_PATH = Path(__file__).parents[2] / "alembic.ini"
@@ -76,6 +78,17 @@ def migrate_database() -> None:
         connection.execute("SELECT pg_advisory_lock(%s)", [MIGRATION_LOCK_KEY])
         create_postgis_extension(connection)
         command.upgrade(Config(ALEMBIC_CONFIG_PATH), "head")
+
+
+def check_migrations() -> None:
+    """Raise if a migration is pending. An unreachable database passes, since the API recovers from that."""
+    if not can_connect():
+        return
+    with get_engine().connect() as connection:
+        revision = MigrationContext.configure(connection).get_current_revision()
+    _, *earlier_scripts = ScriptDirectory.from_config(Config(ALEMBIC_CONFIG_PATH)).walk_revisions()
+    if revision is None or revision in (script.revision for script in earlier_scripts):
+        raise DatabaseSetupError("The database has pending migrations. Run `chimeway migrate`.")
 
 
 def create_postgis_extension(connection: Connection) -> None:

@@ -4,9 +4,11 @@ import subprocess
 
 import pytest
 from fastapi.testclient import TestClient
+from sqlalchemy import make_url
 
 from chimeway.main import create_app
 from chimeway.open_file_limit import OTHER_FILE_COUNT, raise_open_file_limit
+from chimeway.settings import get_settings
 from dev.server_process import CLI_PATH
 from tests.api.responses import get_error
 from tests.support.sockets import find_free_port
@@ -24,6 +26,16 @@ def test_invalid_setting_is_reported_in_one_line(name, value):
     [line] = result.stderr.splitlines()
     assert name in line.upper()
     assert result.returncode == 1
+
+
+def test_unmigrated_database_is_reported_in_one_line():
+    database_url = make_url(get_settings().database_url).set(database="postgres").render_as_string(False)
+
+    result = subprocess.run(
+        [CLI_PATH, "serve"], env=os.environ | {"DATABASE_URL": database_url}, capture_output=True, text=True
+    )
+
+    assert result.stderr == "The database has pending migrations. Run `chimeway migrate`.\n"
 
 
 def test_server_starts_without_postgres(override_settings):
