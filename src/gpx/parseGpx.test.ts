@@ -193,3 +193,12 @@ test('progress is reported after each chunk', async () => {
     [1],
   ]);
 });
+
+test.each([' = ', ' =', '=\n'])(
+  'coordinates may be assigned with %j',
+  async (separator) => {
+    const spaced = PLAIN.replace(/(lat|lon)=/g, `$1${separator}`);
+
+    expect(await parseText(spaced)).toEqual(await parseText(PLAIN));
+  },
+);

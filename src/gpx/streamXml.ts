@@ -8,6 +8,8 @@ export const MIN_CHUNK_BYTES = 16_384;
 const MAX_DEPTH = 100;
 const TAG_START_BYTE = '<'.charCodeAt(0);
 const GPX_START_TAG = /^<([\w.-]+:)?gpx\b/;
+/** XML allows whitespace around an attribute's `=`, but the parser drops such an attribute. */
+const SPACED_COORDINATE_ATTRIBUTE = /\b(lat|lon)(?:\s+=\s*|=\s+)(?=["'])/g;
 
 /** `path` joins the local names from the root element on, as in `gpx/trk/name`. */
 export interface XmlVisitor {
@@ -75,7 +77,8 @@ export async function streamXml(
   while (start < bytes.length) {
     const end = findChunkEnd(bytes, start + chunkBytes);
     const previousElementCount = elementCount;
-    parser.write(textDecoder.decode(bytes.subarray(start, end)));
+    const chunk = textDecoder.decode(bytes.subarray(start, end));
+    parser.write(chunk.replace(SPACED_COORDINATE_ATTRIBUTE, '$1='));
     // Each write rescans an unfinished token, such as a long comment, so a fixed size would take quadratic time.
     chunkBytes =
       elementCount > previousElementCount ? MIN_CHUNK_BYTES : 2 * chunkBytes;
