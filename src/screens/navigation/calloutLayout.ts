@@ -9,6 +9,7 @@ import { getRouteLine, locateOffset } from '@/guidance/routeLine';
 import type { Tracking } from '@/guidance/types';
 import type { Point } from '@/services/map';
 import { measureBearingDeg, measureDistanceM } from '@/utils/geo';
+import { findMinimum } from '@/utils/math';
 
 import { PUCK_SIZE } from './RiderPuck';
 
@@ -58,11 +59,10 @@ export interface MapFrame {
 function breakLine(name: string): string {
   if (name.length <= MAX_SINGLE_LINE_LENGTH) return name;
   const middle = name.length / 2;
-  const [index] = [...name.matchAll(/ /g)]
-    .map((match) => match.index)
-    .sort(
-      (first, second) => Math.abs(first - middle) - Math.abs(second - middle),
-    );
+  const index = findMinimum(
+    [...name.matchAll(/ /g)].map((match) => match.index),
+    (spaceIndex) => Math.abs(spaceIndex - middle),
+  );
   return index ? `${name.slice(0, index)}\n${name.slice(index + 1)}` : name;
 }
 
