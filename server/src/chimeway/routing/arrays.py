@@ -1,14 +1,10 @@
 """Helpers that allocate arrays and compute indexes."""
 
-from typing import TypeVar
-
 import numpy as np
 from numba import njit
 from numpy.typing import NDArray
 
-from chimeway.array_types import Int64Array, IntegerArray
-
-Scalar = TypeVar("Scalar", bound=np.generic)
+from chimeway.array_types import Int64Array, IntegerArray, Scalar
 
 
 def create_resident_zeros(length: int, dtype: type[Scalar]) -> NDArray[Scalar]:

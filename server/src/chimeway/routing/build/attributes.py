@@ -1,13 +1,13 @@
 """Applies the way profiles to edges and arcs."""
 
 from collections.abc import Callable, Sequence
-from typing import NamedTuple, TypeVar
+from typing import NamedTuple
 
 import numpy as np
 from numpy.typing import NDArray
 from scipy.sparse.csgraph import dijkstra
 
-from chimeway.array_types import BoolArray, ByteArray, Float32Array, Int32Array
+from chimeway.array_types import BoolArray, ByteArray, Float32Array, Int32Array, Scalar
 from chimeway.routing.build.reader import OsmNetwork
 from chimeway.routing.build.topology import Topology
 from chimeway.routing.graph import CLOSED_COST, FERRY_MODE, TRAVEL_MODES, WAY_TYPES, Arcs
@@ -17,7 +17,6 @@ from chimeway.routing.tags.profile import CRUISING_SPEED_KMH, WALK, WayProfile, 
 CYCLE_ROUTE_COST_FACTOR = 0.93
 # The part of an arc's cost beyond its length that counts when matching a track.
 MATCH_COST_WEIGHT = 0.07
-Scalar = TypeVar("Scalar", bound=np.generic)
 
 
 class EdgeAttributes(NamedTuple):
