@@ -20,7 +20,6 @@ export function MapCredit({ bottom }: { bottom: number }) {
     <AppText
       variant='small'
       color='textMuted'
-
       style={[
         styles.credit,
         { bottom: bottom + spacing.xs, backgroundColor: colors.mapLand },

@@ -41,7 +41,6 @@ interface ButtonProps {
   size?: keyof typeof HEIGHTS;
   isDisabled?: boolean;
   isLoading?: boolean;
-
   style?: StyleProp<ViewStyle>;
 }
 
@@ -54,7 +53,6 @@ export function Button({
   size = 'regular',
   isDisabled,
   isLoading,
-
   style,
 }: ButtonProps) {
   const { colors } = useTheme();

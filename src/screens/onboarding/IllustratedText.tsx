@@ -56,7 +56,6 @@ const createStyles = (colors: Palette) =>
     illustration: {
       flexGrow: 1,
       minHeight: 150,
-
       overflow: 'hidden',
       borderRadius: radius.xl,
       backgroundColor: colors.primarySoft,

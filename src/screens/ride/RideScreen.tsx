@@ -147,7 +147,6 @@ const styles = StyleSheet.create({
   bottom: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-
     pointerEvents: 'box-none',
   },
   largeCard: { paddingBottom: spacing.sm },

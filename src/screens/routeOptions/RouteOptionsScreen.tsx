@@ -133,7 +133,6 @@ export function RouteOptionsScreen({
 const createStyles = (colors: Palette) =>
   StyleSheet.create({
     screen: { flex: 1, justifyContent: 'flex-end' },
-
     sheet: {
       borderRadius: radius.xl,
       backgroundColor: colors.surface,

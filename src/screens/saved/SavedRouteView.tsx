@@ -102,7 +102,6 @@ const createStyles = (colors: Palette) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.surface },
     map: { flex: 1 },
-
     sheet: {
       flex: 1,
       marginTop: -radius.xl,
